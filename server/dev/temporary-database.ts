@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+
+export interface TemporaryDatabase {
+  name: string;
+  url: string;
+  drop: () => Promise<void>;
+}
+
+async function executeStatement(databaseUrl: string, statement: string): Promise<void> {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** Creates a database on the PostgreSQL server at `serverUrl`, as a copy of `templateName`. */
+export async function createTemporaryDatabase(
+  serverUrl: string,
+  templateName = 'template1',
+): Promise<TemporaryDatabase> {
+  const name = `cuebook_test_${randomUUID().replaceAll('-', '')}`;
+  await executeStatement(serverUrl, `create database ${name} template ${templateName}`);
+  const url = new URL(serverUrl);
+  url.pathname = name;
+  return {
+    name,
+    url: url.href,
+    drop: () => executeStatement(serverUrl, `drop database ${name} with (force)`),
+  };
+}

@@ -1,0 +1,18 @@
+import { Injectable } from '@nestjs/common';
+import type { QueryExecutor } from '../database/database.js';
+import type { Author } from '../revisions/write-context.js';
+import { activities, type NewActivity } from './activities.table.js';
+
+@Injectable()
+export class ActivitiesService {
+  async insertActivities(
+    transaction: QueryExecutor,
+    { orgId, userId }: Author,
+    newActivities: NewActivity[],
+  ): Promise<void> {
+    if (newActivities.length === 0) return;
+    await transaction
+      .insert(activities)
+      .values(newActivities.map((activity) => ({ orgId, actorId: userId, ...activity })));
+  }
+}

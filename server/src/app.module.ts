@@ -1,0 +1,28 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { AuthModule } from './auth/auth.module.js';
+import { DatabaseModule } from './database/database.module.js';
+import { DependenciesModule, type ApplicationDependencies } from './dependencies.module.js';
+import { HealthModule } from './health/health.module.js';
+import { HttpModule } from './http/http.module.js';
+import { InvitesModule } from './invites/invites.module.js';
+import { OrganisationsModule } from './organisations/organisations.module.js';
+import { SyncModule } from './sync/sync.module.js';
+import { UsersModule } from './users/users.module.js';
+
+@Module({
+  imports: [
+    AuthModule,
+    DatabaseModule,
+    HealthModule,
+    HttpModule,
+    InvitesModule,
+    OrganisationsModule,
+    SyncModule,
+    UsersModule,
+  ],
+})
+export class AppModule {
+  static register(dependencies: ApplicationDependencies): DynamicModule {
+    return { module: AppModule, imports: [DependenciesModule.register(dependencies)] };
+  }
+}

@@ -1,0 +1,59 @@
+import { Injectable } from '@nestjs/common';
+import { ApiError } from '../http/api-error.js';
+import type { RecordWrite, WritableEntity } from '../revisions/synced-entity.js';
+import type { WriteContext } from '../revisions/write-context.js';
+import { isStatusChangeAllowed } from './event-status.js';
+import { eventStatusSchema, eventValuesSchema, type EventValues } from './events.schemas.js';
+import { events } from './events.table.js';
+
+function assertDepositWithinFee({ depositAmount, fee }: EventValues): void {
+  if (Number(depositAmount) <= Number(fee)) return;
+  throw new ApiError({
+    statusCode: 400,
+    code: 'DEPOSIT_EXCEEDS_FEE',
+    message: "The deposit can't be more than the fee.",
+    details: `depositAmount ${depositAmount} exceeds fee ${fee}`,
+  });
+}
+
+/** Checks the move that the user made, which starts from the status that their device showed. */
+function assertStatusChangeAllowed({
+  values,
+  storedValues,
+  previousValues,
+}: RecordWrite<EventValues>): void {
+  if (!storedValues || values.status === storedValues.status) return;
+  const fromStatus = eventStatusSchema.catch(storedValues.status).parse(previousValues?.status);
+  if (isStatusChangeAllowed(fromStatus, values.status)) return;
+  throw new ApiError({
+    statusCode: 409,
+    code: 'INVALID_STATUS_CHANGE',
+    message: `An event can't go from ${fromStatus} to ${values.status}.`,
+    details: `status cannot change from ${fromStatus} to ${values.status}`,
+  });
+}
+
+@Injectable()
+export class EventsService implements WritableEntity<EventValues> {
+  readonly entityType = 'event';
+  readonly table = events;
+  readonly valuesSchema = eventValuesSchema;
+  readonly isInActivityFeed = true;
+  readonly references = [
+    { field: 'clientId', entityType: 'client', onDelete: 'restrict' },
+  ] as const;
+  readonly fieldGroups = [['venueName', 'venueAddress', 'venueLat', 'venueLng']] as const;
+
+  getLabel(event: EventValues): string {
+    return event.title;
+  }
+
+  getServerValues({ userId }: WriteContext) {
+    return { createdBy: userId };
+  }
+
+  validateWrite(_context: WriteContext, write: RecordWrite<EventValues>): void {
+    assertDepositWithinFee(write.values);
+    assertStatusChangeAllowed(write);
+  }
+}

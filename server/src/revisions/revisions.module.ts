@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { ActivitiesModule } from '../activities/activities.module.js';
+import { RevisionsService } from './revisions.service.js';
+import { WriteTransactionService } from './write-transaction.service.js';
+
+@Module({
+  imports: [ActivitiesModule],
+  providers: [RevisionsService, WriteTransactionService],
+  exports: [RevisionsService, WriteTransactionService],
+})
+export class RevisionsModule {}
