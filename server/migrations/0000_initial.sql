@@ -1,3 +1,4 @@
+CREATE TYPE "public"."packing_stage" AS ENUM('loaded', 'returned');--> statement-breakpoint
 CREATE TYPE "public"."event_status" AS ENUM('inquiry', 'quoted', 'confirmed', 'completed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('owner', 'member');--> statement-breakpoint
 CREATE TABLE "activities" (
@@ -34,6 +35,41 @@ CREATE TABLE "clients" (
 	"notes" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "assignments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"event_id" uuid NOT NULL,
+	"item_id" uuid,
+	"pack_id" uuid,
+	"quantity" integer NOT NULL,
+	CONSTRAINT "assignments_one_target" CHECK (num_nonnulls("assignments"."item_id", "assignments"."pack_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "packing_checks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"event_id" uuid NOT NULL,
+	"item_id" uuid,
+	"sub_rental_id" uuid,
+	"stage" "packing_stage" NOT NULL,
+	CONSTRAINT "packing_checks_one_target" CHECK (num_nonnulls("packing_checks"."item_id", "packing_checks"."sub_rental_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "sub_rentals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"event_id" uuid NOT NULL,
+	"item_id" uuid,
+	"supplier" text NOT NULL,
+	"description" text NOT NULL,
+	"quantity" integer NOT NULL,
+	"supplier_cost" numeric(12, 2) NOT NULL,
+	"client_price" numeric(12, 2) NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "events" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -56,6 +92,33 @@ CREATE TABLE "events" (
 	"music_note" text NOT NULL,
 	"created_by" uuid NOT NULL,
 	CONSTRAINT "events_deposit_within_fee" CHECK ("events"."deposit_amount" between 0 and "events"."fee")
+);
+--> statement-breakpoint
+CREATE TABLE "equipment_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"category" text NOT NULL,
+	"quantity_owned" integer NOT NULL,
+	"serial" text,
+	"notes" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pack_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"pack_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"quantity" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "packs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"name" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "invites" (
@@ -122,8 +185,24 @@ CREATE TABLE "users" (
 ALTER TABLE "activities" ADD CONSTRAINT "activities_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_item_id_equipment_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."equipment_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_pack_id_packs_id_fk" FOREIGN KEY ("pack_id") REFERENCES "public"."packs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "packing_checks" ADD CONSTRAINT "packing_checks_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "packing_checks" ADD CONSTRAINT "packing_checks_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "packing_checks" ADD CONSTRAINT "packing_checks_item_id_equipment_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."equipment_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "packing_checks" ADD CONSTRAINT "packing_checks_sub_rental_id_sub_rentals_id_fk" FOREIGN KEY ("sub_rental_id") REFERENCES "public"."sub_rentals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sub_rentals" ADD CONSTRAINT "sub_rentals_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sub_rentals" ADD CONSTRAINT "sub_rentals_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sub_rentals" ADD CONSTRAINT "sub_rentals_item_id_equipment_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."equipment_items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "equipment_items" ADD CONSTRAINT "equipment_items_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pack_items" ADD CONSTRAINT "pack_items_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pack_items" ADD CONSTRAINT "pack_items_pack_id_packs_id_fk" FOREIGN KEY ("pack_id") REFERENCES "public"."packs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pack_items" ADD CONSTRAINT "pack_items_item_id_equipment_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."equipment_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "packs" ADD CONSTRAINT "packs_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_users_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -133,8 +212,24 @@ ALTER TABLE "mutation_results" ADD CONSTRAINT "mutation_results_user_id_users_id
 CREATE INDEX "activities_org_id_sequence_index" ON "activities" USING btree ("org_id","sequence");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "clients_org_id_index" ON "clients" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "assignments_org_id_index" ON "assignments" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "assignments_event_id_index" ON "assignments" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "assignments_item_id_index" ON "assignments" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "assignments_pack_id_index" ON "assignments" USING btree ("pack_id");--> statement-breakpoint
+CREATE INDEX "packing_checks_org_id_index" ON "packing_checks" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "packing_checks_event_id_index" ON "packing_checks" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "packing_checks_item_id_index" ON "packing_checks" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "packing_checks_sub_rental_id_index" ON "packing_checks" USING btree ("sub_rental_id");--> statement-breakpoint
+CREATE INDEX "sub_rentals_org_id_index" ON "sub_rentals" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "sub_rentals_event_id_index" ON "sub_rentals" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "sub_rentals_item_id_index" ON "sub_rentals" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "events_org_id_date_index" ON "events" USING btree ("org_id","date");--> statement-breakpoint
 CREATE INDEX "events_client_id_index" ON "events" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "equipment_items_org_id_index" ON "equipment_items" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "pack_items_org_id_index" ON "pack_items" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "pack_items_pack_id_index" ON "pack_items" USING btree ("pack_id");--> statement-breakpoint
+CREATE INDEX "pack_items_item_id_index" ON "pack_items" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "packs_org_id_index" ON "packs" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "invites_org_id_index" ON "invites" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "memberships_org_id_index" ON "memberships" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "record_revisions_org_id_revision_index" ON "record_revisions" USING btree ("org_id","revision");

@@ -1,3 +1,14 @@
-export const ENTITY_TYPES = ['client', 'event', 'membership', 'organisation'] as const;
+export const ENTITY_TYPES = [
+  'assignment',
+  'client',
+  'equipmentItem',
+  'event',
+  'membership',
+  'organisation',
+  'pack',
+  'packItem',
+  'packingCheck',
+  'subRental',
+] as const;
 
 export type EntityType = (typeof ENTITY_TYPES)[number];

@@ -3,9 +3,27 @@ import type { z } from 'zod';
 import { ClientsModule } from '../clients/clients.module.js';
 import { clientRecordSchema } from '../clients/clients.schemas.js';
 import { ClientsService } from '../clients/clients.service.js';
+import { AssignmentsService } from '../event-equipment/assignments.service.js';
+import { EventEquipmentModule } from '../event-equipment/event-equipment.module.js';
+import {
+  assignmentRecordSchema,
+  packingCheckRecordSchema,
+  subRentalRecordSchema,
+} from '../event-equipment/event-equipment.schemas.js';
+import { PackingChecksService } from '../event-equipment/packing-checks.service.js';
+import { SubRentalsService } from '../event-equipment/sub-rentals.service.js';
 import { EventsModule } from '../events/events.module.js';
 import { eventRecordSchema } from '../events/events.schemas.js';
 import { EventsService } from '../events/events.service.js';
+import { EquipmentItemsService } from '../inventory/equipment-items.service.js';
+import { InventoryModule } from '../inventory/inventory.module.js';
+import {
+  equipmentItemRecordSchema,
+  packItemRecordSchema,
+  packRecordSchema,
+} from '../inventory/inventory.schemas.js';
+import { PackItemsService } from '../inventory/pack-items.service.js';
+import { PacksService } from '../inventory/packs.service.js';
 import { MembershipsModule } from '../memberships/memberships.module.js';
 import { membershipRecordSchema } from '../memberships/memberships.schemas.js';
 import { MembershipsService } from '../memberships/memberships.service.js';
@@ -22,7 +40,17 @@ interface EntityRegistration {
 }
 
 export const ENTITY_REGISTRATIONS: Record<EntityType, EntityRegistration> = {
+  assignment: {
+    module: EventEquipmentModule,
+    service: AssignmentsService,
+    recordSchema: assignmentRecordSchema,
+  },
   client: { module: ClientsModule, service: ClientsService, recordSchema: clientRecordSchema },
+  equipmentItem: {
+    module: InventoryModule,
+    service: EquipmentItemsService,
+    recordSchema: equipmentItemRecordSchema,
+  },
   event: { module: EventsModule, service: EventsService, recordSchema: eventRecordSchema },
   membership: {
     module: MembershipsModule,
@@ -33,5 +61,21 @@ export const ENTITY_REGISTRATIONS: Record<EntityType, EntityRegistration> = {
     module: OrganisationsModule,
     service: OrganisationsService,
     recordSchema: organisationRecordSchema,
+  },
+  pack: { module: InventoryModule, service: PacksService, recordSchema: packRecordSchema },
+  packItem: {
+    module: InventoryModule,
+    service: PackItemsService,
+    recordSchema: packItemRecordSchema,
+  },
+  packingCheck: {
+    module: EventEquipmentModule,
+    service: PackingChecksService,
+    recordSchema: packingCheckRecordSchema,
+  },
+  subRental: {
+    module: EventEquipmentModule,
+    service: SubRentalsService,
+    recordSchema: subRentalRecordSchema,
   },
 };
