@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { AppModule } from './app.module.js';
 import type { ApplicationDependencies } from './dependencies.module.js';
+import { servePageAssets } from './pages/serve-page-assets.js';
 
 const MAX_JSON_BODY_BYTES = 5_000_000;
 
@@ -20,5 +21,6 @@ export async function createApplication(
   application.use(helmet());
   application.use(compression({ level: 1 }));
   application.useBodyParser('json', { limit: MAX_JSON_BODY_BYTES });
+  servePageAssets(application);
   return application;
 }

@@ -8,6 +8,7 @@ import {
 import type { Response } from 'express';
 import { z } from 'zod';
 import { removeQueryParameters } from '../database/database-errors.js';
+import { sendMessagePage } from '../pages/send-page.js';
 import { ApiError, type ErrorBody } from './api-error.js';
 
 type Refusal = Pick<ErrorBody, 'code' | 'message'>;
@@ -50,12 +51,23 @@ export function resolveErrorBody(exception: unknown): ErrorBody {
   return INTERNAL_ERROR;
 }
 
+function sendErrorPage(response: Response, { statusCode, message }: ErrorBody): void {
+  sendMessagePage(response, statusCode, {
+    icon: 'alert-circle-outline',
+    tone: 'warning',
+    title: statusCode === 404 ? 'Page not found' : "That didn't work",
+    text: message,
+  });
+}
+
+/** Answers with JSON, or with a page if the `Accept` header prefers HTML, as a browser's does. */
 @Catch()
 export class ErrorFilter implements ExceptionFilter {
   catch(exception: unknown, host: ArgumentsHost): void {
     const body = resolveErrorBody(exception);
     const response = host.switchToHttp().getResponse<Response>();
     if (response.headersSent) response.destroy();
+    else if (response.req.accepts('json', 'html') === 'html') sendErrorPage(response, body);
     else response.status(body.statusCode).json(body);
   }
 }
