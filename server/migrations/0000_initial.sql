@@ -1,6 +1,8 @@
 CREATE TYPE "public"."packing_stage" AS ENUM('loaded', 'returned');--> statement-breakpoint
 CREATE TYPE "public"."event_status" AS ENUM('inquiry', 'quoted', 'confirmed', 'completed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('owner', 'member');--> statement-breakpoint
+CREATE TYPE "public"."music_kind" AS ENUM('track', 'artist');--> statement-breakpoint
+CREATE TYPE "public"."music_list" AS ENUM('wanted', 'avoid');--> statement-breakpoint
 CREATE TABLE "activities" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigserial NOT NULL,
@@ -139,6 +141,20 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_userId_unique" UNIQUE("user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "music_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"event_id" uuid NOT NULL,
+	"list" "music_list" NOT NULL,
+	"kind" "music_kind" NOT NULL,
+	"title" text,
+	"artist" text NOT NULL,
+	"catalogue_id" text,
+	"duration_sec" integer,
+	"played" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "organisations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -164,6 +180,17 @@ CREATE TABLE "record_revisions" (
 	"creation" jsonb NOT NULL,
 	"field_edits" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	CONSTRAINT "record_revisions_entity_id_entity_type_pk" PRIMARY KEY("entity_id","entity_type")
+);
+--> statement-breakpoint
+CREATE TABLE "run_steps" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"event_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"time" time(0),
+	"label" text NOT NULL,
+	"note" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "mutation_results" (
@@ -207,7 +234,11 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_org_id_organisations_id_fk" FOREIG
 ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_users_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "music_entries" ADD CONSTRAINT "music_entries_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "music_entries" ADD CONSTRAINT "music_entries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_revisions" ADD CONSTRAINT "record_revisions_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "run_steps" ADD CONSTRAINT "run_steps_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "run_steps" ADD CONSTRAINT "run_steps_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutation_results" ADD CONSTRAINT "mutation_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activities_org_id_sequence_index" ON "activities" USING btree ("org_id","sequence");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -232,4 +263,8 @@ CREATE INDEX "pack_items_item_id_index" ON "pack_items" USING btree ("item_id");
 CREATE INDEX "packs_org_id_index" ON "packs" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "invites_org_id_index" ON "invites" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "memberships_org_id_index" ON "memberships" USING btree ("org_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "record_revisions_org_id_revision_index" ON "record_revisions" USING btree ("org_id","revision");
+CREATE INDEX "music_entries_org_id_index" ON "music_entries" USING btree ("org_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "music_entries_identity" ON "music_entries" USING btree ("event_id","kind",md5(lower(regexp_replace(normalize(coalesce("artist", ''), NFKD), '[\u0300-\u036f\s]', '', 'g'))),md5(lower(regexp_replace(normalize(coalesce("title", ''), NFKD), '[\u0300-\u036f\s]', '', 'g'))));--> statement-breakpoint
+CREATE UNIQUE INDEX "record_revisions_org_id_revision_index" ON "record_revisions" USING btree ("org_id","revision");--> statement-breakpoint
+CREATE INDEX "run_steps_org_id_index" ON "run_steps" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "run_steps_event_id_index" ON "run_steps" USING btree ("event_id");

@@ -27,11 +27,17 @@ import { PacksService } from '../inventory/packs.service.js';
 import { MembershipsModule } from '../memberships/memberships.module.js';
 import { membershipRecordSchema } from '../memberships/memberships.schemas.js';
 import { MembershipsService } from '../memberships/memberships.service.js';
+import { MusicEntriesModule } from '../music-entries/music-entries.module.js';
+import { musicEntryRecordSchema } from '../music-entries/music-entries.schemas.js';
+import { MusicEntriesService } from '../music-entries/music-entries.service.js';
 import { OrganisationsModule } from '../organisations/organisations.module.js';
 import { organisationRecordSchema } from '../organisations/organisations.schemas.js';
 import { OrganisationsService } from '../organisations/organisations.service.js';
 import type { EntityType } from '../revisions/entity-type.js';
 import type { SyncedEntity } from '../revisions/synced-entity.js';
+import { RunStepsModule } from '../run-steps/run-steps.module.js';
+import { runStepRecordSchema } from '../run-steps/run-steps.schemas.js';
+import { RunStepsService } from '../run-steps/run-steps.service.js';
 
 interface EntityRegistration {
   module: Type;
@@ -57,6 +63,11 @@ export const ENTITY_REGISTRATIONS: Record<EntityType, EntityRegistration> = {
     service: MembershipsService,
     recordSchema: membershipRecordSchema,
   },
+  musicEntry: {
+    module: MusicEntriesModule,
+    service: MusicEntriesService,
+    recordSchema: musicEntryRecordSchema,
+  },
   organisation: {
     module: OrganisationsModule,
     service: OrganisationsService,
@@ -78,4 +89,5 @@ export const ENTITY_REGISTRATIONS: Record<EntityType, EntityRegistration> = {
     service: SubRentalsService,
     recordSchema: subRentalRecordSchema,
   },
+  runStep: { module: RunStepsModule, service: RunStepsService, recordSchema: runStepRecordSchema },
 };
