@@ -1,8 +1,10 @@
+CREATE TYPE "public"."appointment_kind" AS ENUM('prospecting', 'other');--> statement-breakpoint
 CREATE TYPE "public"."packing_stage" AS ENUM('loaded', 'returned');--> statement-breakpoint
 CREATE TYPE "public"."event_status" AS ENUM('inquiry', 'quoted', 'confirmed', 'completed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('owner', 'member');--> statement-breakpoint
 CREATE TYPE "public"."music_kind" AS ENUM('track', 'artist');--> statement-breakpoint
 CREATE TYPE "public"."music_list" AS ENUM('wanted', 'avoid');--> statement-breakpoint
+CREATE TYPE "public"."request_status" AS ENUM('new', 'in_progress', 'converted', 'declined');--> statement-breakpoint
 CREATE TABLE "activities" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigserial NOT NULL,
@@ -15,6 +17,21 @@ CREATE TABLE "activities" (
 	"entity_label" text NOT NULL,
 	"changes" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "appointments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"kind" "appointment_kind" NOT NULL,
+	"title" text NOT NULL,
+	"client_id" uuid,
+	"contact_name" text,
+	"start" timestamp(0) NOT NULL,
+	"end" timestamp(0) NOT NULL,
+	"location" text NOT NULL,
+	"notes" text NOT NULL,
+	CONSTRAINT "appointments_end_after_start" CHECK ("appointments"."end" > "appointments"."start")
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -77,6 +94,7 @@ CREATE TABLE "events" (
 	"org_id" uuid NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"client_id" uuid NOT NULL,
+	"request_id" uuid,
 	"title" text NOT NULL,
 	"venue_name" text NOT NULL,
 	"venue_address" text NOT NULL,
@@ -170,6 +188,21 @@ CREATE TABLE "rate_limits" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"contact_name" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"wished_date" date,
+	"event_type" text NOT NULL,
+	"message" text NOT NULL,
+	"status" "request_status" NOT NULL,
+	"event_id" uuid,
+	"received_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "record_revisions" (
 	"entity_id" uuid NOT NULL,
 	"entity_type" text NOT NULL,
@@ -210,6 +243,8 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -225,6 +260,7 @@ ALTER TABLE "sub_rentals" ADD CONSTRAINT "sub_rentals_event_id_events_id_fk" FOR
 ALTER TABLE "sub_rentals" ADD CONSTRAINT "sub_rentals_item_id_equipment_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."equipment_items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "equipment_items" ADD CONSTRAINT "equipment_items_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pack_items" ADD CONSTRAINT "pack_items_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pack_items" ADD CONSTRAINT "pack_items_pack_id_packs_id_fk" FOREIGN KEY ("pack_id") REFERENCES "public"."packs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -236,11 +272,15 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_organisations_id_fk
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "music_entries" ADD CONSTRAINT "music_entries_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "music_entries" ADD CONSTRAINT "music_entries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_revisions" ADD CONSTRAINT "record_revisions_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD CONSTRAINT "run_steps_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD CONSTRAINT "run_steps_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutation_results" ADD CONSTRAINT "mutation_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activities_org_id_sequence_index" ON "activities" USING btree ("org_id","sequence");--> statement-breakpoint
+CREATE INDEX "appointments_org_id_start_index" ON "appointments" USING btree ("org_id","start");--> statement-breakpoint
+CREATE INDEX "appointments_client_id_index" ON "appointments" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "clients_org_id_index" ON "clients" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "assignments_org_id_index" ON "assignments" USING btree ("org_id");--> statement-breakpoint
@@ -256,6 +296,7 @@ CREATE INDEX "sub_rentals_event_id_index" ON "sub_rentals" USING btree ("event_i
 CREATE INDEX "sub_rentals_item_id_index" ON "sub_rentals" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "events_org_id_date_index" ON "events" USING btree ("org_id","date");--> statement-breakpoint
 CREATE INDEX "events_client_id_index" ON "events" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "events_request_id_index" ON "events" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "equipment_items_org_id_index" ON "equipment_items" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "pack_items_org_id_index" ON "pack_items" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "pack_items_pack_id_index" ON "pack_items" USING btree ("pack_id");--> statement-breakpoint
@@ -265,6 +306,8 @@ CREATE INDEX "invites_org_id_index" ON "invites" USING btree ("org_id");--> stat
 CREATE INDEX "memberships_org_id_index" ON "memberships" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "music_entries_org_id_index" ON "music_entries" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "music_entries_identity" ON "music_entries" USING btree ("event_id","kind",md5(lower(regexp_replace(normalize(coalesce("artist", ''), NFKD), '[\u0300-\u036f\s]', '', 'g'))),md5(lower(regexp_replace(normalize(coalesce("title", ''), NFKD), '[\u0300-\u036f\s]', '', 'g'))));--> statement-breakpoint
+CREATE INDEX "requests_org_id_index" ON "requests" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "requests_event_id_index" ON "requests" USING btree ("event_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "record_revisions_org_id_revision_index" ON "record_revisions" USING btree ("org_id","revision");--> statement-breakpoint
 CREATE INDEX "run_steps_org_id_index" ON "run_steps" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "run_steps_event_id_index" ON "run_steps" USING btree ("event_id");

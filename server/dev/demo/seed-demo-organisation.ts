@@ -5,10 +5,12 @@ import { DATABASE, type Database } from '../../src/database/database.js';
 import { InvitesService } from '../../src/invites/invites.service.js';
 import { OrganisationsService } from '../../src/organisations/organisations.service.js';
 import { users } from '../../src/users/users.table.js';
+import { seedDemoAppointments } from './demo-appointments.js';
 import { seedDemoClients } from './demo-clients.js';
 import type { DemoContext } from './demo-context.js';
 import { seedDemoEvents } from './demo-events.js';
 import { DEMO_MEMBER, DEMO_OWNER, DEMO_PASSWORD } from './demo-logins.js';
+import { seedDemoRequests } from './demo-requests.js';
 
 async function createDemoTeam(application: INestApplication): Promise<DemoContext> {
   const auth = application.get(AuthService);
@@ -32,5 +34,7 @@ export async function seedDemoOrganisation(application: INestApplication): Promi
 
   const context = await createDemoTeam(application);
   const clientIds = await seedDemoClients(context);
-  await seedDemoEvents(context, clientIds);
+  const eventIds = await seedDemoEvents(context, clientIds);
+  await seedDemoAppointments(context, clientIds);
+  await seedDemoRequests(context, eventIds);
 }

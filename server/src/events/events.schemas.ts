@@ -20,6 +20,7 @@ export type EventStatus = z.output<typeof eventStatusSchema>;
 
 export const eventValuesSchema = z.strictObject({
   clientId: idSchema,
+  requestId: idSchema.nullable().default(null),
   title: nameSchema,
   venueName: shortTextSchema.default(''),
   venueAddress: createTextSchema(MAX_ADDRESS_LENGTH).default(''),

@@ -41,6 +41,7 @@ export class EventsService implements WritableEntity<EventValues> {
   readonly isInActivityFeed = true;
   readonly references = [
     { field: 'clientId', entityType: 'client', onDelete: 'restrict' },
+    { field: 'requestId', entityType: 'request', onDelete: 'set null' },
   ] as const;
   readonly fieldGroups = [['venueName', 'venueAddress', 'venueLat', 'venueLng']] as const;
 

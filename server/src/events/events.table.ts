@@ -12,6 +12,8 @@ import {
 } from 'drizzle-orm/pg-core';
 import { clients } from '../clients/clients.table.js';
 import { moneyColumn, timeOfDayColumn } from '../database/columns.js';
+// oxlint-disable-next-line import/no-cycle -- The foreign keys are mutual; Drizzle resolves them lazily.
+import { requests } from '../requests/requests.table.js';
 import { createSyncedColumns } from '../revisions/synced-columns.js';
 
 export const eventStatusEnum = pgEnum('event_status', [
@@ -29,6 +31,7 @@ export const events = pgTable(
     clientId: uuid()
       .notNull()
       .references(() => clients.id),
+    requestId: uuid().references(() => requests.id, { onDelete: 'set null' }),
     title: text().notNull(),
     venueName: text().notNull(),
     venueAddress: text().notNull(),
@@ -50,6 +53,7 @@ export const events = pgTable(
   (table) => [
     index().on(table.orgId, table.date),
     index().on(table.clientId),
+    index().on(table.requestId),
     check('events_deposit_within_fee', sql`${table.depositAmount} between 0 and ${table.fee}`),
   ],
 );

@@ -1,4 +1,5 @@
 export const ENTITY_TYPES = [
+  'appointment',
   'assignment',
   'client',
   'equipmentItem',
@@ -10,6 +11,7 @@ export const ENTITY_TYPES = [
   'pack',
   'packItem',
   'packingCheck',
+  'request',
   'subRental',
 ] as const;
 

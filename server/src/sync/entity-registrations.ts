@@ -1,5 +1,8 @@
 import type { Type } from '@nestjs/common';
 import type { z } from 'zod';
+import { AppointmentsModule } from '../appointments/appointments.module.js';
+import { appointmentRecordSchema } from '../appointments/appointments.schemas.js';
+import { AppointmentsService } from '../appointments/appointments.service.js';
 import { ClientsModule } from '../clients/clients.module.js';
 import { clientRecordSchema } from '../clients/clients.schemas.js';
 import { ClientsService } from '../clients/clients.service.js';
@@ -33,6 +36,9 @@ import { MusicEntriesService } from '../music-entries/music-entries.service.js';
 import { OrganisationsModule } from '../organisations/organisations.module.js';
 import { organisationRecordSchema } from '../organisations/organisations.schemas.js';
 import { OrganisationsService } from '../organisations/organisations.service.js';
+import { RequestsModule } from '../requests/requests.module.js';
+import { requestRecordSchema } from '../requests/requests.schemas.js';
+import { RequestsService } from '../requests/requests.service.js';
 import type { EntityType } from '../revisions/entity-type.js';
 import type { SyncedEntity } from '../revisions/synced-entity.js';
 import { RunStepsModule } from '../run-steps/run-steps.module.js';
@@ -50,6 +56,11 @@ export const ENTITY_REGISTRATIONS: Record<EntityType, EntityRegistration> = {
     module: EventEquipmentModule,
     service: AssignmentsService,
     recordSchema: assignmentRecordSchema,
+  },
+  appointment: {
+    module: AppointmentsModule,
+    service: AppointmentsService,
+    recordSchema: appointmentRecordSchema,
   },
   client: { module: ClientsModule, service: ClientsService, recordSchema: clientRecordSchema },
   equipmentItem: {
@@ -90,4 +101,5 @@ export const ENTITY_REGISTRATIONS: Record<EntityType, EntityRegistration> = {
     recordSchema: subRentalRecordSchema,
   },
   runStep: { module: RunStepsModule, service: RunStepsService, recordSchema: runStepRecordSchema },
+  request: { module: RequestsModule, service: RequestsService, recordSchema: requestRecordSchema },
 };
