@@ -1,4 +1,5 @@
 import { Module, type DynamicModule } from '@nestjs/common';
+import { AccountDeletionModule } from './account-deletion/account-deletion.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { DependenciesModule, type ApplicationDependencies } from './dependencies.module.js';
@@ -11,6 +12,7 @@ import { UsersModule } from './users/users.module.js';
 
 @Module({
   imports: [
+    AccountDeletionModule,
     AuthModule,
     DatabaseModule,
     HealthModule,

@@ -27,3 +27,15 @@ export const sessionSchema = z
   .meta({ id: 'Session' });
 
 export type Session = z.output<typeof sessionSchema>;
+
+export const passwordConfirmationSchema = z
+  .object({ password: passwordSchema })
+  .meta({ id: 'PasswordConfirmation' });
+
+export type PasswordConfirmation = z.output<typeof passwordConfirmationSchema>;
+
+export const passwordChangeSchema = z
+  .object({ currentPassword: passwordSchema, newPassword: newPasswordSchema })
+  .meta({ id: 'PasswordChange' });
+
+export type PasswordChange = z.output<typeof passwordChangeSchema>;

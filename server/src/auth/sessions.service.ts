@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, sql } from 'drizzle-orm';
-import { InjectDatabase, type Database } from '../database/database.js';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
+import { InjectDatabase, type Database, type QueryExecutor } from '../database/database.js';
 import { ApiError } from '../http/api-error.js';
 import { memberships } from '../memberships/memberships.table.js';
 import { generateToken, hashToken } from '../security/secrets.js';
@@ -27,6 +27,20 @@ export class SessionsService {
     await this.database.delete(sessions).where(eq(sessions.id, sessionId));
   }
 
+  async deleteUserSessions(
+    executor: QueryExecutor,
+    userId: string,
+    keptSessionId?: string,
+  ): Promise<void> {
+    const isNotKept = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
+    await executor.delete(sessions).where(and(eq(sessions.userId, userId), isNotKept));
+  }
+
+  /** Makes each of the user's tokens answer 401 with the code `MEMBERSHIP_ENDED`. */
+  async markMembershipEnded(executor: QueryExecutor, userId: string): Promise<void> {
+    await executor.update(sessions).set({ userId: null }).where(eq(sessions.userId, userId));
+  }
+
   /** Resolves an `Authorization` header, and extends the session at most once a day. */
   async authenticate(authorizationHeader = ''): Promise<Caller> {
     const token = authorizationHeader.replace(/^Bearer /i, '');
@@ -34,7 +48,6 @@ export class SessionsService {
       .select({
         id: sessions.id,
         userId: sessions.userId,
-        membershipEnded: sessions.membershipEnded,
         isDueForRenewal: sql<boolean>`${sessions.expiresAt} < ${RENEWAL_THRESHOLD}`,
         membership: { id: memberships.id, orgId: memberships.orgId, role: memberships.role },
       })
@@ -50,7 +63,7 @@ export class SessionsService {
         details: 'The Authorization header is missing or holds an unknown or expired token',
       });
     }
-    if (session.membershipEnded) {
+    if (session.userId === null) {
       throw new ApiError({
         statusCode: 401,
         code: 'MEMBERSHIP_ENDED',

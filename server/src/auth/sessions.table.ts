@@ -1,4 +1,4 @@
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { timestampColumn } from '../database/columns.js';
 import { users } from '../users/users.table.js';
 
@@ -6,12 +6,12 @@ export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    /**
+     * Null once the user's membership has ended. The row outlives the membership, and the account,
+     * so that the device learns to delete the organisation's data.
+     */
+    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     tokenHash: text().notNull().unique(),
-    /** The row outlives the membership so that the device learns why its token stopped working. */
-    membershipEnded: boolean().notNull().default(false),
     expiresAt: timestampColumn().notNull(),
   },
   (table) => [index().on(table.userId)],

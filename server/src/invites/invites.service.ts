@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
 import { getSingleRow, InjectDatabase, type Database } from '../database/database.js';
-import { ApiError } from '../http/api-error.js';
+import { ApiError, createNotFoundError } from '../http/api-error.js';
 import { MembershipsService } from '../memberships/memberships.service.js';
 import { WriteTransactionService } from '../revisions/write-transaction.service.js';
 import { generateCode } from '../security/secrets.js';
@@ -38,6 +38,21 @@ export class InvitesService {
       .values({ orgId, code, expiresAt: sql`now() + interval '7 days'` })
       .returning(INVITE_COLUMNS);
     return getSingleRow(rows);
+  }
+
+  listUsableInvites(orgId: string) {
+    return this.database
+      .select(INVITE_COLUMNS)
+      .from(invites)
+      .where(and(eq(invites.orgId, orgId), IS_USABLE))
+      .orderBy(desc(invites.expiresAt));
+  }
+
+  async revokeInvite(orgId: string, id: string): Promise<void> {
+    const { rowCount } = await this.database
+      .delete(invites)
+      .where(and(eq(invites.orgId, orgId), eq(invites.id, id), isNull(invites.usedBy)));
+    if (rowCount === 0) throw createNotFoundError('id', id);
   }
 
   async acceptInvite(userId: string, code: string): Promise<void> {

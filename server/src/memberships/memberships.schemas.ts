@@ -13,3 +13,9 @@ export const membershipRecordSchema = z
     email: emailSchema,
   })
   .meta({ id: 'MembershipRecord' });
+
+export const memberUpdateSchema = z
+  .object({ role: z.literal('owner', 'A member can only be made the Owner.') })
+  .meta({ id: 'MemberUpdate' });
+
+export type MemberUpdate = z.output<typeof memberUpdateSchema>;

@@ -21,3 +21,5 @@ export const memberships = pgTable(
   },
   (table) => [index().on(table.orgId)],
 );
+
+export type Membership = typeof memberships.$inferSelect;

@@ -26,6 +26,13 @@ export const organisationDetailsSchema = z
 
 export type OrganisationDetails = z.output<typeof organisationDetailsSchema>;
 
+export const organisationUpdateSchema = organisationDetailsSchema
+  .partial()
+  .refine((update) => Object.keys(update).length > 0, 'There is nothing to change.')
+  .meta({ id: 'OrganisationUpdate' });
+
+export type OrganisationUpdate = z.output<typeof organisationUpdateSchema>;
+
 export const organisationRecordSchema = z
   .object({ id: idSchema, ...organisationDetailsSchema.shape, createdAt: timestampSchema })
   .meta({ id: 'OrganisationRecord' });

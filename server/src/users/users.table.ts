@@ -1,5 +1,8 @@
-import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { timestampColumn } from '../database/columns.js';
+
+/** Which categories of colleagues' changes are pushed to the user. */
+export type NotificationPreferences = Record<'events' | 'clients' | 'requests' | 'files', boolean>;
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
@@ -7,5 +10,9 @@ export const users = pgTable('users', {
   email: text().notNull().unique(),
   displayName: text().notNull(),
   passwordHash: text().notNull(),
+  notificationPreferences: jsonb()
+    .$type<NotificationPreferences>()
+    .notNull()
+    .default({ events: true, clients: true, requests: true, files: true }),
   createdAt: timestampColumn().notNull().defaultNow(),
 });
