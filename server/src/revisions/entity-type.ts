@@ -2,6 +2,7 @@ export const ENTITY_TYPES = [
   'appointment',
   'assignment',
   'client',
+  'dashboardLayout',
   'equipmentItem',
   'event',
   'membership',

@@ -6,6 +6,9 @@ import { AppointmentsService } from '../appointments/appointments.service.js';
 import { ClientsModule } from '../clients/clients.module.js';
 import { clientRecordSchema } from '../clients/clients.schemas.js';
 import { ClientsService } from '../clients/clients.service.js';
+import { DashboardLayoutsModule } from '../dashboard-layouts/dashboard-layouts.module.js';
+import { dashboardLayoutRecordSchema } from '../dashboard-layouts/dashboard-layouts.schemas.js';
+import { DashboardLayoutsService } from '../dashboard-layouts/dashboard-layouts.service.js';
 import { AssignmentsService } from '../event-equipment/assignments.service.js';
 import { EventEquipmentModule } from '../event-equipment/event-equipment.module.js';
 import {
@@ -63,6 +66,11 @@ export const ENTITY_REGISTRATIONS: Record<EntityType, EntityRegistration> = {
     recordSchema: appointmentRecordSchema,
   },
   client: { module: ClientsModule, service: ClientsService, recordSchema: clientRecordSchema },
+  dashboardLayout: {
+    module: DashboardLayoutsModule,
+    service: DashboardLayoutsService,
+    recordSchema: dashboardLayoutRecordSchema,
+  },
   equipmentItem: {
     module: InventoryModule,
     service: EquipmentItemsService,
