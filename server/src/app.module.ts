@@ -1,5 +1,6 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { AccountDeletionModule } from './account-deletion/account-deletion.module.js';
+import { ActivityFeedModule } from './activities/activity-feed.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { DependenciesModule, type ApplicationDependencies } from './dependencies.module.js';
@@ -12,6 +13,7 @@ import { UsersModule } from './users/users.module.js';
 
 @Module({
   imports: [
+    ActivityFeedModule,
     AccountDeletionModule,
     AuthModule,
     DatabaseModule,

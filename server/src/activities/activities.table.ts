@@ -32,6 +32,8 @@ export const activities = pgTable(
   (table) => [index().on(table.orgId, table.sequence)],
 );
 
+export type Activity = typeof activities.$inferSelect;
+
 /** `actorId` defaults to the author of the transaction. */
 export type NewActivity = Omit<
   typeof activities.$inferInsert,

@@ -13,7 +13,9 @@ import {
 import { dashboardLayouts } from './dashboard-layouts.table.js';
 
 @Injectable()
-export class DashboardLayoutsService implements WritableEntity<DashboardLayoutValues>, OnModuleInit {
+export class DashboardLayoutsService
+  implements WritableEntity<DashboardLayoutValues>, OnModuleInit
+{
   readonly entityType = 'dashboardLayout';
   readonly table = dashboardLayouts;
   readonly valuesSchema = dashboardLayoutValuesSchema;

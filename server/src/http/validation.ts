@@ -15,7 +15,7 @@ function getPathKeys(issue: ValidationIssue): string[] {
 }
 
 /** Converts `depositAmount` to `Deposit amount`, and `clientId` to `Client`. */
-function formatFieldLabel(fieldName: string): string {
+export function formatFieldLabel(fieldName: string): string {
   const words = fieldName.replace(/Id$/, '').replace(/[A-Z]/g, (letter) => ` ${letter}`);
   return words.charAt(0).toUpperCase() + words.slice(1).toLowerCase();
 }

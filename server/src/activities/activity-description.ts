@@ -1,0 +1,48 @@
+import type { Activity, ActivityAction } from './activities.table.js';
+import { describeFieldChanges, getFieldName } from './field-descriptions.js';
+
+const MAX_LISTED_CHANGE_COUNT = 2;
+
+const LIST_FORMAT = new Intl.ListFormat('en-GB');
+
+type DescribedActivity = Pick<
+  Activity,
+  'action' | 'actorId' | 'entityType' | 'changes' | 'createdAt'
+>;
+
+type Describer = (activity: DescribedActivity, currency: string) => string;
+
+function describeUpdate({ changes, createdAt }: DescribedActivity, currency: string): string {
+  const phrases = describeFieldChanges(changes, { currency, createdAt });
+  if (phrases.length <= MAX_LISTED_CHANGE_COUNT + 1) return LIST_FORMAT.format(phrases);
+  return LIST_FORMAT.format([
+    ...phrases.slice(0, MAX_LISTED_CHANGE_COUNT),
+    `made ${phrases.length - MAX_LISTED_CHANGE_COUNT} other changes`,
+  ]);
+}
+
+function describeConflict({ changes }: DescribedActivity): string {
+  const fieldNames = new Set(Object.keys(changes).map(getFieldName));
+  return `replaced your change to the ${LIST_FORMAT.format(fieldNames)}`;
+}
+
+const DESCRIBERS: Record<ActivityAction, Describer> = {
+  create: ({ actorId, entityType }) =>
+    actorId === null ? `sent this ${entityType} through your form` : `added this ${entityType}`,
+  update: describeUpdate,
+  delete: ({ entityType }) => `deleted this ${entityType}`,
+  conflict: describeConflict,
+};
+
+/**
+ * Returns what the actor did, such as "moved the date to 19 June". The feed and notifications
+ * show it after the actor's name, under the entry's `entityLabel`.
+ */
+export function describeActivity(activity: DescribedActivity, currency: string): string {
+  return DESCRIBERS[activity.action](activity, currency);
+}
+
+/** `displayName` is null if the actor is a visitor or has deleted their account. */
+export function getActorName(actorId: string | null, displayName: string | null): string {
+  return displayName ?? (actorId === null ? 'Someone' : 'A former member');
+}

@@ -1,0 +1,77 @@
+import { describeActivity, getActorName } from '../src/activities/activity-description.js';
+
+function describeEntry(fields) {
+  const activity = {
+    action: 'update',
+    actorId: 'user-1',
+    entityType: 'event',
+    changes: {},
+    createdAt: new Date('2027-06-09T10:00:00Z'),
+    ...fields,
+  };
+  return describeActivity(activity, 'EUR');
+}
+
+describe('describeActivity', () => {
+  it.each([
+    ['date', '2027-06-12', '2027-06-19', 'moved the date to 19 June'],
+    ['date', '2027-06-12', '2028-01-01', 'moved the date to 1 January 2028'],
+    ['startTime', '18:00', '19:30', 'moved the start to 19:30'],
+    ['startTime', '18:00', null, 'changed the start time'],
+    ['status', 'new', 'in_progress', 'changed the status to in progress'],
+    ['fee', '1200.00', '1350.50', 'changed the fee to €1,350.50'],
+    ['depositPaid', false, true, 'marked the deposit paid'],
+    ['depositPaid', true, false, 'marked the deposit unpaid'],
+    ['balanceReceivedAmount', '100.10', '400.10', 'recorded a payment of €300'],
+    ['balanceReceivedAmount', '400.00', '0.00', 'corrected the amount received to €0'],
+    ['title', 'Wedding', 'Martin wedding', 'renamed it from “Wedding”'],
+    ['internalNotes', '', 'Side gate', 'changed the internal notes'],
+    ['clientId', 'client-1', 'client-2', 'changed the client'],
+  ])('describes %s changing from %j to %j as "%s"', (field, from, to, expected) => {
+    expect(describeEntry({ changes: { [field]: { from, to } } })).toBe(expected);
+  });
+
+  it("describes the venue's fields as one change", () => {
+    const changes = {
+      venueName: { from: '', to: 'The Orangery' },
+      venueLat: { from: null, to: 45.7772 },
+    };
+
+    expect(describeEntry({ changes })).toBe('changed the venue');
+  });
+
+  it('lists the two most important of many changes and counts the rest', () => {
+    const changes = {
+      musicNote: { from: '', to: 'Disco' },
+      fee: { from: '0.00', to: '900.00' },
+      date: { from: '2027-06-12', to: '2027-06-19' },
+      status: { from: 'quoted', to: 'confirmed' },
+    };
+
+    expect(describeEntry({ changes })).toBe(
+      'changed the status to confirmed, moved the date to 19 June and made 2 other changes',
+    );
+  });
+
+  it('names the field of a conflict', () => {
+    const changes = { fee: { from: '1300.00', to: '1400.00' } };
+
+    expect(describeEntry({ action: 'conflict', changes })).toBe('replaced your change to the fee');
+  });
+
+  it('attributes a request without an actor to the public form', () => {
+    expect(describeEntry({ action: 'create', entityType: 'request', actorId: null })).toBe(
+      'sent this request through your form',
+    );
+  });
+});
+
+describe('getActorName', () => {
+  it.each([
+    ['user-1', 'Sam Okafor', 'Sam Okafor'],
+    ['user-1', null, 'A former member'],
+    [null, null, 'Someone'],
+  ])('names actorId %j with displayName %j "%s"', (actorId, displayName, expected) => {
+    expect(getActorName(actorId, displayName)).toBe(expected);
+  });
+});
