@@ -8,11 +8,12 @@ export const ENTITY_TYPES = [
   'membership',
   'musicEntry',
   'organisation',
-  'runStep',
   'pack',
   'packItem',
   'packingCheck',
   'request',
+  'requestForm',
+  'runStep',
   'subRental',
 ] as const;
 

@@ -39,6 +39,9 @@ import { MusicEntriesService } from '../music-entries/music-entries.service.js';
 import { OrganisationsModule } from '../organisations/organisations.module.js';
 import { organisationRecordSchema } from '../organisations/organisations.schemas.js';
 import { OrganisationsService } from '../organisations/organisations.service.js';
+import { RequestFormModule } from '../request-form/request-form.module.js';
+import { requestFormRecordSchema } from '../request-form/request-form.schemas.js';
+import { RequestFormService } from '../request-form/request-form.service.js';
 import { RequestsModule } from '../requests/requests.module.js';
 import { requestRecordSchema } from '../requests/requests.schemas.js';
 import { RequestsService } from '../requests/requests.service.js';
@@ -110,4 +113,9 @@ export const ENTITY_REGISTRATIONS: Record<EntityType, EntityRegistration> = {
   },
   runStep: { module: RunStepsModule, service: RunStepsService, recordSchema: runStepRecordSchema },
   request: { module: RequestsModule, service: RequestsService, recordSchema: requestRecordSchema },
+  requestForm: {
+    module: RequestFormModule,
+    service: RequestFormService,
+    recordSchema: requestFormRecordSchema,
+  },
 };
