@@ -5,11 +5,13 @@ import { DATABASE, type Database } from '../../src/database/database.js';
 import { InvitesService } from '../../src/invites/invites.service.js';
 import { OrganisationsService } from '../../src/organisations/organisations.service.js';
 import { users } from '../../src/users/users.table.js';
+import { seedDemoActivity } from './demo-activity.js';
 import { seedDemoAppointments } from './demo-appointments.js';
 import { seedDemoClients } from './demo-clients.js';
 import type { DemoContext } from './demo-context.js';
 import { seedDemoEvents } from './demo-events.js';
 import { DEMO_MEMBER, DEMO_OWNER, DEMO_PASSWORD } from './demo-logins.js';
+import { seedDemoPastEvents } from './demo-past-events.js';
 import { seedDemoRequests } from './demo-requests.js';
 
 async function createDemoTeam(application: INestApplication): Promise<DemoContext> {
@@ -34,7 +36,9 @@ export async function seedDemoOrganisation(application: INestApplication): Promi
 
   const context = await createDemoTeam(application);
   const clientIds = await seedDemoClients(context);
+  await seedDemoPastEvents(context, clientIds);
   const eventIds = await seedDemoEvents(context, clientIds);
   await seedDemoAppointments(context, clientIds);
   await seedDemoRequests(context, eventIds);
+  await seedDemoActivity(context, eventIds);
 }
