@@ -8,6 +8,7 @@ import { HealthModule } from './health/health.module.js';
 import { HttpModule } from './http/http.module.js';
 import { InvitesModule } from './invites/invites.module.js';
 import { OrganisationsModule } from './organisations/organisations.module.js';
+import { PasswordResetModule } from './password-reset/password-reset.module.js';
 import { SyncModule } from './sync/sync.module.js';
 import { UsersModule } from './users/users.module.js';
 
@@ -21,6 +22,7 @@ import { UsersModule } from './users/users.module.js';
     HttpModule,
     InvitesModule,
     OrganisationsModule,
+    PasswordResetModule,
     SyncModule,
     UsersModule,
   ],

@@ -89,6 +89,10 @@ export class TestUser {
   }
 }
 
+export function signIn(server, email, password = TEST_PASSWORD) {
+  return request(server.url).post('/auth/sign-in').send({ email, password });
+}
+
 /** Signs up a user who has no organisation. */
 export async function createUser(server, displayName = 'Alex Moreau') {
   const response = await request(server.url)
