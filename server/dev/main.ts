@@ -1,5 +1,6 @@
 import { createApplication } from '../src/create-application.js';
 import { migrateDatabase } from '../src/database/migrate-database.js';
+import { BundledPlaceSearch } from '../src/places/bundled-place-search.js';
 import { consoleMailer } from './console-mailer.js';
 import { requireDatabaseUrl } from './database-url.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/demo-logins.js';
@@ -10,7 +11,7 @@ const databaseUrl = await requireDatabaseUrl();
 const config = createDevelopmentConfig(databaseUrl);
 
 await migrateDatabase(databaseUrl);
-const application = await createApplication({ config, mailer: consoleMailer });
+const application = await createApplication({ config, mailer: consoleMailer, placeSearch: new BundledPlaceSearch() });
 // The browser preview runs on another origin. A phone needs no CORS.
 application.enableCors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, maxAge: 600 });
 application.enableShutdownHooks();

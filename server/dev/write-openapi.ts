@@ -4,12 +4,13 @@ import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { AppModule } from '../src/app.module.js';
 import { resolvePackagePath } from '../src/config/package-path.js';
 import { errorBodySchema } from '../src/http/api-error.js';
+import { BundledPlaceSearch } from '../src/places/bundled-place-search.js';
 import { consoleMailer } from './console-mailer.js';
 import { createDevelopmentConfig } from './development-config.js';
 
 // Preview mode builds the module graph without instantiating providers, so it needs no database.
 const config = createDevelopmentConfig('postgres://unused');
-const rootModule = AppModule.register({ config, mailer: consoleMailer });
+const rootModule = AppModule.register({ config, mailer: consoleMailer, placeSearch: new BundledPlaceSearch() });
 const application = await NestFactory.create(rootModule, { preview: true, logger: ['error'] });
 
 const documentConfig = new DocumentBuilder()

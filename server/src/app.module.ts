@@ -9,6 +9,7 @@ import { HttpModule } from './http/http.module.js';
 import { InvitesModule } from './invites/invites.module.js';
 import { OrganisationsModule } from './organisations/organisations.module.js';
 import { PasswordResetModule } from './password-reset/password-reset.module.js';
+import { PlacesModule } from './places/places.module.js';
 import { SyncModule } from './sync/sync.module.js';
 import { UsersModule } from './users/users.module.js';
 
@@ -23,6 +24,7 @@ import { UsersModule } from './users/users.module.js';
     InvitesModule,
     OrganisationsModule,
     PasswordResetModule,
+    PlacesModule,
     SyncModule,
     UsersModule,
   ],

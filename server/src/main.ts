@@ -1,6 +1,7 @@
 import { environmentSchema, parseEnvironment } from './config/environment.js';
 import { createApplication } from './create-application.js';
 import { createSmtpMailer } from './mail/smtp-mailer.js';
+import { BundledPlaceSearch } from './places/bundled-place-search.js';
 
 const environment = parseEnvironment(environmentSchema);
 
@@ -13,6 +14,7 @@ const application = await createApplication({
     logLevel: 'info',
   },
   mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+  placeSearch: new BundledPlaceSearch(),
 });
 application.enableShutdownHooks();
 await application.listen(environment.PORT);

@@ -6,6 +6,7 @@ import { createTemporaryDatabase } from '../../dev/temporary-database.js';
 import { createApplication } from '../../src/create-application.js';
 import { DATABASE } from '../../src/database/database.js';
 import { rateLimits } from '../../src/rate-limits/rate-limits.table.js';
+import { createFakePlaceSearch } from './fake-place-search.js';
 
 /**
  * Runs the real application on its own database for the tests of one file. The returned object
@@ -34,6 +35,7 @@ export function useTestServer(getDependencies = () => ({})) {
     server.application = await createApplication({
       config: server.config,
       mailer: { send: async (message) => void server.sentMails.push(message) },
+      placeSearch: createFakePlaceSearch(),
       ...getDependencies(),
     });
     await server.application.listen(0, '127.0.0.1');
