@@ -11,7 +11,11 @@ const databaseUrl = await requireDatabaseUrl();
 const config = createDevelopmentConfig(databaseUrl);
 
 await migrateDatabase(databaseUrl);
-const application = await createApplication({ config, mailer: consoleMailer, placeSearch: new BundledPlaceSearch() });
+const application = await createApplication({
+  config,
+  mailer: consoleMailer,
+  placeSearch: new BundledPlaceSearch(),
+});
 // The browser preview runs on another origin. A phone needs no CORS.
 application.enableCors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, maxAge: 600 });
 application.enableShutdownHooks();

@@ -10,7 +10,11 @@ import { createDevelopmentConfig } from './development-config.js';
 
 // Preview mode builds the module graph without instantiating providers, so it needs no database.
 const config = createDevelopmentConfig('postgres://unused');
-const rootModule = AppModule.register({ config, mailer: consoleMailer, placeSearch: new BundledPlaceSearch() });
+const rootModule = AppModule.register({
+  config,
+  mailer: consoleMailer,
+  placeSearch: new BundledPlaceSearch(),
+});
 const application = await NestFactory.create(rootModule, { preview: true, logger: ['error'] });
 
 const documentConfig = new DocumentBuilder()

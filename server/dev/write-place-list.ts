@@ -66,7 +66,10 @@ const [dumpPath] = process.argv.slice(2);
 if (!dumpPath) throw new Error('Usage: npm run generate:places -- <path of cities500.txt>');
 
 const dump = await readFile(dumpPath, 'utf8');
-const lines = dump.trimEnd().split('\n').map(parseCity)
+const lines = dump
+  .trimEnd()
+  .split('\n')
+  .map(parseCity)
   .filter((city) => !EXCLUDED_FEATURE_CODES.includes(city.featureCode))
   .sort((first, second) => second.population - first.population)
   .map((city) => `${JSON.stringify(toPlaceRow(city))}\n`);

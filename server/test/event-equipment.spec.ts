@@ -40,17 +40,32 @@ describe('assignments', () => {
 
 describe('sub-rentals', () => {
   it('stores amounts with two decimals', async () => {
-    const values = { eventId, description: 'Moving head', supplierCost: '80', clientPrice: '140.5' };
+    const values = {
+      eventId,
+      description: 'Moving head',
+      supplierCost: '80',
+      clientPrice: '140.5',
+    };
 
     const subRentalId = await owner.createRecord('subRental', values);
 
-    expect(await owner.findRecord('subRental', subRentalId)).toMatchObject({ supplierCost: '80.00', clientPrice: '140.50' });
+    expect(await owner.findRecord('subRental', subRentalId)).toMatchObject({
+      supplierCost: '80.00',
+      clientPrice: '140.50',
+    });
   });
 
   it('refuses a negative supplier cost', async () => {
-    const result = await pushCreate('subRental', { eventId, description: 'Moving head', supplierCost: '-1.00' });
+    const result = await pushCreate('subRental', {
+      eventId,
+      description: 'Moving head',
+      supplierCost: '-1.00',
+    });
 
-    expect(result).toMatchObject({ statusCode: 400, details: expect.stringContaining('supplierCost') });
+    expect(result).toMatchObject({
+      statusCode: 400,
+      details: expect.stringContaining('supplierCost'),
+    });
   });
 });
 
@@ -89,5 +104,7 @@ it('deletes the assignments, sub-rentals and packing checks of a deleted event',
 
   const { changes } = await owner.pullChanges(cursor);
   const deletedTypes = changes.filter(({ record }) => !record).map(({ entityType }) => entityType);
-  expect(new Set(deletedTypes)).toEqual(new Set(['event', 'assignment', 'subRental', 'packingCheck']));
+  expect(new Set(deletedTypes)).toEqual(
+    new Set(['event', 'assignment', 'subRental', 'packingCheck']),
+  );
 });

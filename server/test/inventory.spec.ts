@@ -27,7 +27,10 @@ describe('equipment items', () => {
       values: { name: 'Subwoofer', quantityOwned },
     });
 
-    expect(result).toMatchObject({ statusCode: 400, details: expect.stringContaining('quantityOwned') });
+    expect(result).toMatchObject({
+      statusCode: 400,
+      details: expect.stringContaining('quantityOwned'),
+    });
   });
 
   it('deletes the pack items, assignments and packing checks of a deleted item', async () => {
@@ -51,7 +54,11 @@ describe('equipment items', () => {
   it('keeps a sub-rental whose linked item is deleted', async () => {
     const eventId = await owner.createEvent();
     const itemId = await owner.createRecord('equipmentItem', { name: 'Subwoofer' });
-    const subRentalId = await owner.createRecord('subRental', { eventId, itemId, description: 'Subwoofer' });
+    const subRentalId = await owner.createRecord('subRental', {
+      eventId,
+      itemId,
+      description: 'Subwoofer',
+    });
 
     await owner.deleteRecord('equipmentItem', itemId);
 
@@ -79,7 +86,11 @@ describe('packs', () => {
     const itemId = await otherOwner.createRecord('equipmentItem', { name: 'Subwoofer' });
     const packId = await owner.createRecord('pack', { name: 'Sound pack' });
 
-    const result = await owner.pushMutation({ entityType: 'packItem', operation: 'create', values: { packId, itemId } });
+    const result = await owner.pushMutation({
+      entityType: 'packItem',
+      operation: 'create',
+      values: { packId, itemId },
+    });
 
     expect(result).toMatchObject({ statusCode: 404, code: 'REFERENCE_NOT_FOUND' });
   });

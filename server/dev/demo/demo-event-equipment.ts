@@ -24,9 +24,29 @@ export async function seedDemoEventEquipment(
   for (const assignment of assignments) await createDemoRecord(context, 'assignment', assignment);
 
   const subRentals = [
-    { eventId: eventIds.martinWedding, description: 'Moving head', supplier: 'City Stage Hire', quantity: 2, supplierCost: '80', clientPrice: '140' },
-    { eventId: eventIds.graduationBall, description: 'Photo booth', supplier: 'Snap and Go', supplierCost: '220', clientPrice: '350' },
-    { eventId: eventIds.charityGala, description: 'Stage deck', supplier: 'City Stage Hire', quantity: 4, supplierCost: '25', clientPrice: '180' },
+    {
+      eventId: eventIds.martinWedding,
+      description: 'Moving head',
+      supplier: 'City Stage Hire',
+      quantity: 2,
+      supplierCost: '80',
+      clientPrice: '140',
+    },
+    {
+      eventId: eventIds.graduationBall,
+      description: 'Photo booth',
+      supplier: 'Snap and Go',
+      supplierCost: '220',
+      clientPrice: '350',
+    },
+    {
+      eventId: eventIds.charityGala,
+      description: 'Stage deck',
+      supplier: 'City Stage Hire',
+      quantity: 4,
+      supplierCost: '25',
+      clientPrice: '180',
+    },
   ];
   for (const subRental of subRentals) await createDemoRecord(context, 'subRental', subRental);
 

@@ -9,7 +9,9 @@ import { seedDemoActivity } from './demo-activity.js';
 import { seedDemoAppointments } from './demo-appointments.js';
 import { seedDemoClients } from './demo-clients.js';
 import type { DemoContext } from './demo-context.js';
+import { seedDemoEventEquipment } from './demo-event-equipment.js';
 import { seedDemoEvents } from './demo-events.js';
+import { seedDemoInventory } from './demo-inventory.js';
 import { DEMO_MEMBER, DEMO_OWNER, DEMO_PASSWORD } from './demo-logins.js';
 import { seedDemoPastEvents } from './demo-past-events.js';
 import { seedDemoRequests } from './demo-requests.js';
@@ -38,6 +40,7 @@ export async function seedDemoOrganisation(application: INestApplication): Promi
   const clientIds = await seedDemoClients(context);
   await seedDemoPastEvents(context, clientIds);
   const eventIds = await seedDemoEvents(context, clientIds);
+  await seedDemoEventEquipment(context, eventIds, await seedDemoInventory(context));
   await seedDemoAppointments(context, clientIds);
   await seedDemoRequests(context, eventIds);
   await seedDemoActivity(context, eventIds);

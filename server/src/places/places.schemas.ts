@@ -5,7 +5,9 @@ function createDegreesSchema(maxDegrees: number) {
   const message = `Enter degrees from -${maxDegrees} to ${maxDegrees}.`;
   const degreesSchema = z.coerce.number(message).min(-maxDegrees, message).max(maxDegrees, message);
   // An empty query parameter would otherwise be coerced to 0.
-  return z.preprocess((value) => (value === '' ? undefined : value), degreesSchema.optional()).optional();
+  return z
+    .preprocess((value) => (value === '' ? undefined : value), degreesSchema.optional())
+    .optional();
 }
 
 export const placeQuerySchema = z
