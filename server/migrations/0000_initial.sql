@@ -1,4 +1,5 @@
 CREATE TYPE "public"."appointment_kind" AS ENUM('prospecting', 'other');--> statement-breakpoint
+CREATE TYPE "public"."attachment_type" AS ENUM('contract', 'rider', 'other');--> statement-breakpoint
 CREATE TYPE "public"."packing_stage" AS ENUM('loaded', 'returned');--> statement-breakpoint
 CREATE TYPE "public"."event_status" AS ENUM('inquiry', 'quoted', 'confirmed', 'completed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('owner', 'member');--> statement-breakpoint
@@ -37,6 +38,20 @@ CREATE TABLE "appointments" (
 	"location" text NOT NULL,
 	"notes" text NOT NULL,
 	CONSTRAINT "appointments_end_after_start" CHECK ("appointments"."end" > "appointments"."start")
+);
+--> statement-breakpoint
+CREATE TABLE "attachments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"event_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"type" "attachment_type" NOT NULL,
+	"storage_key" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"shared_with_client" boolean NOT NULL,
+	"uploaded_by" uuid NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "password_reset_tokens" (
@@ -254,6 +269,26 @@ CREATE TABLE "run_steps" (
 	"note" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "share_access_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"share_page_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "share_pages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"event_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"pin_hash" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"failed_attempts" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "share_pages_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "mutation_results" (
 	"user_id" uuid NOT NULL,
 	"mutation_id" uuid NOT NULL,
@@ -275,6 +310,8 @@ ALTER TABLE "activities" ADD CONSTRAINT "activities_org_id_organisations_id_fk" 
 ALTER TABLE "activity_read_markers" ADD CONSTRAINT "activity_read_markers_user_id_memberships_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."memberships"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_reset_tokens" ADD CONSTRAINT "password_reset_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -311,10 +348,15 @@ ALTER TABLE "requests" ADD CONSTRAINT "requests_event_id_events_id_fk" FOREIGN K
 ALTER TABLE "record_revisions" ADD CONSTRAINT "record_revisions_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD CONSTRAINT "run_steps_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "run_steps" ADD CONSTRAINT "run_steps_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_access_tokens" ADD CONSTRAINT "share_access_tokens_share_page_id_share_pages_id_fk" FOREIGN KEY ("share_page_id") REFERENCES "public"."share_pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_pages" ADD CONSTRAINT "share_pages_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_pages" ADD CONSTRAINT "share_pages_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutation_results" ADD CONSTRAINT "mutation_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activities_org_id_sequence_index" ON "activities" USING btree ("org_id","sequence");--> statement-breakpoint
 CREATE INDEX "appointments_org_id_start_index" ON "appointments" USING btree ("org_id","start");--> statement-breakpoint
 CREATE INDEX "appointments_client_id_index" ON "appointments" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "attachments_org_id_index" ON "attachments" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "attachments_event_id_index" ON "attachments" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "password_reset_tokens_user_id_index" ON "password_reset_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "clients_org_id_index" ON "clients" USING btree ("org_id");--> statement-breakpoint
@@ -346,4 +388,8 @@ CREATE INDEX "requests_org_id_index" ON "requests" USING btree ("org_id");--> st
 CREATE INDEX "requests_event_id_index" ON "requests" USING btree ("event_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "record_revisions_org_id_revision_index" ON "record_revisions" USING btree ("org_id","revision");--> statement-breakpoint
 CREATE INDEX "run_steps_org_id_index" ON "run_steps" USING btree ("org_id");--> statement-breakpoint
-CREATE INDEX "run_steps_event_id_index" ON "run_steps" USING btree ("event_id");
+CREATE INDEX "run_steps_event_id_index" ON "run_steps" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "share_access_tokens_share_page_id_index" ON "share_access_tokens" USING btree ("share_page_id");--> statement-breakpoint
+CREATE INDEX "share_pages_org_id_index" ON "share_pages" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "share_pages_event_id_index" ON "share_pages" USING btree ("event_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "share_pages_one_active_per_event" ON "share_pages" USING btree ("event_id") WHERE "share_pages"."active";

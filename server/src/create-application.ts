@@ -8,6 +8,9 @@ import type { ApplicationDependencies } from './dependencies.module.js';
 import { servePageAssets } from './pages/serve-page-assets.js';
 
 const MAX_JSON_BODY_BYTES = 5_000_000;
+// Node's default of 5 minutes per request would end a slow upload that is still moving.
+const REQUEST_TIMEOUT_MS = 3 * 60 * 60 * 1000;
+const IDLE_SOCKET_TIMEOUT_MS = 2 * 60 * 1000;
 
 export async function createApplication(
   dependencies: ApplicationDependencies,
@@ -22,5 +25,7 @@ export async function createApplication(
   application.use(compression({ level: 1 }));
   application.useBodyParser('json', { limit: MAX_JSON_BODY_BYTES });
   servePageAssets(application);
+  application.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
+  application.getHttpServer().timeout = IDLE_SOCKET_TIMEOUT_MS;
   return application;
 }

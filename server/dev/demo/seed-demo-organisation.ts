@@ -12,6 +12,7 @@ import type { DemoContext } from './demo-context.js';
 import { seedDemoEventEquipment } from './demo-event-equipment.js';
 import { seedDemoEvents } from './demo-events.js';
 import { seedDemoInventory } from './demo-inventory.js';
+import { seedDemoFiles } from './demo-files.js';
 import { DEMO_MEMBER, DEMO_OWNER, DEMO_PASSWORD } from './demo-logins.js';
 import { seedDemoPastEvents } from './demo-past-events.js';
 import { seedDemoRequests } from './demo-requests.js';
@@ -43,5 +44,6 @@ export async function seedDemoOrganisation(application: INestApplication): Promi
   await seedDemoEventEquipment(context, eventIds, await seedDemoInventory(context));
   await seedDemoAppointments(context, clientIds);
   await seedDemoRequests(context, eventIds);
+  await seedDemoFiles(context, eventIds);
   await seedDemoActivity(context, eventIds);
 }

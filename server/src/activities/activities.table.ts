@@ -3,7 +3,7 @@ import { timestampColumn } from '../database/columns.js';
 import { organisationIdColumn } from '../organisations/organisations.table.js';
 import type { EntityType } from '../revisions/entity-type.js';
 
-export const ACTIVITY_ACTIONS = ['create', 'update', 'delete', 'conflict'] as const;
+export const ACTIVITY_ACTIONS = ['create', 'update', 'delete', 'conflict', 'lock'] as const;
 
 export type ActivityAction = (typeof ACTIVITY_ACTIONS)[number];
 

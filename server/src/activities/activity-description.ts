@@ -12,6 +12,13 @@ type DescribedActivity = Pick<
 
 type Describer = (activity: DescribedActivity, currency: string) => string;
 
+function describeCreate({ actorId, entityType }: DescribedActivity): string {
+  if (entityType === 'attachment') return 'uploaded this file';
+  return actorId === null
+    ? `sent this ${entityType} through your form`
+    : `added this ${entityType}`;
+}
+
 function describeUpdate({ changes, createdAt }: DescribedActivity, currency: string): string {
   const phrases = describeFieldChanges(changes, { currency, createdAt });
   if (phrases.length <= MAX_LISTED_CHANGE_COUNT + 1) return LIST_FORMAT.format(phrases);
@@ -27,11 +34,11 @@ function describeConflict({ changes }: DescribedActivity): string {
 }
 
 const DESCRIBERS: Record<ActivityAction, Describer> = {
-  create: ({ actorId, entityType }) =>
-    actorId === null ? `sent this ${entityType} through your form` : `added this ${entityType}`,
+  create: describeCreate,
   update: describeUpdate,
   delete: ({ entityType }) => `deleted this ${entityType}`,
   conflict: describeConflict,
+  lock: () => 'entered a wrong PIN 5 times, which locked the share page',
 };
 
 /**

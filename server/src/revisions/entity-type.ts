@@ -1,6 +1,7 @@
 export const ENTITY_TYPES = [
   'appointment',
   'assignment',
+  'attachment',
   'client',
   'dashboardLayout',
   'equipmentItem',
@@ -14,6 +15,7 @@ export const ENTITY_TYPES = [
   'request',
   'requestForm',
   'runStep',
+  'sharePage',
   'subRental',
 ] as const;
 

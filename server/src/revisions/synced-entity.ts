@@ -8,7 +8,7 @@ export type FieldValues = Record<string, unknown>;
 
 export type Operation = 'create' | 'update' | 'delete';
 
-/** A table built with `createSyncedColumns`. Each row is sent to devices whole. */
+/** A table built with `createSyncedColumns`. Each row is sent to devices whole, unless the entity has `findRecords`. */
 export type SyncedTable = PgTable & { id: PgColumn; orgId: PgColumn; updatedAt: PgColumn };
 
 /** A field that holds another record's id. That record must belong to the same organisation. */

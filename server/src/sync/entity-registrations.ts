@@ -3,6 +3,9 @@ import type { z } from 'zod';
 import { AppointmentsModule } from '../appointments/appointments.module.js';
 import { appointmentRecordSchema } from '../appointments/appointments.schemas.js';
 import { AppointmentsService } from '../appointments/appointments.service.js';
+import { AttachmentsModule } from '../attachments/attachments.module.js';
+import { attachmentRecordSchema } from '../attachments/attachments.schemas.js';
+import { AttachmentsService } from '../attachments/attachments.service.js';
 import { ClientsModule } from '../clients/clients.module.js';
 import { clientRecordSchema } from '../clients/clients.schemas.js';
 import { ClientsService } from '../clients/clients.service.js';
@@ -50,6 +53,9 @@ import type { SyncedEntity } from '../revisions/synced-entity.js';
 import { RunStepsModule } from '../run-steps/run-steps.module.js';
 import { runStepRecordSchema } from '../run-steps/run-steps.schemas.js';
 import { RunStepsService } from '../run-steps/run-steps.service.js';
+import { SharePagesModule } from '../share-pages/share-pages.module.js';
+import { sharePageRecordSchema } from '../share-pages/share-pages.schemas.js';
+import { SharePagesService } from '../share-pages/share-pages.service.js';
 
 interface EntityRegistration {
   module: Type;
@@ -67,6 +73,11 @@ export const ENTITY_REGISTRATIONS: Record<EntityType, EntityRegistration> = {
     module: AppointmentsModule,
     service: AppointmentsService,
     recordSchema: appointmentRecordSchema,
+  },
+  attachment: {
+    module: AttachmentsModule,
+    service: AttachmentsService,
+    recordSchema: attachmentRecordSchema,
   },
   client: { module: ClientsModule, service: ClientsService, recordSchema: clientRecordSchema },
   dashboardLayout: {
@@ -105,6 +116,11 @@ export const ENTITY_REGISTRATIONS: Record<EntityType, EntityRegistration> = {
     module: EventEquipmentModule,
     service: PackingChecksService,
     recordSchema: packingCheckRecordSchema,
+  },
+  sharePage: {
+    module: SharePagesModule,
+    service: SharePagesService,
+    recordSchema: sharePageRecordSchema,
   },
   subRental: {
     module: EventEquipmentModule,

@@ -39,8 +39,8 @@ export class EntityRegistry {
   ): Promise<FieldValues[]> {
     const entity = this.entities.find((candidate) => candidate.entityType === entityType);
     if (!entity) throw new Error(`entityType ${entityType} is not registered`);
-    return isWritable(entity)
-      ? executor.select().from(entity.table).where(isOneOfIds(entity.table.id, ids))
-      : entity.findRecords(executor, ids);
+    return 'findRecords' in entity
+      ? entity.findRecords(executor, ids)
+      : executor.select().from(entity.table).where(isOneOfIds(entity.table.id, ids));
   }
 }

@@ -1,0 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
+/** Sends a multipart upload, and returns the pending request. */
+export function uploadFile(user, eventId, { content = 'Signed by both parties', ...fields } = {}) {
+  return user.http
+    .post(`/events/${eventId}/attachments`)
+    .field({ id: randomUUID(), fileName: 'Contract.pdf', type: 'contract', ...fields })
+    .attach('file', Buffer.from(content), 'upload');
+}
+
+/** Uploads a file that must be accepted, and returns the attachment. */
+export async function createAttachment(user, eventId, fields = {}) {
+  const response = await uploadFile(user, eventId, fields).expect(201);
+  return response.body;
+}
