@@ -14,8 +14,10 @@ import { seedDemoEvents } from './demo-events.js';
 import { seedDemoInventory } from './demo-inventory.js';
 import { seedDemoFiles } from './demo-files.js';
 import { DEMO_MEMBER, DEMO_OWNER, DEMO_PASSWORD } from './demo-logins.js';
+import { seedDemoMusic } from './demo-music.js';
 import { seedDemoPastEvents } from './demo-past-events.js';
 import { seedDemoRequests } from './demo-requests.js';
+import { seedDemoRunningOrders } from './demo-running-orders.js';
 
 async function createDemoTeam(application: INestApplication): Promise<DemoContext> {
   const auth = application.get(AuthService);
@@ -42,6 +44,8 @@ export async function seedDemoOrganisation(application: INestApplication): Promi
   await seedDemoPastEvents(context, clientIds);
   const eventIds = await seedDemoEvents(context, clientIds);
   await seedDemoEventEquipment(context, eventIds, await seedDemoInventory(context));
+  await seedDemoRunningOrders(context, eventIds);
+  await seedDemoMusic(context, eventIds);
   await seedDemoAppointments(context, clientIds);
   await seedDemoRequests(context, eventIds);
   await seedDemoFiles(context, eventIds);

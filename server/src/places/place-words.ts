@@ -1,3 +1,5 @@
+import { foldText } from '../text/fold-text.js';
+
 const ABBREVIATIONS = new Map([
   ['saint', 'st'],
   ['sainte', 'ste'],
@@ -8,8 +10,7 @@ const ABBREVIATIONS = new Map([
 
 /** Splits text into lower-case words without accents. Numbers, such as postcodes, are dropped. */
 export function splitPlaceWords(text: string): string[] {
-  const foldedText = text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
-  return foldedText.match(/\p{L}+/gu) ?? [];
+  return foldText(text).match(/\p{L}+/gu) ?? [];
 }
 
 export function abbreviateWord(word: string): string {

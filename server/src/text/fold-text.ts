@@ -1,0 +1,4 @@
+/** Returns `text` in lower case and without accents. */
+export function foldText(text: string): string {
+  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+}
