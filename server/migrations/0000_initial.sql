@@ -5,6 +5,7 @@ CREATE TYPE "public"."event_status" AS ENUM('inquiry', 'quoted', 'confirmed', 'c
 CREATE TYPE "public"."role" AS ENUM('owner', 'member');--> statement-breakpoint
 CREATE TYPE "public"."music_kind" AS ENUM('track', 'artist');--> statement-breakpoint
 CREATE TYPE "public"."music_list" AS ENUM('wanted', 'avoid');--> statement-breakpoint
+CREATE TYPE "public"."platform" AS ENUM('android', 'ios');--> statement-breakpoint
 CREATE TYPE "public"."request_status" AS ENUM('new', 'in_progress', 'converted', 'declined');--> statement-breakpoint
 CREATE TABLE "activities" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -207,6 +208,13 @@ CREATE TABLE "music_entries" (
 	"played" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"platform" "platform" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "organisations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -342,6 +350,8 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_organisations_id_fk
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "music_entries" ADD CONSTRAINT "music_entries_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "music_entries" ADD CONSTRAINT "music_entries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "request_forms" ADD CONSTRAINT "request_forms_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -384,6 +394,7 @@ CREATE INDEX "invites_org_id_index" ON "invites" USING btree ("org_id");--> stat
 CREATE INDEX "memberships_org_id_index" ON "memberships" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "music_entries_org_id_index" ON "music_entries" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "music_entries_identity" ON "music_entries" USING btree ("event_id","kind",md5(lower(regexp_replace(normalize(coalesce("artist", ''), NFKD), '[\u0300-\u036f\s]', '', 'g'))),md5(lower(regexp_replace(normalize(coalesce("title", ''), NFKD), '[\u0300-\u036f\s]', '', 'g'))));--> statement-breakpoint
+CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "requests_org_id_index" ON "requests" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "requests_event_id_index" ON "requests" USING btree ("event_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "record_revisions_org_id_revision_index" ON "record_revisions" USING btree ("org_id","revision");--> statement-breakpoint

@@ -7,6 +7,7 @@ import { DependenciesModule, type ApplicationDependencies } from './dependencies
 import { HealthModule } from './health/health.module.js';
 import { HttpModule } from './http/http.module.js';
 import { InvitesModule } from './invites/invites.module.js';
+import { LiveModule } from './live/live.module.js';
 import { MusicCatalogueModule } from './music-catalogue/music-catalogue.module.js';
 import { OrganisationsModule } from './organisations/organisations.module.js';
 import { PasswordResetModule } from './password-reset/password-reset.module.js';
@@ -23,6 +24,7 @@ import { UsersModule } from './users/users.module.js';
     HealthModule,
     HttpModule,
     InvitesModule,
+    LiveModule,
     MusicCatalogueModule,
     OrganisationsModule,
     PasswordResetModule,

@@ -1,5 +1,6 @@
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { WsAdapter } from '@nestjs/platform-ws';
 import compression from 'compression';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
@@ -21,6 +22,7 @@ export async function createApplication(
   );
   application.useLogger(application.get(Logger));
   application.set('trust proxy', dependencies.config.trustedProxyCount);
+  application.useWebSocketAdapter(new WsAdapter(application));
   application.use(helmet());
   application.use(compression({ level: 1 }));
   application.useBodyParser('json', { limit: MAX_JSON_BODY_BYTES });

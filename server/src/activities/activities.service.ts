@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { QueryExecutor } from '../database/database.js';
 import type { Author } from '../revisions/write-context.js';
-import { activities, type NewActivity } from './activities.table.js';
+import { activities, type Activity, type NewActivity } from './activities.table.js';
 
 @Injectable()
 export class ActivitiesService {
@@ -9,10 +9,11 @@ export class ActivitiesService {
     transaction: QueryExecutor,
     { orgId, userId }: Author,
     newActivities: NewActivity[],
-  ): Promise<void> {
-    if (newActivities.length === 0) return;
-    await transaction
+  ): Promise<Activity[]> {
+    if (newActivities.length === 0) return [];
+    return transaction
       .insert(activities)
-      .values(newActivities.map((activity) => ({ orgId, actorId: userId, ...activity })));
+      .values(newActivities.map((activity) => ({ orgId, actorId: userId, ...activity })))
+      .returning();
   }
 }

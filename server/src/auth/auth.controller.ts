@@ -48,7 +48,7 @@ export class AuthController {
   @HttpCode(204)
   @ApiNoContentResponse()
   signOut(@CurrentCaller() caller: Caller) {
-    return this.sessions.deleteSession(caller.sessionId);
+    return this.sessions.deleteSession(caller);
   }
 
   @Post('verify-password')

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { InjectDatabase, type Database, type QueryExecutor } from '../database/database.js';
 import { ApiError } from '../http/api-error.js';
+import { publishSignal } from '../live/signals.js';
 import { memberships } from '../memberships/memberships.table.js';
 import { generateToken, hashToken } from '../security/secrets.js';
 import type { Caller } from './caller.js';
@@ -23,8 +24,9 @@ export class SessionsService {
     return token;
   }
 
-  async deleteSession(sessionId: string): Promise<void> {
+  async deleteSession({ sessionId, userId }: Caller): Promise<void> {
     await this.database.delete(sessions).where(eq(sessions.id, sessionId));
+    await publishSignal(this.database, { type: 'sessionsEnded', userId });
   }
 
   async deleteUserSessions(
@@ -34,11 +36,13 @@ export class SessionsService {
   ): Promise<void> {
     const isNotKept = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
     await executor.delete(sessions).where(and(eq(sessions.userId, userId), isNotKept));
+    await publishSignal(executor, { type: 'sessionsEnded', userId });
   }
 
   /** Makes each of the user's tokens answer 401 with the code `MEMBERSHIP_ENDED`. */
   async markMembershipEnded(executor: QueryExecutor, userId: string): Promise<void> {
     await executor.update(sessions).set({ userId: null }).where(eq(sessions.userId, userId));
+    await publishSignal(executor, { type: 'sessionsEnded', userId });
   }
 
   /** Resolves an `Authorization` header, and extends the session at most once a day. */
