@@ -139,6 +139,9 @@ main.content {
   box-shadow: 0 8px 30px rgb(17 24 39 / 12%);
   text-align: center;
 }
+.dialog-card > :is(h1, p) {
+  text-wrap: balance;
+}
 .dialog-card > .form,
 .dialog-card > .button {
   margin-top: 0.5rem;
@@ -197,6 +200,7 @@ main.content {
   background: var(--surface);
   color: inherit;
   font: inherit;
+  outline-offset: -1px;
 }
 .field textarea {
   resize: vertical;
