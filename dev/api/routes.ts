@@ -1,0 +1,8 @@
+import { accountRoutes } from './account-routes';
+import type { Routes } from './route';
+import { syncRoutes } from './sync-routes';
+
+export const ROUTES: Routes = {
+  ...accountRoutes,
+  ...syncRoutes,
+};

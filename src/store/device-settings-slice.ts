@@ -1,0 +1,22 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+/** A user's choices that describe this phone, and so are never synced. Each has a default. */
+export const deviceSettingsSchema = z.object({
+  contactsSyncEnabled: z.boolean().default(false),
+});
+
+export type DeviceSettings = z.output<typeof deviceSettingsSchema>;
+
+export const deviceSettingsSlice = createSlice({
+  name: 'deviceSettings',
+  initialState: deviceSettingsSchema.parse({}),
+  reducers: {
+    deviceSettingsChanged: (state, { payload }: PayloadAction<Partial<DeviceSettings>>) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+});
+
+export const { deviceSettingsChanged } = deviceSettingsSlice.actions;

@@ -1,0 +1,63 @@
+import type { EntityType } from '@/services/api/records';
+import type { KeyValuePair } from '@/services/device/key-value-store';
+import type { CacheState } from '@/store/cache-slice';
+import type { RecordTables, Shard } from '@/store/record-tables';
+import type { ScopedStorage } from './scoped-storage';
+
+// The keys are `<entityType>/<shardKey>`, plus the cursor's. The cursor is always written last,
+// so after an interruption the shards are at least as new as it, and the next pull completes them.
+
+const CURSOR_KEY = 'cursor';
+
+function listShards(tables: RecordTables): Map<string, Shard> {
+  return new Map(
+    Object.entries(tables).flatMap(([entityType, table]) =>
+      Object.entries(table).map(
+        ([shardKey, shard]) => [`${entityType}/${shardKey}`, shard] as const,
+      ),
+    ),
+  );
+}
+
+/** An unreadable shard is left out, and the null cursor makes the next pull restore it. */
+export async function readCache(storage: ScopedStorage): Promise<CacheState> {
+  const tables: Partial<Record<EntityType, Record<string, Shard>>> = {};
+  let cursor: string | null = null;
+  let isIntact = true;
+
+  for (const [key, value] of await storage.readAll()) {
+    if (key === CURSOR_KEY) {
+      cursor = value;
+      continue;
+    }
+    const [entityType, shardKey] = key.split('/') as [EntityType, string];
+    try {
+      (tables[entityType] ??= {})[shardKey] = JSON.parse(value) as Shard;
+    } catch {
+      isIntact = false;
+    }
+  }
+  return { tables, cursor: isIntact ? cursor : null };
+}
+
+/** Writes the shards of `cache` that differ from those of `storedTables`. */
+export async function writeCacheChanges(
+  storage: ScopedStorage,
+  cache: CacheState,
+  storedTables: RecordTables,
+): Promise<void> {
+  const storedShards = listShards(storedTables);
+  const changedShards = [...listShards(cache.tables)]
+    .filter(([key, shard]) => shard !== storedShards.get(key))
+    .map(([key, shard]): KeyValuePair => [key, JSON.stringify(shard)]);
+  await storage.write(changedShards);
+  if (cache.cursor !== null) await storage.write([[CURSOR_KEY, cache.cursor]]);
+}
+
+export async function replaceCache(storage: ScopedStorage, cache: CacheState): Promise<void> {
+  await storage.remove([CURSOR_KEY]);
+  const shards = listShards(cache.tables);
+  const storedKeys = await storage.listKeys();
+  await storage.remove(storedKeys.filter((key) => !shards.has(key)));
+  await writeCacheChanges(storage, cache, {});
+}

@@ -1,0 +1,116 @@
+import type { MutationResult } from '@/services/api/generated';
+import { outboxChanged, type OutboxEntry } from '@/store/outbox-slice';
+import type { AppStore } from '@/store/store';
+import { selectRefusedEntries } from '@/store/sync-selectors';
+import { isEmptyUpdate, type MutationDraft } from './mutation-drafts';
+import type { ScopedStorage } from './scoped-storage';
+
+interface OutboxDependencies {
+  store: AppStore;
+  storage: ScopedStorage;
+  generateId: () => string;
+  onEnqueued: () => void;
+}
+
+/** Returns the refused entries that failed because the create in `entry` did, at any depth. */
+export function findDependentEntries(
+  refusedEntries: OutboxEntry[],
+  entry: OutboxEntry,
+): OutboxEntry[] {
+  if (entry.mutation.operation !== 'create') return [];
+  const missingIds = new Set<unknown>([entry.mutation.entityId]);
+  const dependentEntries: OutboxEntry[] = [];
+  for (const candidate of refusedEntries) {
+    if (candidate.sequence <= entry.sequence) continue;
+    const { entityId, operation, values = {} } = candidate.mutation;
+    if (![entityId, ...Object.values(values)].some((value) => missingIds.has(value))) continue;
+    dependentEntries.push(candidate);
+    if (operation === 'create') missingIds.add(entityId);
+  }
+  return dependentEntries;
+}
+
+/** The mutations that the cache does not contain yet. Each change reaches disk before the store. */
+export class Outbox {
+  private nextSequence = 1;
+
+  constructor(private readonly dependencies: OutboxDependencies) {}
+
+  async load(): Promise<void> {
+    const pairs = await this.dependencies.storage.readAll();
+    const entries = pairs.map(([, value]) => JSON.parse(value) as OutboxEntry);
+    this.nextSequence = entries.reduce((next, entry) => Math.max(next, entry.sequence + 1), 1);
+    this.dependencies.store.dispatch(outboxChanged({ entries }));
+  }
+
+  /** Resolves once the mutations are on disk, and rejects with a `StorageError` if they are not. */
+  async enqueueMutations(drafts: MutationDraft[]): Promise<void> {
+    await this.replaceEntries([], drafts);
+  }
+
+  /** Enqueues a refused mutation, or its correction, under a new id, followed by its dependents. */
+  async retryMutation(
+    entry: OutboxEntry,
+    corrections: MutationDraft[] = [entry.mutation],
+  ): Promise<void> {
+    const dependentEntries = this.findDependents(entry);
+    await this.replaceEntries(
+      [entry, ...dependentEntries],
+      [...corrections, ...dependentEntries.map(({ mutation }) => mutation)],
+    );
+  }
+
+  /** Removes a refused mutation and its dependents. */
+  async discardMutation(entry: OutboxEntry): Promise<void> {
+    await this.replaceEntries([entry, ...this.findDependents(entry)], []);
+  }
+
+  /** Only refusals are stored. After a restart an acknowledged mutation is sent again, to no effect. */
+  async recordResults(sentEntries: OutboxEntry[], results: MutationResult[]): Promise<void> {
+    const resultsById = new Map(results.map((result) => [result.mutationId, result]));
+    const entries = sentEntries.map((entry): OutboxEntry => {
+      const result = resultsById.get(entry.mutation.id);
+      if (!result) throw new Error(`Push response has no result for mutation ${entry.mutation.id}`);
+      return result.statusCode === 200
+        ? { ...entry, status: 'acknowledged' }
+        : { ...entry, status: 'refused', refusalMessage: result.message };
+    });
+    await this.writeEntries(entries.filter((entry) => entry.status === 'refused'));
+    this.dependencies.store.dispatch(outboxChanged({ entries }));
+  }
+
+  removeFromDisk(entries: OutboxEntry[]): Promise<void> {
+    return this.dependencies.storage.remove(entries.map((entry) => String(entry.sequence)));
+  }
+
+  private findDependents(entry: OutboxEntry): OutboxEntry[] {
+    return findDependentEntries(selectRefusedEntries(this.dependencies.store.getState()), entry);
+  }
+
+  private async replaceEntries(
+    removedEntries: OutboxEntry[],
+    drafts: MutationDraft[],
+  ): Promise<void> {
+    const { store, generateId, onEnqueued } = this.dependencies;
+    const updatedAt = new Date().toISOString();
+    const entries = drafts
+      .filter((draft) => !isEmptyUpdate(draft))
+      .map((draft): OutboxEntry => ({
+        sequence: this.nextSequence++,
+        mutation: { ...draft, id: generateId(), updatedAt },
+        status: 'pending',
+      }));
+
+    await this.writeEntries(entries);
+    await this.removeFromDisk(removedEntries);
+    const removedMutationIds = removedEntries.map((entry) => entry.mutation.id);
+    store.dispatch(outboxChanged({ entries, removedMutationIds }));
+    if (entries.length > 0) onEnqueued();
+  }
+
+  private writeEntries(entries: OutboxEntry[]): Promise<void> {
+    return this.dependencies.storage.write(
+      entries.map((entry) => [String(entry.sequence), JSON.stringify(entry)]),
+    );
+  }
+}

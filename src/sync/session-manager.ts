@@ -1,0 +1,113 @@
+import { createApiClient, type ApiClient, type ApiConnection } from '@/services/api/api-client';
+import { signOut, type ErrorBody, type Session, type User } from '@/services/api/generated';
+import type { SecureStore } from '@/services/device/secure-store';
+import { ObservableValue } from '@/utils/observable-value';
+import { readStoredSession, removeStoredSession, writeStoredSession } from './stored-session';
+import { createWorkspaceStorage, Workspace, type WorkspaceServices } from './workspace';
+
+export interface SessionServices extends WorkspaceServices {
+  api: ApiConnection;
+  secureStore: SecureStore;
+}
+
+export interface SignedInState extends Session {
+  status: 'signedIn';
+  client: ApiClient;
+  /** Undefined until the user has an organisation. */
+  workspace?: Workspace;
+}
+
+export type SessionState =
+  | { status: 'loading' }
+  | { status: 'failed'; error: unknown }
+  /** `notice` tells the user why the server ended their session. */
+  | { status: 'signedOut'; notice?: string }
+  | SignedInState;
+
+/** Owns the token, and creates and stops the workspace that belongs to it. */
+export class SessionManager {
+  readonly state = new ObservableValue<SessionState>({ status: 'loading' });
+  /** For the routes that need no token. */
+  readonly publicClient: ApiClient;
+  private abortController = new AbortController();
+
+  constructor(private readonly services: SessionServices) {
+    this.publicClient = createApiClient(services.api);
+  }
+
+  /** Resumes the stored session, without a request. */
+  async restoreSession(): Promise<void> {
+    try {
+      const session = await readStoredSession(this.services.secureStore);
+      if (session) await this.openSession(session);
+      else this.state.setValue({ status: 'signedOut' });
+    } catch (error) {
+      this.state.setValue({ status: 'failed', error });
+    }
+  }
+
+  async startSession(session: Session): Promise<void> {
+    await writeStoredSession(this.services.secureStore, session);
+    await this.openSession(session);
+  }
+
+  /** Stores a changed profile, and opens the workspace when the user has joined an organisation. */
+  async updateUser(user: User): Promise<void> {
+    const state = this.state.getValue();
+    if (state.status !== 'signedIn') return;
+    const session = { token: state.token, user };
+    if (user.orgId !== state.user.orgId) return this.startSession(session);
+    await writeStoredSession(this.services.secureStore, session);
+    this.state.setValue({ ...state, user });
+  }
+
+  /** Removes the user's data from the phone, including unsent changes. Works offline. */
+  async signOut(): Promise<void> {
+    const state = this.state.getValue();
+    if (state.status !== 'signedIn') return;
+    await this.endSession();
+    await this.clearUserData(state.user);
+    // Without a connection the token stays valid on the server until it expires.
+    signOut({ client: this.publicClient, auth: state.token }).catch(() => undefined);
+  }
+
+  /** Cancels requests, timers and storage writes. The stored session stays. */
+  stop(): void {
+    this.abortController.abort();
+  }
+
+  private async openSession({ token, user }: Session): Promise<void> {
+    this.stop();
+    this.abortController = new AbortController();
+    const { signal } = this.abortController;
+    const client = createApiClient(this.services.api, {
+      token,
+      signal,
+      onUnauthenticated: (refusal) => {
+        if (!signal.aborted) void this.handleUnauthenticated(user, refusal);
+      },
+    });
+    const workspace = user.orgId
+      ? new Workspace(this.services, { userId: user.id, orgId: user.orgId }, client, signal)
+      : undefined;
+    await workspace?.open();
+    if (!signal.aborted)
+      this.state.setValue({ status: 'signedIn', token, user, client, workspace });
+  }
+
+  /** The outbox stays for the user's next sign-in, unless they lost access to the organisation. */
+  private async handleUnauthenticated(user: User, refusal: ErrorBody): Promise<void> {
+    await this.endSession(refusal.message);
+    if (refusal.code === 'MEMBERSHIP_ENDED') await this.clearUserData(user);
+  }
+
+  private async endSession(notice?: string): Promise<void> {
+    this.stop();
+    await removeStoredSession(this.services.secureStore);
+    this.state.setValue({ status: 'signedOut', notice });
+  }
+
+  private async clearUserData({ id: userId, orgId }: User): Promise<void> {
+    if (orgId) await createWorkspaceStorage(this.services.keyValueStore, { userId, orgId }).clear();
+  }
+}

@@ -1,0 +1,39 @@
+export function compareStrings(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+/** Returns a sorted copy. `getKey` runs once per item. */
+export function sortByKey<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
+  return items
+    .map((item) => ({ item, key: getKey(item) }))
+    .sort((first, second) => compareStrings(first.key, second.key))
+    .map(({ item }) => item);
+}
+
+/** Groups in order of first appearance. Hermes has no `Map.groupBy`. */
+export function groupByKey<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Caches `compute` per object. Records are immutable, so a result lasts until the next edit. */
+export function memoiseByObject<Key extends object, Result>(
+  compute: (key: Key) => Result,
+): (key: Key) => Result {
+  const results = new WeakMap<Key, Result>();
+  return (key) => {
+    const result = results.get(key) ?? compute(key);
+    results.set(key, result);
+    return result;
+  };
+}

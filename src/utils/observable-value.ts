@@ -1,0 +1,18 @@
+/** A value outside React that `useSyncExternalStore` can read. */
+export class ObservableValue<Value> {
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private value: Value) {}
+
+  readonly getValue = (): Value => this.value;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  setValue(value: Value): void {
+    this.value = value;
+    for (const listener of [...this.listeners]) listener();
+  }
+}

@@ -1,0 +1,18 @@
+/** Formats `1 event` or `3 events`. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the parts that have text, as in `Léa Martin · 18:00`. */
+export function joinDetails(parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function getInitials(name: string): string {
+  const initials = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0] ?? '');
+  const [first = '', ...others] = initials;
+  return (first + (others.at(-1) ?? '')).toUpperCase();
+}
