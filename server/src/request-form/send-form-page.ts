@@ -27,7 +27,7 @@ const FIELDS = [
     label: 'Message',
     type: 'textarea',
     maxLength: MAX_MESSAGE_LENGTH,
-    hint: 'The venue, the number of guests, the music you love.',
+    hint: 'The venue, the guests, the music you love.',
   },
 ] as const;
 
