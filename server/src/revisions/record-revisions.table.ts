@@ -38,4 +38,4 @@ export const recordRevisions = pgTable(
   ],
 );
 
-export type RecordRevision = typeof recordRevisions.$inferSelect;
+export type RecordRevision = Omit<typeof recordRevisions.$inferSelect, 'entityType' | 'revision'>;

@@ -1,11 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql } from 'drizzle-orm';
-import { isOneOfIds } from '../database/conditions.js';
+import { sql } from 'drizzle-orm';
 import type { EntityType } from './entity-type.js';
-import { recordRevisions, type Edit, type RecordRevision } from './record-revisions.table.js';
+import type { Edit, RecordRevision } from './record-revisions.table.js';
 import type { WriteContext } from './write-context.js';
-
-const NEXT_REVISION = sql`default`;
 
 interface ChangeOptions {
   /** Defaults to the current time. */
@@ -16,26 +13,24 @@ interface ChangeOptions {
   ownerUserId?: string;
 }
 
-function matchRecords(entityType: EntityType, entityIds: string[]) {
-  return and(
-    isOneOfIds(recordRevisions.entityId, entityIds),
-    eq(recordRevisions.entityType, entityType),
-  );
-}
-
-/** Keeps the sync metadata. A change reaches devices only after it is marked here. */
+/**
+ * Keeps the sync metadata. A change reaches devices only after it is marked here. The statements
+ * are plain SQL because they run for every mutation, and building them would double their cost.
+ */
 @Injectable()
 export class RevisionsService {
   /** Finds rows of any organisation, including those of deleted records. */
-  findRevisions(
+  async findRevisions(
     context: WriteContext,
     entityType: EntityType,
     entityIds: string[],
   ): Promise<RecordRevision[]> {
-    return context.transaction
-      .select()
-      .from(recordRevisions)
-      .where(matchRecords(entityType, entityIds));
+    const { rows } = await context.transaction.execute<RecordRevision>(sql`
+      select entity_id as "entityId", org_id as "orgId", owner_user_id as "ownerUserId",
+        deleted, creation, field_edits as "fieldEdits"
+      from record_revisions
+      where entity_id = any(${sql.param(entityIds)}::uuid[]) and entity_type = ${entityType}`);
+    return rows;
   }
 
   /** Marks a record as created or updated. */
@@ -47,23 +42,14 @@ export class RevisionsService {
   ): Promise<void> {
     const edit: Edit = { editedAt: editedAt.toISOString(), userId: context.userId };
     const fieldEdits = Object.fromEntries(fields.map((field) => [field, edit]));
-    await context.transaction
-      .insert(recordRevisions)
-      .values({
-        entityType,
-        entityId,
-        orgId: context.orgId,
-        ownerUserId,
-        creation: edit,
-        fieldEdits,
-      })
-      .onConflictDoUpdate({
-        target: [recordRevisions.entityId, recordRevisions.entityType],
-        set: {
-          revision: sql`excluded.revision`,
-          fieldEdits: sql`${recordRevisions.fieldEdits} || excluded.field_edits`,
-        },
-      });
+    await context.transaction.execute(sql`
+      insert into record_revisions
+        (entity_id, entity_type, org_id, owner_user_id, creation, field_edits)
+      values
+        (${entityId}, ${entityType}, ${context.orgId}, ${ownerUserId ?? null}, ${edit}, ${fieldEdits})
+      on conflict (entity_id, entity_type) do update
+      set revision = excluded.revision,
+        field_edits = record_revisions.field_edits || excluded.field_edits`);
   }
 
   async markDeleted(
@@ -71,9 +57,9 @@ export class RevisionsService {
     entityType: EntityType,
     entityIds: string[],
   ): Promise<void> {
-    await context.transaction
-      .update(recordRevisions)
-      .set({ revision: NEXT_REVISION, deleted: true, fieldEdits: {} })
-      .where(matchRecords(entityType, entityIds));
+    await context.transaction.execute(sql`
+      update record_revisions
+      set revision = default, deleted = true, field_edits = default
+      where entity_id = any(${sql.param(entityIds)}::uuid[]) and entity_type = ${entityType}`);
   }
 }

@@ -1,4 +1,3 @@
-import { isOneOfIds } from '../database/conditions.js';
 import type { QueryExecutor } from '../database/database.js';
 import type { EntityType } from '../revisions/entity-type.js';
 import type {
@@ -7,6 +6,7 @@ import type {
   SyncedEntity,
   WritableEntity,
 } from '../revisions/synced-entity.js';
+import { findSyncedRows } from './find-synced-rows.js';
 
 function isWritable(entity: SyncedEntity): entity is WritableEntity {
   return 'table' in entity;
@@ -41,6 +41,6 @@ export class EntityRegistry {
     if (!entity) throw new Error(`entityType ${entityType} is not registered`);
     return 'findRecords' in entity
       ? entity.findRecords(executor, ids)
-      : executor.select().from(entity.table).where(isOneOfIds(entity.table.id, ids));
+      : findSyncedRows(executor, entity.table, ids);
   }
 }

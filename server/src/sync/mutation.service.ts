@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
+import { z } from 'zod';
 import type { ActivityAction, FieldChanges } from '../activities/activities.table.js';
 import { getSingleRow } from '../database/database.js';
 import { createNotFoundError } from '../http/api-error.js';
@@ -30,6 +31,15 @@ interface Write {
 
 function pickFields(values: FieldValues, fields: string[]): FieldValues {
   return Object.fromEntries(fields.map((field) => [field, values[field]]));
+}
+
+/** Converts each value to its stored form, such as `"1200"` to `"1200.00"`, so that they compare. */
+function normaliseValues({ valuesSchema }: WritableEntity, values: FieldValues): FieldValues {
+  return Object.fromEntries(
+    Object.entries(valuesSchema.shape)
+      .filter(([field]) => field in values)
+      .map(([field, schema]) => [field, z.safeParse(schema, values[field]).data]),
+  );
 }
 
 function describeChanges(fields: string[], from: FieldValues, to: FieldValues): FieldChanges {
@@ -76,8 +86,9 @@ export class MutationService {
     const write = { context, entity, mutation, editedAt };
 
     const [revision] = await this.revisions.findRevisions(context, entityType, [entityId]);
-    if (revision && !isAccessible(context, revision))
+    if (revision && !isAccessible(context, revision)) {
       throw createNotFoundError('entityId', entityId);
+    }
     if (operation === 'create') {
       if (revision) throw createIdInUseError(mutation);
       return this.createRecord(write);
@@ -117,13 +128,13 @@ export class MutationService {
     const { changedFields, conflicts } = mergeFields({
       storedValues,
       incomingValues: pickFields(parsedValues, Object.keys(inputValues)),
-      previousValues,
+      previousValues: normaliseValues(entity, previousValues),
       fieldGroups: entity.fieldGroups ?? [],
       incomingEdit: { editedAt: editedAt.toISOString(), userId: context.userId },
       getStoredEdit: (field) => revision.fieldEdits[field] ?? revision.creation,
     });
     const changedValues = pickFields(parsedValues, changedFields);
-    const values = { ...storedValues, ...changedValues };
+    const values = parseInput(entity.valuesSchema, { ...storedValues, ...changedValues });
 
     if (changedFields.length > 0) {
       const parentReference = entity.references?.find(

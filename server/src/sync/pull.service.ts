@@ -6,15 +6,34 @@ import { createNotFoundError } from '../http/api-error.js';
 import { organisations } from '../organisations/organisations.table.js';
 import type { EntityType } from '../revisions/entity-type.js';
 import { recordRevisions } from '../revisions/record-revisions.table.js';
+import type { FieldValues } from '../revisions/synced-entity.js';
 import { formatCursor, parseCursorRevision, type Cursor } from './cursor.js';
 import { EntityRegistry } from './entity-registry.js';
 import type { PullResponse } from './sync.schemas.js';
 
-const PAGE_SIZE = 2_000;
+const MAX_PAGE_RECORD_COUNT = 2_000;
+/** Keeps a page of long notes small enough to download within the app's request timeout. */
+const MAX_PAGE_TEXT_LENGTH = 1_000_000;
 
 interface ChangedRecord {
   entityType: EntityType;
   entityId: string;
+}
+
+interface Change extends ChangedRecord {
+  record: FieldValues | null;
+}
+
+/** Returns the leading changes, up to the one whose text reaches `MAX_PAGE_TEXT_LENGTH`. */
+function limitTextLength(changes: Change[]): Change[] {
+  let textLength = 0;
+  for (const [index, { record }] of changes.entries()) {
+    for (const value of Object.values(record ?? {})) {
+      if (typeof value === 'string') textLength += value.length;
+    }
+    if (textLength >= MAX_PAGE_TEXT_LENGTH) return changes.slice(0, index + 1);
+  }
+  return changes;
 }
 
 @Injectable()
@@ -30,16 +49,12 @@ export class PullService {
       async (snapshot) => {
         const latest = await this.getLatestCursor(snapshot, member.orgId);
         const afterRevision = cursor === undefined ? 0 : parseCursorRevision(cursor, latest);
-        const page = await this.findChangedRecords(snapshot, member, afterRevision);
-        const lastRowOfFullPage = page[PAGE_SIZE - 1];
-        return {
-          changes: await this.loadChanges(snapshot, page),
-          cursor: formatCursor({
-            epoch: latest.epoch,
-            revision: lastRowOfFullPage?.revision ?? latest.revision,
-          }),
-          hasMore: lastRowOfFullPage !== undefined,
-        };
+        const rows = await this.findChangedRecords(snapshot, member, afterRevision);
+        const changes = limitTextLength(await this.loadChanges(snapshot, rows));
+        const hasMore = rows.length === MAX_PAGE_RECORD_COUNT || changes.length < rows.length;
+        const lastRow = hasMore ? rows[changes.length - 1] : undefined;
+        const revision = lastRow?.revision ?? latest.revision;
+        return { changes, cursor: formatCursor({ epoch: latest.epoch, revision }), hasMore };
       },
       { isolationLevel: 'repeatable read', accessMode: 'read only' },
     );
@@ -71,20 +86,20 @@ export class PullService {
         ),
       )
       .orderBy(revision)
-      .limit(PAGE_SIZE);
+      .limit(MAX_PAGE_RECORD_COUNT);
   }
 
-  private async loadChanges(snapshot: QueryExecutor, page: ChangedRecord[]) {
-    const changes: PullResponse['changes'] = [];
-    for (const entityType of new Set(page.map((row) => row.entityType))) {
-      const entityIds = page
-        .filter((row) => row.entityType === entityType)
-        .map((row) => row.entityId);
+  /** Returns one change per row, in the same order. */
+  private async loadChanges(snapshot: QueryExecutor, rows: ChangedRecord[]): Promise<Change[]> {
+    const changes = rows.map(
+      ({ entityType, entityId }): Change => ({ entityType, entityId, record: null }),
+    );
+    for (const entityType of new Set(rows.map((row) => row.entityType))) {
+      const changesOfType = changes.filter((change) => change.entityType === entityType);
+      const entityIds = changesOfType.map((change) => change.entityId);
       const records = await this.registry.findRecords(snapshot, entityType, entityIds);
       const recordsById = new Map(records.map((record) => [record.id, record]));
-      for (const entityId of entityIds) {
-        changes.push({ entityType, entityId, record: recordsById.get(entityId) ?? null });
-      }
+      for (const change of changesOfType) change.record = recordsById.get(change.entityId) ?? null;
     }
     return changes;
   }

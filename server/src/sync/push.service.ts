@@ -1,5 +1,5 @@
-import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { Injectable, Logger } from '@nestjs/common';
+import { and, DrizzleQueryError, eq } from 'drizzle-orm';
 import type { Member } from '../auth/caller.js';
 import { isOneOfIds } from '../database/conditions.js';
 import { getDataError, isUniqueViolation } from '../database/database-errors.js';
@@ -11,9 +11,21 @@ import { mutationResults } from './mutation-results.table.js';
 import { MutationService } from './mutation.service.js';
 import { mutationSchema, type MutationResult, type PushRequest } from './sync.schemas.js';
 
+const UNEXPECTED_FAILURE: ErrorBody = {
+  statusCode: 400,
+  code: 'MUTATION_FAILED',
+  message: "Something went wrong on our side, so this wasn't saved.",
+  details: 'Unhandled exception while applying the mutation; see the server log',
+};
+
 /** Returns the refusal for a failure that a retry would repeat, and rethrows any other. */
 function convertToRefusal(error: unknown): ErrorBody {
   if (error instanceof ApiError) return error.body;
+  if (!(error instanceof DrizzleQueryError)) {
+    // A defect in a feature's service. A 500 would block the device's later mutations for good.
+    new Logger(PushService.name).error(error);
+    return UNEXPECTED_FAILURE;
+  }
   const dataError = getDataError(error);
   if (!dataError) throw error;
   const details = `SQLSTATE ${dataError.code}: ${dataError.constraint ?? dataError.message}`;
@@ -56,8 +68,9 @@ export class PushService {
         newResults.push({ userId: member.userId, mutationId: input.id, refusal });
       }
 
-      if (newResults.length > 0)
+      if (newResults.length > 0) {
         await context.transaction.insert(mutationResults).values(newResults);
+      }
       return mutationIds.map((mutationId) => ({
         mutationId,
         ...(refusalsById.get(mutationId) ?? { statusCode: 200 }),

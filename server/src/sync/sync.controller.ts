@@ -1,4 +1,4 @@
-import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Header, HttpCode, Post, Query } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { CurrentMember, type Member } from '../auth/caller.js';
 import { PullService } from './pull.service.js';
@@ -30,6 +30,7 @@ export class SyncController {
   }
 
   @Get('pull')
+  @Header('Cache-Control', 'no-store')
   @ApiOkResponse({ standardSchema: pullResponseSchema })
   pullChanges(
     @CurrentMember() member: Member,

@@ -24,12 +24,20 @@ export type Mutation = z.output<typeof mutationSchema>;
 /** A mutation with only a valid id passes here, and is refused on its own when it is applied. */
 const pushedMutationSchema = z.union([mutationSchema, z.looseObject({ id: idSchema })]);
 
+/** zod checks an array's length after its elements. One element too many is enough to refuse it. */
+function truncateAfterLimit(mutations: unknown): unknown {
+  return Array.isArray(mutations) ? mutations.slice(0, MAX_MUTATIONS_PER_PUSH + 1) : mutations;
+}
+
 export const pushRequestSchema = z
   .object({
     sentAt: timestampSchema,
-    mutations: z
-      .array(pushedMutationSchema)
-      .max(MAX_MUTATIONS_PER_PUSH, `Send at most ${MAX_MUTATIONS_PER_PUSH} changes at a time.`),
+    mutations: z.preprocess(
+      truncateAfterLimit,
+      z
+        .array(pushedMutationSchema)
+        .max(MAX_MUTATIONS_PER_PUSH, `Send at most ${MAX_MUTATIONS_PER_PUSH} changes at a time.`),
+    ),
   })
   .meta({ id: 'PushRequest' });
 
