@@ -11,6 +11,7 @@ import { HttpModule } from './http/http.module.js';
 import { ImportsModule } from './imports/imports.module.js';
 import { InvitesModule } from './invites/invites.module.js';
 import { LiveModule } from './live/live.module.js';
+import { MaintenanceModule } from './maintenance/maintenance.module.js';
 import { MusicCatalogueModule } from './music-catalogue/music-catalogue.module.js';
 import { OrganisationsModule } from './organisations/organisations.module.js';
 import { PasswordResetModule } from './password-reset/password-reset.module.js';
@@ -31,6 +32,7 @@ import { UsersModule } from './users/users.module.js';
     ImportsModule,
     InvitesModule,
     LiveModule,
+    MaintenanceModule,
     MusicCatalogueModule,
     OrganisationsModule,
     PasswordResetModule,

@@ -83,6 +83,12 @@ export class TestUser {
       .map((change) => change.record);
   }
 
+  /** Returns the first page of the Activity feed. */
+  async listActivities() {
+    const { body } = await this.http.get('/activities').expect(200);
+    return body.activities;
+  }
+
   async findRecord(entityType, entityId) {
     const records = await this.listRecords(entityType);
     return records.find((record) => record.id === entityId);

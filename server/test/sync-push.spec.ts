@@ -1,0 +1,224 @@
+import { randomUUID } from 'node:crypto';
+import { DrizzleQueryError } from 'drizzle-orm';
+import { ClientsService } from '../src/clients/clients.service.js';
+import { useTestServer } from './support/test-server.js';
+import { createMember, createMutation, createOwner } from './support/test-user.js';
+
+const server = useTestServer();
+let owner;
+
+beforeEach(async () => {
+  owner = await createOwner(server);
+});
+
+afterEach(() => {
+  vi.restoreAllMocks();
+});
+
+function createClientMutation(name, fields = {}) {
+  return createMutation({ entityType: 'client', operation: 'create', values: { name }, ...fields });
+}
+
+async function listClientNames() {
+  const clients = await owner.listRecords('client');
+  return clients.map((client) => client.name);
+}
+
+const getStatusCodes = (results) => results.map((result) => result.statusCode);
+
+describe('idempotency', () => {
+  it('changes nothing and adds no Activity entry when a push is retried', async () => {
+    const mutations = [createClientMutation('Léa')];
+    const results = await owner.pushMutations(mutations);
+    const { cursor } = await owner.pullChanges();
+
+    expect(await owner.pushMutations(mutations)).toEqual(results);
+
+    expect((await owner.pullChanges(cursor)).changes).toEqual([]);
+    expect(await owner.listActivities()).toHaveLength(1);
+  });
+
+  it('applies a mutation once when its retries arrive concurrently', async () => {
+    const mutations = [createClientMutation('Léa')];
+
+    const replies = await Promise.all([1, 2, 3].map(() => owner.pushMutations(mutations)));
+
+    expect(getStatusCodes(replies.flat())).toEqual([200, 200, 200]);
+    expect(await owner.listActivities()).toHaveLength(1);
+  });
+
+  it('applies a mutation once when one push repeats it', async () => {
+    const mutation = createClientMutation('Léa');
+
+    expect(getStatusCodes(await owner.pushMutations([mutation, mutation]))).toEqual([200, 200]);
+  });
+
+  it('returns the stored refusal although the mutation would now succeed', async () => {
+    const client = createClientMutation('Léa');
+    const update = { ...client, id: randomUUID(), operation: 'update', values: { name: 'Zoé' } };
+    const results = await owner.pushMutations([update]);
+    await owner.pushMutations([client]);
+
+    expect(await owner.pushMutations([update])).toEqual(results);
+    expect(await listClientNames()).toEqual(['Léa']);
+  });
+
+  it('keeps the mutation ids of two users apart', async () => {
+    const member = await createMember(server, owner);
+    const id = randomUUID();
+
+    await owner.pushMutations([createClientMutation('Léa', { id })]);
+    await member.pushMutations([createClientMutation('Zoé', { id })]);
+
+    expect(await listClientNames()).toEqual(['Léa', 'Zoé']);
+  });
+
+  it('stores nothing after a database failure, so that the retry applies everything', async () => {
+    const mutations = [createClientMutation('Léa'), createClientMutation('Zoé')];
+    vi.spyOn(server.application.get(ClientsService), 'getLabel')
+      .mockReturnValueOnce('Léa')
+      .mockImplementationOnce(() => {
+        throw new DrizzleQueryError('select 1', [], new Error('Connection terminated'));
+      });
+    const body = { sentAt: new Date().toISOString(), mutations };
+
+    await owner.http.post('/sync/push').send(body).expect(500);
+
+    expect(await listClientNames()).toEqual([]);
+    expect(getStatusCodes(await owner.pushMutations(mutations))).toEqual([200, 200]);
+  });
+});
+
+describe('independent mutations', () => {
+  it('applies the mutations before and after a refused one', async () => {
+    const results = await owner.pushMutations(['Léa', '', 'Zoé'].map((name) => createClientMutation(name)));
+
+    expect(getStatusCodes(results)).toEqual([200, 400, 200]);
+    expect(await listClientNames()).toEqual(['Léa', 'Zoé']);
+  });
+
+  it('rolls back and refuses only the mutation whose service throws', async () => {
+    vi.spyOn(server.application.get(ClientsService), 'getLabel').mockImplementationOnce(() => {
+      throw new TypeError('Simulated defect');
+    });
+
+    const results = await owner.pushMutations(['Léa', 'Zoé'].map((name) => createClientMutation(name)));
+
+    expect(results).toMatchObject([{ code: 'MUTATION_FAILED' }, { statusCode: 200 }]);
+    expect(await listClientNames()).toEqual(['Zoé']);
+  });
+
+  it('lets a mutation refer to a record created earlier in the push', async () => {
+    const client = createClientMutation('Léa');
+    const values = { clientId: client.entityId, title: 'Wedding', date: '2027-06-12' };
+    const event = createMutation({ entityType: 'event', operation: 'create', values });
+
+    expect(getStatusCodes(await owner.pushMutations([client, event]))).toEqual([200, 200]);
+  });
+
+  it('refuses an edit of a deleted event, and applies later mutations', async () => {
+    const entityId = await owner.createEvent();
+    await owner.deleteRecord('event', entityId);
+    const values = { title: 'Gala' };
+    const update = createMutation({ entityType: 'event', entityId, operation: 'update', values });
+
+    const results = await owner.pushMutations([update, createClientMutation('Zoé')]);
+
+    expect(results).toMatchObject([{ statusCode: 404, code: 'RECORD_DELETED' }, { statusCode: 200 }]);
+  });
+});
+
+describe('creates', () => {
+  it('refuses the id of an existing record, which stays unchanged', async () => {
+    const entityId = await owner.createRecord('client', { name: 'Léa' });
+
+    const [result] = await owner.pushMutations([createClientMutation('Zoé', { entityId })]);
+
+    expect(result).toMatchObject({ statusCode: 409, code: 'ID_IN_USE' });
+    expect(await listClientNames()).toEqual(['Léa']);
+  });
+
+  it('refuses the id of a deleted record', async () => {
+    const entityId = await owner.createRecord('client', { name: 'Léa' });
+    await owner.deleteRecord('client', entityId);
+
+    const [result] = await owner.pushMutations([createClientMutation('Zoé', { entityId })]);
+
+    expect(result).toMatchObject({ statusCode: 409, code: 'ID_IN_USE' });
+  });
+
+  it('refuses a reference to a deleted record', async () => {
+    const clientId = await owner.createRecord('client', { name: 'Léa' });
+    await owner.deleteRecord('client', clientId);
+    const values = { clientId, title: 'Wedding', date: '2027-06-12' };
+
+    const result = await owner.pushMutation({ entityType: 'event', operation: 'create', values });
+
+    expect(result).toMatchObject({ statusCode: 404, code: 'REFERENCE_NOT_FOUND' });
+  });
+});
+
+describe('updates', () => {
+  it('refuses to move a child record to another event', async () => {
+    const stepId = await owner.createRecord('runStep', {
+      eventId: await owner.createEvent(),
+      label: 'Dinner',
+    });
+
+    const result = await owner.updateRecord('runStep', stepId, {
+      eventId: await owner.createEvent(),
+    });
+
+    expect(result).toMatchObject({ statusCode: 400, code: 'IMMUTABLE_FIELD' });
+  });
+
+  it('takes no revision for values that are already stored', async () => {
+    const clientId = await owner.createRecord('client', { name: 'Léa' });
+    const { cursor } = await owner.pullChanges();
+
+    await owner.updateRecord('client', clientId, { name: 'Léa' });
+
+    expect((await owner.pullChanges(cursor)).changes).toEqual([]);
+  });
+});
+
+describe('deletes', () => {
+  it('marks every record that is deleted with an event', async () => {
+    const eventId = await owner.createEvent();
+    const subRentalId = await owner.createRecord('subRental', { eventId, description: 'Laser' });
+    const checkId = await owner.createRecord('packingCheck', {
+      eventId,
+      subRentalId,
+      stage: 'loaded',
+    });
+    const { cursor } = await owner.pullChanges();
+
+    await owner.deleteRecord('event', eventId);
+
+    const { changes } = await owner.pullChanges(cursor);
+    expect(Object.fromEntries(changes.map((change) => [change.entityId, change.record]))).toEqual({
+      [eventId]: null,
+      [subRentalId]: null,
+      [checkId]: null,
+    });
+  });
+
+  it('marks a record whose reference is set to null', async () => {
+    const eventId = await owner.createEvent();
+    const requestId = await owner.createRecord('request', { contactName: 'Léa', eventId });
+    const { cursor } = await owner.pullChanges();
+
+    await owner.deleteRecord('event', eventId);
+
+    const { changes } = await owner.pullChanges(cursor);
+    const requestChange = changes.find((change) => change.entityId === requestId);
+    expect(requestChange.record).toMatchObject({ eventId: null });
+  });
+
+  it('accepts a delete of a record that is already deleted', async () => {
+    const eventId = await owner.createEvent();
+    await owner.deleteRecord('event', eventId);
+
+    expect(await owner.deleteRecord('event', eventId)).toMatchObject({ statusCode: 200 });
+  });
+});
