@@ -58,9 +58,12 @@ describe('amounts', () => {
     expect(await createAndFindEvent({ fee })).toMatchObject({ fee: expectedFee });
   });
 
-  it.each(['-1.00', '1.005', '1e3', '10000000000.00', '', 1200])('refuses the fee %j', async (fee) => {
-    expect(await pushEvent({ fee })).toMatchObject({ statusCode: 400, code: 'INVALID_INPUT' });
-  });
+  it.each(['-1.00', '1.005', '1e3', '10000000000.00', '', 1200])(
+    'refuses the fee %j',
+    async (fee) => {
+      expect(await pushEvent({ fee })).toMatchObject({ statusCode: 400, code: 'INVALID_INPUT' });
+    },
+  );
 
   it('accepts a deposit equal to the fee', async () => {
     const result = await pushEvent({ fee: '500.00', depositAmount: '500.00' });

@@ -65,8 +65,10 @@ const OWN_DATA_REQUESTS = {
   'POST /auth/sign-out': {},
   'POST /auth/verify-password': { body: { password } },
   'POST /device-tokens': { body: { token: 'device', platform: 'ios' } },
-  // Without a file. A preview returns only what the uploaded file contains.
-  'POST /imports/preview': { errorCode: 'INVALID_INPUT' },
+  'POST /imports/preview': {
+    body: { entityType: 'event' },
+    file: 'Title,Date,Client\nGala,2027-07-14,Léa Martin',
+  },
   'POST /invites': {},
   'POST /invites/accept': { body: { code: 'AAAAAAAA' }, errorCode: 'INVITE_NOT_FOUND' },
   'POST /me/calendar-feed': {},
@@ -123,7 +125,11 @@ describe('routes', () => {
   });
 
   it('need a token, except the public routes', async () => {
-    const routes = await listRoutesNotRefusing(request(server.url), listRoutes(), 'UNAUTHENTICATED');
+    const routes = await listRoutesNotRefusing(
+      request(server.url),
+      listRoutes(),
+      'UNAUTHENTICATED',
+    );
 
     expect(routes).toEqual(PUBLIC_ROUTES);
   });
@@ -162,11 +168,14 @@ describe("another organisation's token", () => {
 
   it.each(Object.entries(OWN_DATA_REQUESTS))(
     'reads and changes nothing through %s',
-    async (route, { body, query = {}, errorCode }) => {
+    async (route, { body, query = {}, file, errorCode }) => {
       const { http } = await createOwner(server);
       const ids = [organisation.inviteId, ...Object.values(organisation.ids)];
+      const pendingRequest = sendRequest(http, route).query(query);
 
-      const response = await sendRequest(http, route).query(query).send(body);
+      const response = await (file
+        ? pendingRequest.field(body).attach('file', Buffer.from(file), 'events.csv')
+        : pendingRequest.send(body));
 
       expect(response.ok ? undefined : response.body.code).toBe(errorCode);
       expect(ids.filter((id) => response.text?.includes(id))).toEqual([]);

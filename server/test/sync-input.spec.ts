@@ -69,7 +69,10 @@ describe('a malformed mutation', () => {
     ['a field that the server owns', 'orgId', { values: { name: 'Léa', orgId: randomUUID() } }],
     ['a NUL character in a field name', 'age', { values: { name: 'Léa', 'age\0\ud83c': 1 } }],
   ])('refuses %s, names %s, and applies the next mutation', async (_description, field, fields) => {
-    const results = await owner.pushMutations([createClientMutation(fields), createClientMutation()]);
+    const results = await owner.pushMutations([
+      createClientMutation(fields),
+      createClientMutation(),
+    ]);
 
     expect(results).toMatchObject([
       { statusCode: 400, details: expect.stringContaining(field) },

@@ -15,7 +15,11 @@ beforeEach(async () => {
 
 function pushClients(count, values = {}) {
   const createClient = () =>
-    createMutation({ entityType: 'client', operation: 'create', values: { name: 'Léa', ...values } });
+    createMutation({
+      entityType: 'client',
+      operation: 'create',
+      values: { name: 'Léa', ...values },
+    });
   return owner.pushMutations(Array.from({ length: count }, createClient));
 }
 

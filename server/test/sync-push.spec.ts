@@ -91,7 +91,9 @@ describe('idempotency', () => {
 
 describe('independent mutations', () => {
   it('applies the mutations before and after a refused one', async () => {
-    const results = await owner.pushMutations(['Léa', '', 'Zoé'].map((name) => createClientMutation(name)));
+    const results = await owner.pushMutations(
+      ['Léa', '', 'Zoé'].map((name) => createClientMutation(name)),
+    );
 
     expect(getStatusCodes(results)).toEqual([200, 400, 200]);
     expect(await listClientNames()).toEqual(['Léa', 'Zoé']);
@@ -102,7 +104,9 @@ describe('independent mutations', () => {
       throw new TypeError('Simulated defect');
     });
 
-    const results = await owner.pushMutations(['Léa', 'Zoé'].map((name) => createClientMutation(name)));
+    const results = await owner.pushMutations(
+      ['Léa', 'Zoé'].map((name) => createClientMutation(name)),
+    );
 
     expect(results).toMatchObject([{ code: 'MUTATION_FAILED' }, { statusCode: 200 }]);
     expect(await listClientNames()).toEqual(['Zoé']);
@@ -124,7 +128,10 @@ describe('independent mutations', () => {
 
     const results = await owner.pushMutations([update, createClientMutation('Zoé')]);
 
-    expect(results).toMatchObject([{ statusCode: 404, code: 'RECORD_DELETED' }, { statusCode: 200 }]);
+    expect(results).toMatchObject([
+      { statusCode: 404, code: 'RECORD_DELETED' },
+      { statusCode: 200 },
+    ]);
   });
 });
 

@@ -91,9 +91,11 @@ export class PullService {
 
   /** Returns one change per row, in the same order. */
   private async loadChanges(snapshot: QueryExecutor, rows: ChangedRecord[]): Promise<Change[]> {
-    const changes = rows.map(
-      ({ entityType, entityId }): Change => ({ entityType, entityId, record: null }),
-    );
+    const changes = rows.map(({ entityType, entityId }): Change => ({
+      entityType,
+      entityId,
+      record: null,
+    }));
     for (const entityType of new Set(rows.map((row) => row.entityType))) {
       const changesOfType = changes.filter((change) => change.entityType === entityType);
       const entityIds = changesOfType.map((change) => change.entityId);
