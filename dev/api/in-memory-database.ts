@@ -1,4 +1,4 @@
-import type { Change, Session, User } from '@/services/api/generated';
+import type { ActivityEntry, Change, Session, User } from '@/services/api/generated';
 import type { EntityType, FieldValues } from '@/services/api/records';
 
 export interface Account extends User {
@@ -17,6 +17,8 @@ interface StoredChange {
 export class InMemoryDatabase {
   readonly accounts: Account[] = [];
   readonly accountsByToken = new Map<string, Account>();
+  /** Oldest first. Mutations add none. */
+  readonly activities: ActivityEntry[] = [];
   /** Replacing it invalidates every cursor, like a restore from backup. */
   epoch = crypto.randomUUID();
   latestRevision = 0;

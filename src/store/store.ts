@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+import { activityFeedSlice } from './activity-feed-slice';
 import { reduceCache } from './cache-slice';
 import { deviceSettingsSlice } from './device-settings-slice';
 import { reduceOutbox } from './outbox-slice';
@@ -12,6 +13,7 @@ export interface Identity {
 export function createStore(identity: Identity) {
   return configureStore({
     reducer: {
+      activityFeed: activityFeedSlice.reducer,
       cache: reduceCache,
       deviceSettings: deviceSettingsSlice.reducer,
       identity: () => identity,

@@ -12,6 +12,7 @@ import {
 } from '@/store/device-settings-slice';
 import { createStore, type AppStore, type Identity } from '@/store/store';
 import { networkChanged, syncCycleEnded } from '@/store/sync-status-slice';
+import { ActivityFeed } from './activity-feed';
 import { readCache } from './cache-storage';
 import { Outbox } from './outbox';
 import { Puller } from './pull';
@@ -45,6 +46,7 @@ export class Workspace {
   readonly store: AppStore;
   readonly storage: ScopedStorage;
   readonly outbox: Outbox;
+  readonly activityFeed: ActivityFeed;
   private readonly puller: Puller;
   private readonly syncTask: RetryingTask;
 
@@ -71,6 +73,7 @@ export class Workspace {
       cacheStorage: this.storage.createScope(CACHE_SCOPE),
       requestSync,
     });
+    this.activityFeed = new ActivityFeed({ client, store, storage: this.storage, signal });
     this.syncTask = new RetryingTask(() => this.runSyncCycle(), signal);
   }
 
@@ -80,6 +83,7 @@ export class Workspace {
       readCache(this.storage.createScope(CACHE_SCOPE)),
       this.storage.readValue(DEVICE_SETTINGS_KEY),
       this.outbox.load(),
+      this.activityFeed.load(),
     ]);
     if (this.signal.aborted) return;
     this.store.dispatch(cacheLoaded(cache));
@@ -120,6 +124,7 @@ export class Workspace {
         this.puller.pull(),
       );
       this.store.dispatch(syncCycleEnded(null));
+      void this.activityFeed.refresh();
     } catch (error) {
       this.store.dispatch(
         syncCycleEnded({

@@ -42,6 +42,7 @@ export const activityQuerySchema = z.object({
   cursor: z
     .string()
     .regex(/^\d{1,15}$/, 'Use the nextCursor of the previous page.')
+    .describe('Lists the entries older than this sequence; nextCursor is that of the last entry.')
     .optional(),
 });
 
