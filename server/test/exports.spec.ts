@@ -37,7 +37,7 @@ describe('workbook export', () => {
     const sheets = await readXlsxFile(await downloadWorkbook(await createOwner(server)));
 
     expect(sheets.map(({ sheet }) => sheet).join(', ')).toBe(
-      'Clients, Events, Equipment, Packs, Running orders, Music, Assigned equipment, Sub-rentals, Packing, Appointments, Requests, Team',
+      'Clients, Events, Equipment, Packs, Running orders, Music, Assigned equipment, Sub-rentals, Packing, Files, Appointments, Requests, Team',
     );
   });
 

@@ -2,6 +2,7 @@ import { findDecimalSeparators, parseAmountCents } from '../src/imports/cells/pa
 import { inferDateOrder, parseDate } from '../src/imports/cells/parse-date.js';
 import { parsePhone } from '../src/imports/cells/parse-phone.js';
 import { parseTime, parseTimeRange } from '../src/imports/cells/parse-time.js';
+import { parseWholeNumber } from '../src/imports/cells/parse-whole-number.js';
 
 describe('parseAmountCents', () => {
   it.each([
@@ -34,6 +35,16 @@ describe('parseAmountCents', () => {
     const decimalSeparators = findDecimalSeparators(['950.50', '1.200']);
 
     expect(() => parseAmountCents('1.200', decimalSeparators)).toThrow('is unclear');
+  });
+});
+
+describe('parseWholeNumber', () => {
+  it.each(['1200', 'x1200', '1 200 pcs', '1,200', '1200,00', '1.2E+03'])('reads %j', (cell) => {
+    expect(parseWholeNumber(cell)).toBe(1200);
+  });
+
+  it.each(['2.5', 1.234, 'about 2'])('refuses %j', (cell) => {
+    expect(parseWholeNumber(cell)).toBeUndefined();
   });
 });
 

@@ -16,6 +16,12 @@ beforeAll(async () => {
   owner = await createOwner(server);
 });
 
+async function replaceSheetXml(replace, rows = [['Name'], ['Léa']]) {
+  const entries = unzipSync(await createWorkbookFile({ Sheet1: rows }));
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  return zipSync({ ...entries, [sheetPath]: strToU8(replace(strFromU8(entries[sheetPath]))) });
+}
+
 describe('an event file as people save it', () => {
   const HEADER = 'Title,Client,Phone,Date,Start,Fee';
   const ROW = 'Soirée d’été,Léa Martin,0639981234,2027-06-19,20:30,1200.50';
@@ -38,6 +44,8 @@ describe('an event file as people save it', () => {
     ['decomposed accents', CLEAN_FILE.normalize('NFD')],
     ['a title above the header', `Bookings, 2027\n\n${CLEAN_FILE.replaceAll(',', ';')}`],
     ['empty rows', `\n${HEADER}\n,,,,,\n  \n${ROW}\n,,,,,\n`],
+    ['a divider row', `${HEADER}\n-----\n${ROW}`],
+    ['a no-break space', CLEAN_FILE.replace('Léa ', 'Léa\u00a0')],
     ['a short row', `${HEADER},Venue,Notes\n${ROW}`],
     ['a repeated header', `${HEADER}\n${ROW}\n${HEADER}`],
     ['headers in upper case', `${HEADER.toUpperCase()}\n${ROW}`],
@@ -153,6 +161,22 @@ describe('row errors', () => {
     ]);
   });
 
+  it("reports a workbook's formula error instead of reading it as empty", async () => {
+    const file = await replaceSheetXml(
+      (xml) => xml.replace('><v>999</v>', ' t="e"><v>#REF!</v>'),
+      [
+        ['Client', 'Date', 'Fee'],
+        ['Léa', '2027-06-19', 999],
+      ],
+    );
+
+    const { validationErrors } = await previewFile(owner, 'event', file);
+
+    expect(validationErrors).toEqual([
+      { row: 2, column: 'Fee', cause: expect.stringContaining('"#REF!" isn\'t an amount') },
+    ]);
+  });
+
   it('does not import a total row', async () => {
     const { records } = await previewFile(owner, 'equipmentItem', 'Item,Qty\nSpeaker,2\nTotal,2');
 
@@ -161,12 +185,6 @@ describe('row errors', () => {
 });
 
 describe('refused files', () => {
-  async function replaceSheetXml(replace) {
-    const entries = unzipSync(await createWorkbookFile({ Sheet1: [['Name'], ['Léa']] }));
-    const sheetPath = 'xl/worksheets/sheet1.xml';
-    return zipSync({ ...entries, [sheetPath]: strToU8(replace(strFromU8(entries[sheetPath]))) });
-  }
-
   it.each([
     ['an empty file', '', 'no rows'],
     ['a header without rows', 'Name,Phone\n', 'no rows'],

@@ -1,5 +1,6 @@
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { appointments } from '../appointments/appointments.table.js';
+import { attachments } from '../attachments/attachments.table.js';
 import { clients } from '../clients/clients.table.js';
 import {
   assignments,
@@ -160,6 +161,19 @@ export const EXPORT_SHEETS: ExportSheet[] = [
       Stage: packingChecks.stage,
     },
     orderBy: [...EVENT_ORDER, packingChecks.stage, equipmentItems.name],
+  },
+  {
+    name: 'Files',
+    table: attachments,
+    joins: [[attachments.eventId, events.id]],
+    columns: {
+      ...EVENT_COLUMNS,
+      'File name': attachments.fileName,
+      Type: attachments.type,
+      'Size (bytes)': attachments.sizeBytes,
+      'Shared with client': attachments.sharedWithClient,
+    },
+    orderBy: [...EVENT_ORDER, attachments.fileName],
   },
   {
     name: 'Appointments',

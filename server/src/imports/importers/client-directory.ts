@@ -8,6 +8,8 @@ import type { ImportContext } from './importer.js';
 
 /** The last digits identify a number whether it is written nationally or internationally. */
 const PHONE_KEY_DIGIT_COUNT = 9;
+/** Keeps the import linear when a wrongly mapped column gives every row the same name. */
+const MAX_COMPARED_NAMESAKE_COUNT = 50;
 const DETAIL_FIELDS = ['company', 'phone', 'email', 'notes'] as const;
 
 export interface DirectoryEntry {
@@ -24,6 +26,10 @@ function createContactKeys({ email, phone, company }: ClientValues): string[] {
   return [createTextKey(email), phoneKey, createTextKey(company)];
 }
 
+function createDetailsKey(values: ClientValues): string {
+  return createTextKey(values.name, ...createContactKeys(values));
+}
+
 /** Namesakes differ only if both have contact details of one kind and share no e-mail or phone. */
 function isSamePerson(leftKeys: string[], rightKeys: string[]): boolean {
   const [email, phone, company] = leftKeys.map((key, index) =>
@@ -36,6 +42,7 @@ function isSamePerson(leftKeys: string[], rightKeys: string[]): boolean {
 /** The organisation's clients, indexed by name, with the changes that an import makes to them. */
 export class ClientDirectory {
   private readonly entriesByName = new Map<string, DirectoryEntry[]>();
+  private readonly entriesByDetails = new Map<string, DirectoryEntry>();
 
   static async load({ database, orgId }: ImportContext): Promise<ClientDirectory> {
     const directory = new ClientDirectory();
@@ -52,17 +59,18 @@ export class ClientDirectory {
     const namesakes = this.entriesByName.get(nameKey);
     if (namesakes) namesakes.push(entry);
     else this.entriesByName.set(nameKey, [entry]);
+    this.entriesByDetails.set(createDetailsKey(values), entry);
     return entry;
   }
 
   /** Returns a client with the same details if there is one, or else every compatible namesake. */
   findMatches(values: ClientValues): DirectoryEntry[] {
-    const keys = createContactKeys(values);
-    const matches = (this.entriesByName.get(createTextKey(values.name)) ?? []).filter((entry) =>
-      isSamePerson(entry.contactKeys, keys),
-    );
-    const exactMatch = matches.find((entry) => entry.contactKeys.join() === keys.join());
-    return exactMatch ? [exactMatch] : matches;
+    const exactMatch = this.entriesByDetails.get(createDetailsKey(values));
+    if (exactMatch) return [exactMatch];
+    const contactKeys = createContactKeys(values);
+    return (this.entriesByName.get(createTextKey(values.name)) ?? [])
+      .slice(0, MAX_COMPARED_NAMESAKE_COUNT)
+      .filter((entry) => isSamePerson(entry.contactKeys, contactKeys));
   }
 
   /** Copies the details that the client lacks. A filled field is never overwritten. */
@@ -74,6 +82,7 @@ export class ClientDirectory {
       if (entry.update) entry.update.values[field] = value;
     }
     entry.contactKeys = createContactKeys(entry.values);
+    this.entriesByDetails.set(createDetailsKey(entry.values), entry);
   }
 
   listUpdates(): ClientUpdate[] {

@@ -3,19 +3,18 @@ import { eq } from 'drizzle-orm';
 import { equipmentItemValuesSchema } from '../../inventory/inventory.schemas.js';
 import { equipmentItems } from '../../inventory/inventory.table.js';
 import { CellError, createTextKey, foldText, type Cell } from '../cells/cell.js';
+import { parseWholeNumber } from '../cells/parse-whole-number.js';
 import type { ImportRecord } from '../imports.schemas.js';
 import { createStoredKeyMatcher } from './duplicate-filters.js';
 import { NOTES_HEADERS, type Importer } from './importer.js';
 
 type EquipmentField = 'name' | 'brand' | 'category' | 'quantityOwned' | 'serial' | 'notes';
 
-const QUANTITY_PATTERN =
-  /^[x×]? ?(\d+|[1-9] \d{3})(?:[.,]00?)? ?(?:x|×|pcs?|pieces?|units?|unites?)?$/;
-
 function parseQuantity(cell: Cell): number {
-  const digits = QUANTITY_PATTERN.exec(foldText(cell))?.[1];
-  if (!digits) throw new CellError("isn't a quantity. Write a whole number, like 2.");
-  return Number(digits.replace(' ', ''));
+  const quantity = parseWholeNumber(cell);
+  if (quantity === undefined)
+    throw new CellError("isn't a quantity. Write a whole number, like 2.");
+  return quantity;
 }
 
 function prependBrand(name: string, brand: string): string {

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { CellError, createKeywordParser, createTextKey, type Cell } from '../cells/cell.js';
+import {
+  CellError,
+  createKeywordParser,
+  createTextKey,
+  foldText,
+  type Cell,
+} from '../cells/cell.js';
+import { parseWholeNumber } from '../cells/parse-whole-number.js';
 import { playlistEntrySchema, type ImportRecord } from '../imports.schemas.js';
 import { createRepeatDetector } from './duplicate-filters.js';
 import type { Importer } from './importer.js';
@@ -21,16 +28,16 @@ function parseDurationSec(cell: Cell, header: string): number {
   if (/^\d+(:[0-5]\d){1,2}$/.test(text)) {
     return text.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0);
   }
-  const isMilliseconds = /\(ms\)/i.test(header);
-  const digits = isMilliseconds ? text.replace(/[\s,.](?=\d{3})/g, '') : text;
-  if (!/^\d+$/.test(digits)) throw new CellError("isn't a length. Write it like 3:35.");
-  return Math.round(Number(digits) / (isMilliseconds ? 1000 : 1));
+  const duration = parseWholeNumber(cell);
+  if (duration === undefined) throw new CellError("isn't a length. Write it like 3:35.");
+  return foldText(header).includes('(ms)') ? Math.round(duration / 1000) : duration;
 }
 
 /** Exportify separates artists with a comma, and escapes a comma inside a name as `\,`. */
 function readArtist(row: RowReader<MusicField>): string {
   const artist = row.readText('artist');
-  if (!row.getFilledCells('artist')[0]?.header.toLowerCase().endsWith('(s)')) return artist;
+  const header = row.getFilledCells('artist')[0]?.header ?? '';
+  if (!foldText(header).endsWith('(s)')) return artist;
   return artist.replace(/(?<!\\)[,;] ?/g, ', ').replaceAll('\\,', ',');
 }
 

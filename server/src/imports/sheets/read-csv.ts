@@ -6,7 +6,7 @@ import {
   createUnreadableFileError,
   createUnsupportedFormatError,
 } from '../import-errors.js';
-import { MAX_ROW_COUNT } from '../import-limits.js';
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../import-limits.js';
 import { HEADER_SEARCH_ROW_COUNT, selectBestCandidate } from './find-header.js';
 import type { FieldMatcher } from './field-matcher.js';
 import { createSheetRows, type SheetRow } from './sheet.js';
@@ -16,19 +16,26 @@ const DELIMITERS = ['\t', ';', ','];
 /** Leaves room for a title, and for an empty row after every data row. */
 const MAX_PARSED_ROW_COUNT = 2 * (MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT);
 const TRAILING_EMPTY_ROWS_PATTERN = /(?<![\s,;])[\s,;]+$/;
+const DELIMITER_SAMPLE_LENGTH = 100_000;
+const PARSER_OPTIONS: Options = {
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+  ignore_last_delimiters: MAX_COLUMN_COUNT + 1,
+};
 
 function decodeText(file: Buffer): string {
   // A byte order mark, which UTF-16 files have, overrides the second argument.
   return legacyHookDecode(file, isUtf8(file) ? 'utf-8' : 'windows-1252')
     .normalize()
+    .replaceAll('\u00a0', ' ')
     .replace(/\r\n?/g, '\n')
     .replace(TRAILING_EMPTY_ROWS_PATTERN, '');
 }
 
 function parseCells(text: string, options: Options): string[][] {
   try {
-    const lenientOptions = { relax_column_count: true, relax_quotes: true, ltrim: true };
-    const cellRows: string[][] = parse(text, { ...lenientOptions, ...options });
+    const cellRows: string[][] = parse(text, { ...PARSER_OPTIONS, ...options });
     return cellRows.map((cells) => cells.map((cell) => cell.trim()));
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
@@ -41,10 +48,11 @@ function parseCells(text: string, options: Options): string[][] {
 
 /** Returns the delimiter under which the first rows contain the best header. */
 function detectDelimiter(text: string, matcher: FieldMatcher): string | undefined {
+  const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
   const sampleOptions = { to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true };
   const candidates = DELIMITERS.map((delimiter) => ({
     delimiter,
-    rows: createSheetRows(parseCells(text, { ...sampleOptions, delimiter })),
+    rows: createSheetRows(parseCells(sample, { ...sampleOptions, delimiter })),
   }));
   return selectBestCandidate(candidates, matcher)?.delimiter;
 }

@@ -68,7 +68,7 @@ export async function readTable(
   if (header.row.cells.length > MAX_COLUMN_COUNT) {
     throw createFileTooLargeError(
       `This file has more than ${MAX_COLUMN_COUNT} columns. Remove those that you don't need.`,
-      `file has ${header.row.cells.length} columns; the limit is ${MAX_COLUMN_COUNT}`,
+      `file exceeds ${MAX_COLUMN_COUNT} columns`,
     );
   }
 

@@ -6,11 +6,13 @@ export interface SheetRow {
   cells: Cell[];
 }
 
-/** Numbers the rows, then removes the empty ones. */
+const DIVIDER_PATTERN = /^[-=_*`]+$/;
+
+/** Numbers the rows, then removes those that are empty or only a divider such as `-----`. */
 export function createSheetRows(cellRows: Cell[][]): SheetRow[] {
   return cellRows
     .map((cells, index) => ({ number: index + 1, cells }))
-    .filter((row) => getFilledCells(row).length > 0);
+    .filter((row) => getFilledCells(row).some((cell) => !DIVIDER_PATTERN.test(String(cell))));
 }
 
 export function getFilledCells({ cells }: SheetRow): Cell[] {
