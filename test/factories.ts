@@ -56,6 +56,31 @@ export function createTestEvent(values = {}) {
   });
 }
 
+export function createTestRunStep(values = {}) {
+  return createTestRecord({
+    eventId: randomUUID(),
+    position: 0,
+    time: null,
+    label: 'First dance',
+    note: '',
+    ...values,
+  });
+}
+
+export function createTestMusicEntry(values = {}) {
+  return createTestRecord({
+    eventId: randomUUID(),
+    list: 'wanted',
+    kind: 'track',
+    title: 'Get Lucky',
+    artist: 'Daft Punk',
+    catalogueId: null,
+    durationSec: null,
+    played: false,
+    ...values,
+  });
+}
+
 /** Creates the state of a store whose cache holds `recordsByType`, such as `{ event: [event] }`. */
 export function createTestState(recordsByType, userId = randomUUID()) {
   const tables = {};
