@@ -5,15 +5,7 @@ import { createStore } from '@/store/store';
 
 export const TEST_ORG_ID = '11111111-1111-4111-8111-111111111111';
 
-export const TEST_REGION = {
-  languageTag: 'en-IE',
-  currencyCode: 'EUR',
-  timeZone: 'Europe/Dublin',
-  decimalSeparator: '.',
-  groupSeparator: ',',
-  uses24HourClock: true,
-  firstWeekday: 1,
-};
+export { IRISH_REGION as TEST_REGION } from '@dev/services/fake-region';
 
 /** Adds the fields that the server sets on every record. */
 export function createTestRecord(values) {

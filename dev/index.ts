@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from '@/create-app';
+import { previewServices } from './preview-services';
+import { withDialogHost } from './services/fake-dialogs';
+
+registerRootComponent(withDialogHost(createApp(previewServices), previewServices.dialogs));

@@ -1,0 +1,15 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const repositoryDirectory = path.dirname(__dirname);
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [repositoryDirectory];
+
+module.exports = withNativeWind(config, {
+  input: path.join(repositoryDirectory, 'global.css'),
+  configPath: path.join(repositoryDirectory, 'tailwind.config.js'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,79 @@
+import { answerDialog, fillField, getVisibleText, pickValue, pressButton } from '../support/actions';
+import { createOwner, signInAsDemoOwner } from '../support/api-user';
+import { captureScreen } from '../support/capture';
+import { test } from '../support/fixtures';
+
+test('event list and overview', async ({ server, openDevice }) => {
+  const page = await openDevice({ user: await signInAsDemoOwner(server), path: '/events' });
+  await getVisibleText(page, 'Martin wedding').waitFor();
+  await captureScreen(page, 'events-list');
+
+  await page.getByRole('searchbox').fill('polka');
+  await captureScreen(page, 'events-no-results');
+
+  await page.getByRole('searchbox').fill('lea');
+  await pressButton(page, /Martin wedding/);
+  await captureScreen(page, 'events-overview');
+
+  await pressButton(page, 'Event actions');
+  await captureScreen(page, 'events-menu');
+});
+
+test('event editor', async ({ server, openDevice }) => {
+  const owner = await signInAsDemoOwner(server);
+  const wedding = (await owner.listRecords('event')).find((event) => event.title === 'Martin wedding');
+  const page = await openDevice({ user: owner, path: '/events' });
+  await pressButton(page, 'New event');
+  await pressButton(page, 'Save event');
+  await captureScreen(page, 'events-editor-required');
+
+  await fillField(page, 'Title', 'Garden party');
+  await pressButton(page, /^Client: /);
+  await captureScreen(page, 'events-client-picker');
+
+  await pressButton(page, 'New client');
+  await captureScreen(page, 'events-new-client');
+
+  await pressButton(page, 'Close');
+  await pickValue(page, 'Date', wedding.date);
+  await pickValue(page, 'Starts', '18:00');
+  await pickValue(page, 'Ends', '03:00');
+  await fillField(page, 'Fee', '500');
+  await fillField(page, 'Deposit', '600');
+  await captureScreen(page, 'events-editor-deposit-error');
+});
+
+test('event states', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const page = await openDevice({ user: owner, path: '/events' });
+  await page.getByText('No events yet').waitFor();
+  await captureScreen(page, 'events-empty');
+
+  const eventId = await owner.createEvent({
+    title: 'The Montgomery-Featherstonehaugh golden anniversary banquet!',
+    date: '2026-06-12',
+    status: 'confirmed',
+    fee: '125000.00',
+    depositAmount: '25000.00',
+  });
+  await page.reload();
+  await getVisibleText(page, 'Montgomery').waitFor();
+  await captureScreen(page, 'events-long-values');
+
+  await pressButton(page, /Montgomery/);
+  await captureScreen(page, 'events-suggest-completed');
+
+  await page.context().setOffline(true);
+  await pressButton(page, 'Event actions');
+  await pressButton(page, 'Cancel event');
+  await answerDialog(page, 'Cancel event');
+  await captureScreen(page, 'events-cancelled-offline');
+
+  await owner.pushMutation({ entityType: 'event', entityId: eventId, operation: 'delete' });
+  await page.context().setOffline(false);
+  await page.getByText('This event was deleted').waitFor();
+  await captureScreen(page, 'events-deleted');
+
+  await pressButton(page, /not saved/);
+  await captureScreen(page, 'sync-not-saved');
+});

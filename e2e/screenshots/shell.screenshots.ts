@@ -1,0 +1,28 @@
+import { pressButton } from '../support/actions';
+import { createOwner, signInAsDemoOwner } from '../support/api-user';
+import { captureScreen } from '../support/capture';
+import { test } from '../support/fixtures';
+
+test('menu', async ({ server, openDevice }) => {
+  const page = await openDevice({ user: await signInAsDemoOwner(server) });
+  await pressButton(page, 'Menu');
+  await captureScreen(page, 'shell-menu');
+
+  await page.goto('/no-such-screen');
+  await page.getByText('This link leads nowhere').waitFor();
+  await captureScreen(page, 'shell-not-found');
+});
+
+test('first download', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const page = await openDevice();
+  const pullRoute = new Promise((resolve) => page.route('**/sync/pull*', resolve));
+  await page.evaluate((session) => localStorage.setItem('session-v1', JSON.stringify(session)), owner.session);
+  await page.goto('/');
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'shell-loading');
+
+  await (await pullRoute).abort();
+  await page.getByText("Your records aren't here yet").waitFor();
+  await captureScreen(page, 'shell-first-download-failed');
+});

@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from '@/create-app';
+import { nativeServices } from '@/services/native-services';
+
+registerRootComponent(createApp(nativeServices));

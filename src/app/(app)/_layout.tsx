@@ -1,0 +1,13 @@
+import { WorkspaceProvider } from '@/components/providers/WorkspaceProvider';
+import { AppStack } from '@/layouts/AppStack';
+
+/** Puts the tabs beneath a screen that a link opens. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function WorkspaceLayout() {
+  return (
+    <WorkspaceProvider>
+      <AppStack />
+    </WorkspaceProvider>
+  );
+}

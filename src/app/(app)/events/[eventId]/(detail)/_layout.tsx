@@ -1,0 +1,1 @@
+export { EventDetailLayout as default } from '@/features/events';

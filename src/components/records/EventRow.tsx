@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ListRow } from '@/components/ui/ListRow';
+import type { EventRecord } from '@/services/api/generated';
+import { DateTile } from './DateTile';
+import { EventStatusBadge } from './EventStatusBadge';
+import { UnsyncedIcon } from './UnsyncedBadge';
+
+interface EventRowProps {
+  event: EventRecord;
+  subtitle: string;
+  /** Defaults to the status badge. */
+  trailing?: ReactNode;
+  actions?: ReactNode;
+}
+
+/** A row for a `ListCard`. It opens the event. */
+export function EventRow({ event, subtitle, trailing, actions }: EventRowProps) {
+  return (
+    <ListRow
+      title={event.title}
+      subtitle={subtitle}
+      leading={<DateTile date={event.date} tone={event.status === 'cancelled' ? 'neutral' : 'info'} />}
+      trailing={
+        <>
+          <UnsyncedIcon recordId={event.id} />
+          {trailing === undefined ? <EventStatusBadge status={event.status} /> : trailing}
+        </>
+      }
+      actions={actions}
+      onPress={() => router.push(`/events/${event.id}`)}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { BottomSheetBackdrop, BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/IconButton';
+import { IsInSheetContext } from '@/components/ui/Input';
+import { Text } from '@/components/ui/Text';
+import { useAndroidBackHandler } from '@/hooks/useAndroidBackHandler';
+import { useColors } from '@/theme/ThemeScope';
+
+const TALL_SNAP_POINTS = ['100%'];
+const TOP_MARGIN = 24;
+
+type SheetFrameProps = PropsWithChildren<{
+  /** Asks the parent to unmount the sheet. */
+  onClose: () => void;
+  /** Fills the screen. Otherwise the sheet is as high as its content. */
+  isTall?: boolean;
+  /** False disables swiping and the backdrop, which close without asking. */
+  isDismissible?: boolean;
+}>;
+
+/** A bottom sheet that is open while it is mounted. Its content is outside the route's context. */
+export function SheetFrame({ onClose, isTall = false, isDismissible = true, children }: SheetFrameProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+  useAndroidBackHandler(onClose);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} pressBehavior={isDismissible ? 'close' : 'none'} />
+    ),
+    [isDismissible],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      // An accessible container would hide its children from screen readers on iOS.
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + TOP_MARGIN}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      enableDynamicSizing={!isTall}
+      enablePanDownToClose={isDismissible}
+      keyboardBehavior={isTall ? 'extend' : 'interactive'}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundStyle={{ backgroundColor: colors.background, borderRadius: 24 }}
+      handleIndicatorStyle={{ backgroundColor: colors.secondary, opacity: 0.4, width: 40 }}
+      // The library also reports the end of the closing animation that unmounting starts.
+      onDismiss={() => isMountedRef.current && onClose()}
+    >
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+export function SheetHeader({ title, onClose }: { title: string; onClose: () => void }) {
+  return (
+    <View className="-mr-2.5 flex-row items-center gap-3">
+      <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+        {title}
+      </Text>
+      <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ColorName } from '@/theme/colors';
+import { useColors } from '@/theme/ThemeScope';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control around it carries the label. */
+export function Icon({ name, size = 20, color = 'secondary' }: IconProps) {
+  return <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} />;
+}

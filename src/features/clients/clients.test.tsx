@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+import { createTestClient, createTestEvent } from '@test/factories';
+import { answerDialog, fillField, pressButton, renderApp } from '@test/render-app';
+
+describe('client list', () => {
+  it('finds "Léa" when searching for "lea"', async () => {
+    const clients = [createTestClient({ name: 'Léa Martin' }), createTestClient({ name: 'Tom Fischer' })];
+    await renderApp({ path: '/clients', records: { client: clients } });
+
+    await fillField('Search clients', 'lea');
+
+    expect(screen.getByText('Léa Martin')).toBeOnTheScreen();
+    expect(screen.queryByText('Tom Fischer')).not.toBeOnTheScreen();
+  });
+});
+
+describe('client editor', () => {
+  it('saves a new client with trimmed values', async () => {
+    const { server } = await renderApp({ path: '/clients/new' });
+
+    await fillField('Name', ' Léa Martin ');
+    await pressButton('Save client');
+
+    expect(server.listRecords('client')).toMatchObject([{ name: 'Léa Martin', email: null }]);
+  });
+
+  it('shows the error under an invalid e-mail address', async () => {
+    await renderApp({ path: '/clients/new' });
+
+    await fillField('E-mail', 'lea at example');
+    await pressButton('Save client');
+
+    expect(screen.getByText('Enter an address like name@example.com.')).toBeOnTheScreen();
+  });
+
+  it('stays open with the typed text when the phone cannot store it', async () => {
+    const { services } = await renderApp({ path: '/clients/new' });
+    services.keyValueStore.isFull = true;
+
+    await fillField('Name', 'Léa Martin');
+    await pressButton('Save client');
+
+    expect(screen.getByText(/couldn't save on this phone/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Léa Martin')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding typed text', async () => {
+    await renderApp({ path: '/clients/new' });
+
+    await fillField('Name', 'Léa Martin');
+    await pressButton('Close');
+    await answerDialog('Keep editing');
+
+    expect(screen.getByDisplayValue('Léa Martin')).toBeOnTheScreen();
+  });
+});
+
+describe('client detail', () => {
+  it('opens the dialler', async () => {
+    const client = createTestClient({ phone: '+33 6 39 98 12 34' });
+    const { services } = await renderApp({ path: `/clients/${client.id}`, records: { client: [client] } });
+
+    await pressButton('Call');
+
+    expect(services.links.openedUrls).toEqual(['tel:+33639981234']);
+  });
+
+  it('hides Call for a client without a phone number', async () => {
+    const client = createTestClient({ phone: null, email: 'lea@example.com' });
+    await renderApp({ path: `/clients/${client.id}`, records: { client: [client] } });
+
+    expect(screen.getByRole('button', { name: 'E-mail' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Call' })).not.toBeOnTheScreen();
+  });
+
+  it('deletes a client after confirmation', async () => {
+    const client = createTestClient();
+    const { server } = await renderApp({ path: `/clients/${client.id}`, records: { client: [client] } });
+
+    await pressButton('Client actions');
+    await pressButton('Delete client');
+    await answerDialog('Delete');
+
+    expect(server.listRecords('client')).toEqual([]);
+  });
+
+  it('names the event count in place of deleting a client who has events', async () => {
+    const client = createTestClient({ name: 'Léa Martin' });
+    const events = [createTestEvent({ clientId: client.id }), createTestEvent({ clientId: client.id })];
+    await renderApp({ path: `/clients/${client.id}`, records: { client: [client], event: events } });
+
+    await pressButton('Client actions');
+    await pressButton('Delete client');
+
+    expect(screen.getByText('Léa Martin has 2 events')).toBeOnTheScreen();
+  });
+});

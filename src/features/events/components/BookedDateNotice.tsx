@@ -1,0 +1,28 @@
+import { Notice } from '@/components/ui/Notice';
+import { findOverlappingEvents, selectEventsByDate } from '@/domain/event-selectors';
+import { EVENT_STATUS_STYLES } from '@/domain/event-status';
+import type { EventSchedule } from '@/domain/time-range';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useAppSelector } from '@/hooks/useWorkspace';
+import { joinDetails } from '@/utils/text';
+
+interface BookedDateNoticeProps {
+  eventId: string;
+  schedule: EventSchedule;
+}
+
+/** Lists the other events that start on this date or overlap this time. */
+export function BookedDateNotice({ eventId, schedule }: BookedDateNoticeProps) {
+  const eventsByDate = useAppSelector(selectEventsByDate);
+  const { formatTimeRange } = useFormatter();
+  const sameDateEvents = eventsByDate.get(schedule.date) ?? [];
+  const otherEvents = [...new Set([...findOverlappingEvents(eventsByDate, schedule), ...sameDateEvents])].filter(
+    (event) => event.id !== eventId && event.status !== 'cancelled',
+  );
+  if (otherEvents.length === 0) return null;
+
+  const lines = otherEvents.map(({ title, startTime, endTime, status }) =>
+    joinDetails([title, formatTimeRange(startTime, endTime), EVENT_STATUS_STYLES[status].label]),
+  );
+  return <Notice tone="warning" icon="calendar-outline" title="This date is already booked" message={lines.join('\n')} />;
+}

@@ -1,0 +1,36 @@
+import { useWatch } from 'react-hook-form';
+import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldRow';
+import { TimeField } from '@/components/form/TimeField';
+import { Badge } from '@/components/ui/Badge';
+import { endsOnNextDay } from '@/domain/time-range';
+import type { EventForm } from '../hooks/useEventForm';
+import { BookedDateNotice } from './BookedDateNotice';
+
+interface ScheduleFieldsProps {
+  form: EventForm;
+  eventId: string;
+}
+
+export function ScheduleFields({ form: { control }, eventId }: ScheduleFieldsProps) {
+  const [date, startTime, endTime] = useWatch({ control, name: ['date', 'startTime', 'endTime'] });
+  const schedule = { date, startTime: startTime || null, endTime: endTime || null };
+
+  return (
+    <>
+      <DateField control={control} name="date" label="Date" />
+      <FieldRow>
+        <TimeField control={control} name="startTime" label="Starts" isOptional />
+        <TimeField
+          control={control}
+          name="endTime"
+          label="Ends"
+          suggestedTime="01:00"
+          isOptional
+          badge={endsOnNextDay(schedule) && <Badge label="Next day" tone="info" />}
+        />
+      </FieldRow>
+      {date !== '' && <BookedDateNotice eventId={eventId} schedule={schedule} />}
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+/** Each `segment` is a route file in `src/app/(app)/events/[eventId]/(detail)/`. */
+export const EVENT_TABS = [
+  { segment: '', label: 'Overview' },
+];

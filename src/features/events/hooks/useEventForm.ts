@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { navigateBack } from '@/utils/navigation';
+import { STATUS_CONFIRMATIONS } from '../constants/status-confirmations';
+import { createEventFormInput, createEventFormSchema, NEW_EVENT_VALUES, type EventFormInput, type EventFormValues } from '../utils/event-form';
+
+export type EventForm = UseFormReturn<EventFormInput, unknown, EventFormValues>;
+
+type EventEditorParams = {
+  eventId?: string;
+  refusedMutationId?: string;
+  /** Initial values of a new event. */
+  clientId?: string;
+  date?: string;
+};
+
+export function useEventForm() {
+  const { eventId, refusedMutationId, clientId = '', date = '' } = useLocalSearchParams<EventEditorParams>();
+  const { region } = useFormatter();
+  const confirmAction = useConfirm();
+  const editor = useRecordEditor({
+    entityType: 'event',
+    recordId: eventId,
+    defaultValues: { ...NEW_EVENT_VALUES, clientId, date },
+    refusedMutationId,
+  });
+  const schema = useMemo(() => createEventFormSchema(region), [region]);
+  const form: EventForm = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: createEventFormInput(editor.initialValues, region),
+  });
+
+  async function saveEvent(values: EventFormValues) {
+    const { originalRecord } = editor;
+    const isStatusChanged = originalRecord !== undefined && values.status !== originalRecord.status;
+    if (isStatusChanged && !(await confirmAction(STATUS_CONFIRMATIONS[values.status]))) return;
+
+    await editor.saveRecord(values);
+    if (originalRecord) navigateBack();
+    else router.replace(`/events/${editor.recordId}`);
+  }
+
+  return { editor, form, saveEvent };
+}

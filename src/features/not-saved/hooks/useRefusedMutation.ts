@@ -1,0 +1,42 @@
+import { useConfirm } from '@/hooks/useConfirm';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useRecord } from '@/hooks/useRecords';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { getErrorMessage } from '@/services/error-message';
+import type { OutboxEntry } from '@/store/outbox-slice';
+import { selectRefusedEntries } from '@/store/sync-selectors';
+import { findDependentEntries } from '@/sync/outbox';
+import { formatCount } from '@/utils/text';
+import { showToast } from '@/utils/toast';
+import { describeMutation } from '../utils/describe-mutation';
+
+function showError(error: unknown): void {
+  showToast(getErrorMessage(error), 'error');
+}
+
+export function useRefusedMutation(entry: OutboxEntry) {
+  const { store, outbox } = useWorkspace();
+  const confirmAction = useConfirm();
+  const formatter = useFormatter();
+  const record = useRecord(entry.mutation.entityType, entry.mutation.entityId);
+
+  async function discardMutation() {
+    const dependentCount = findDependentEntries(selectRefusedEntries(store.getState()), entry).length;
+    const isConfirmed = await confirmAction({
+      title: 'Discard this change?',
+      message:
+        dependentCount > 0
+          ? `This also discards ${formatCount(dependentCount, 'related change')}.`
+          : 'What you typed will be lost.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed) await outbox.discardMutation(entry).catch(showError);
+  }
+
+  return {
+    description: describeMutation(entry.mutation, record, formatter),
+    retryMutation: () => void outbox.retryMutation(entry).catch(showError),
+    discardMutation,
+  };
+}

@@ -1,0 +1,27 @@
+import type { ComponentType, Ref } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
+import type { Region } from '@/utils/formatter';
+import type { ApiConnection } from './api/api-client';
+import type { AppLifecycle } from './device/app-lifecycle';
+import type { DateTimePickerProps } from './device/date-time-picker';
+import type { Dialogs } from './device/dialogs';
+import type { KeyValueStore } from './device/key-value-store';
+import type { Links } from './device/links';
+import type { Network } from './device/network';
+import type { SecureStore } from './device/secure-store';
+
+/** Everything that the app needs from the phone. Each entry point supplies one implementation. */
+export interface AppServices {
+  api: ApiConnection;
+  appLifecycle: AppLifecycle;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  dialogs: Dialogs;
+  generateId: () => string;
+  getRegion: () => Region;
+  keyValueStore: KeyValueStore;
+  links: Links;
+  network: Network;
+  secureStore: SecureStore;
+  /** A text input that keeps its bottom sheet above the keyboard. */
+  SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+}

@@ -1,0 +1,4 @@
+export interface Links {
+  /** Opens the phone's app for `url`. Rejects if there is none. */
+  open(url: string): Promise<void>;
+}

@@ -1,0 +1,28 @@
+import { randomUUID } from 'expo-crypto';
+import { getApiUrl } from './api/api-url';
+import type { AppServices } from './app-services';
+import { nativeAppLifecycle } from './device/native/app-lifecycle';
+import { NativeDateTimePicker } from './device/native/DateTimePicker';
+import { nativeDialogs } from './device/native/dialogs';
+import { nativeKeyValueStore } from './device/native/key-value-store';
+import { nativeLinks } from './device/native/links';
+import { createNativeNetwork } from './device/native/network';
+import { getNativeRegion } from './device/native/region';
+import { nativeSecureStore } from './device/native/secure-store';
+import { NativeSheetTextInput } from './device/native/SheetTextInput';
+
+const apiUrl = getApiUrl();
+
+export const nativeServices: AppServices = {
+  api: { baseUrl: apiUrl },
+  appLifecycle: nativeAppLifecycle,
+  DateTimePicker: NativeDateTimePicker,
+  dialogs: nativeDialogs,
+  generateId: randomUUID,
+  getRegion: getNativeRegion,
+  keyValueStore: nativeKeyValueStore,
+  links: nativeLinks,
+  network: createNativeNetwork(apiUrl),
+  secureStore: nativeSecureStore,
+  SheetTextInput: NativeSheetTextInput,
+};
