@@ -15,8 +15,14 @@ const LAYERS = [
 
 function restrictImports(directories, forbiddenLayers, extraPatterns = []) {
   const patterns = [
-    { regex: '^@(dev|test)/|^(\\.\\./)+(dev|test)/', message: 'Production source must not import from dev/ or test/.' },
-    ...forbiddenLayers.map((name) => ({ regex: `^@/${name}(/|$)`, message: `This directory must not import from src/${name}/.` })),
+    {
+      regex: '^@(dev|test)/|^(\\.\\./)+(dev|test)/',
+      message: 'Production source must not import from dev/ or test/.',
+    },
+    ...forbiddenLayers.map((name) => ({
+      regex: `^@/${name}(/|$)`,
+      message: `This directory must not import from src/${name}/.`,
+    })),
     ...extraPatterns,
   ];
   return {
@@ -33,7 +39,14 @@ const SIBLING_FEATURE_PATTERN = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['server/', 'android/', 'ios/', '**/dist/', '**/.expo/', 'src/services/api/generated/']),
+  globalIgnores([
+    'server/',
+    'android/',
+    'ios/',
+    '**/dist/',
+    '**/.expo/',
+    'src/services/api/generated/',
+  ]),
   expoConfig,
   {
     rules: {
@@ -57,6 +70,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  ...LAYERS.map((directories, index) => restrictImports(directories, LAYERS.slice(0, index).flat())),
+  ...LAYERS.map((directories, index) =>
+    restrictImports(directories, LAYERS.slice(0, index).flat()),
+  ),
   restrictImports(['features'], ['app', 'features'], [SIBLING_FEATURE_PATTERN]),
 ]);

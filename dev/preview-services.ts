@@ -2,7 +2,11 @@ import type { AppServices } from '@/services/app-services';
 import { nativeAppLifecycle } from '@/services/device/native/app-lifecycle';
 import { nativeLinks } from '@/services/device/native/links';
 import { createFakeServices } from './fake-services';
-import { browserKeyValueStore, browserNetwork, browserSecureStore } from './services/browser-services';
+import {
+  browserKeyValueStore,
+  browserNetwork,
+  browserSecureStore,
+} from './services/browser-services';
 
 // The end-to-end tests point each browser at their own server through localStorage.
 const apiUrl = localStorage.getItem('apiUrl') ?? 'http://localhost:3000';

@@ -35,7 +35,10 @@ test('Acceptance check 3: Deposit limit', async ({ server, openDevice }) => {
   expect(await owner.listRecords('event')).toEqual([]);
 });
 
-test('an event created while the server is stopped survives a restart and reaches a second device', async ({ server, openDevice }) => {
+test('an event created while the server is stopped survives a restart and reaches a second device', async ({
+  server,
+  openDevice,
+}) => {
   const owner = await createOwner(server);
   const page = await openDevice({ user: owner });
   await expect(page.getByText('Create your first event')).toBeVisible();

@@ -24,7 +24,8 @@ export async function renderApp({
   isSignedIn = true,
 } = {}) {
   jest.useFakeTimers({ now: new Date(now) });
-  if (isSignedIn) await writeStoredSession(services.secureStore, server.database.createSession(server.owner));
+  if (isSignedIn)
+    await writeStoredSession(services.secureStore, server.database.createSession(server.owner));
 
   const view = renderRouter('./src/app', {
     initialUrl: path,

@@ -15,7 +15,12 @@ interface OpenDialog {
 export class FakeDialogs implements Dialogs {
   readonly openDialog = new ObservableValue<OpenDialog | undefined>(undefined);
 
-  show<Action extends DialogAction>({ title, message, actions, cancelLabel = 'Cancel' }: DialogRequest<Action>) {
+  show<Action extends DialogAction>({
+    title,
+    message,
+    actions,
+    cancelLabel = 'Cancel',
+  }: DialogRequest<Action>) {
     return new Promise<Action | undefined>((resolve) => {
       const closeDialog = (action?: Action) => {
         this.openDialog.setValue(undefined);
@@ -38,7 +43,11 @@ export function DialogHost({ dialogs }: { dialogs: FakeDialogs }) {
   return (
     <View className="absolute inset-0 bg-black/50">
       <ThemeScope scheme={scheme}>
-        <View role="alertdialog" testID="dialog" className="m-auto w-[280px] rounded-card bg-surface">
+        <View
+          role="alertdialog"
+          testID="dialog"
+          className="m-auto w-[280px] rounded-card bg-surface"
+        >
           <View className="gap-1 p-4">
             <Text variant="heading" className="text-center">
               {dialog.title}
@@ -48,7 +57,12 @@ export function DialogHost({ dialogs }: { dialogs: FakeDialogs }) {
             </Text>
           </View>
           {dialog.buttons.map(({ label, isDestructive, onPress }) => (
-            <Pressable key={label} role="button" onPress={onPress} className="border-t border-border p-3">
+            <Pressable
+              key={label}
+              role="button"
+              onPress={onPress}
+              className="border-t border-border p-3"
+            >
               <Text variant="row" color={isDestructive ? 'danger' : 'info'} className="text-center">
                 {label}
               </Text>

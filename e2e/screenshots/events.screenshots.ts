@@ -1,4 +1,10 @@
-import { answerDialog, fillField, getVisibleText, pickValue, pressButton } from '../support/actions';
+import {
+  answerDialog,
+  fillField,
+  getVisibleText,
+  pickValue,
+  pressButton,
+} from '../support/actions';
 import { createOwner, signInAsDemoOwner } from '../support/api-user';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
@@ -21,7 +27,9 @@ test('event list and overview', async ({ server, openDevice }) => {
 
 test('event editor', async ({ server, openDevice }) => {
   const owner = await signInAsDemoOwner(server);
-  const wedding = (await owner.listRecords('event')).find((event) => event.title === 'Martin wedding');
+  const wedding = (await owner.listRecords('event')).find(
+    (event) => event.title === 'Martin wedding',
+  );
   const page = await openDevice({ user: owner, path: '/events' });
   await pressButton(page, 'New event');
   await pressButton(page, 'Save event');

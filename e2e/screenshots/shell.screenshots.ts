@@ -17,7 +17,10 @@ test('first download', async ({ server, openDevice }) => {
   const owner = await createOwner(server);
   const page = await openDevice();
   const pullRoute = new Promise((resolve) => page.route('**/sync/pull*', resolve));
-  await page.evaluate((session) => localStorage.setItem('session-v1', JSON.stringify(session)), owner.session);
+  await page.evaluate(
+    (session) => localStorage.setItem('session-v1', JSON.stringify(session)),
+    owner.session,
+  );
   await page.goto('/');
   await page.getByRole('progressbar').waitFor();
   await captureScreen(page, 'shell-loading');

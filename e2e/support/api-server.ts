@@ -31,11 +31,18 @@ export class ApiServer {
     this.url ||= `http://localhost:${await findFreePort()}`;
     this.process = spawn(process.execPath, ['dist-dev/dev/main.js'], {
       cwd: SERVER_DIRECTORY,
-      env: { ...process.env, ...this.environment, PORT: new URL(this.url).port, PUBLIC_URL: this.url },
+      env: {
+        ...process.env,
+        ...this.environment,
+        PORT: new URL(this.url).port,
+        PUBLIC_URL: this.url,
+      },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     await new Promise((resolve, reject) => {
-      this.process.once('exit', (exitCode) => reject(new Error(`The server exited with code ${exitCode}\n${this.output}`)));
+      this.process.once('exit', (exitCode) =>
+        reject(new Error(`The server exited with code ${exitCode}\n${this.output}`)),
+      );
       this.process.stdout.on('data', (chunk) => {
         this.output += chunk;
         if (String(chunk).includes('Cuebook server:')) resolve(undefined);

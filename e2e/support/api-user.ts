@@ -28,7 +28,10 @@ export class ApiUser {
   async pushMutation(fields) {
     const updatedAt = new Date().toISOString();
     const mutations = [{ id: randomUUID(), updatedAt, ...fields }];
-    const { results } = await this.sendRequest('POST', '/sync/push', { sentAt: updatedAt, mutations });
+    const { results } = await this.sendRequest('POST', '/sync/push', {
+      sentAt: updatedAt,
+      mutations,
+    });
     expect(results).toEqual([{ mutationId: mutations[0].id, statusCode: 200 }]);
   }
 
@@ -41,12 +44,19 @@ export class ApiUser {
   /** Creates an event with a new client, and returns the event's id. */
   async createEvent(values = {}) {
     const clientId = values.clientId ?? (await this.createRecord('client', { name: 'Léa Martin' }));
-    return this.createRecord('event', { title: 'Martin wedding', date: '2027-06-12', clientId, ...values });
+    return this.createRecord('event', {
+      title: 'Martin wedding',
+      date: '2027-06-12',
+      clientId,
+      ...values,
+    });
   }
 
   async listRecords(entityType) {
     const { changes } = await this.sendRequest('GET', '/sync/pull');
-    return changes.filter((change) => change.entityType === entityType && change.record).map((change) => change.record);
+    return changes
+      .filter((change) => change.entityType === entityType && change.record)
+      .map((change) => change.record);
   }
 
   async findEventId(title) {
@@ -60,7 +70,10 @@ export class ApiUser {
 }
 
 export async function signIn(server, email, password = TEST_PASSWORD) {
-  return new ApiUser(server.url, await sendRequest(server.url, 'POST', '/auth/sign-in', { email, password }));
+  return new ApiUser(
+    server.url,
+    await sendRequest(server.url, 'POST', '/auth/sign-in', { email, password }),
+  );
 }
 
 export function signInAsDemoOwner(server) {
@@ -69,14 +82,22 @@ export function signInAsDemoOwner(server) {
 
 /** Signs up a user who has no organisation. */
 export async function createUser(server, displayName = 'Alex Moreau') {
-  const account = { email: `${randomUUID().slice(0, 8)}@example.com`, password: TEST_PASSWORD, displayName };
+  const account = {
+    email: `${randomUUID().slice(0, 8)}@example.com`,
+    password: TEST_PASSWORD,
+    displayName,
+  };
   return new ApiUser(server.url, await sendRequest(server.url, 'POST', '/auth/sign-up', account));
 }
 
 /** Signs up the Owner of a new, empty organisation. */
 export async function createOwner(server) {
   const owner = await createUser(server);
-  await owner.sendRequest('POST', '/organisations', { name: 'Northlight Sound', currency: 'EUR', timeZone: 'Europe/Paris' });
+  await owner.sendRequest('POST', '/organisations', {
+    name: 'Northlight Sound',
+    currency: 'EUR',
+    timeZone: 'Europe/Paris',
+  });
   await owner.reloadProfile();
   return owner;
 }

@@ -15,10 +15,14 @@ export const test = baseTest.extend({
   server: [
     async ({}, provide) => {
       const { requireDatabaseUrl } = await import('../../server/dist-dev/dev/database-url.js');
-      const { createTemporaryDatabase } = await import('../../server/dist-dev/dev/temporary-database.js');
+      const { createTemporaryDatabase } =
+        await import('../../server/dist-dev/dev/temporary-database.js');
       const database = await createTemporaryDatabase(await requireDatabaseUrl());
       const storageDirectory = await mkdtemp(path.join(tmpdir(), 'cuebook-storage-'));
-      const server = new ApiServer({ DATABASE_URL: database.url, STORAGE_DIRECTORY: storageDirectory });
+      const server = new ApiServer({
+        DATABASE_URL: database.url,
+        STORAGE_DIRECTORY: storageDirectory,
+      });
       await server.start();
       await provide(server);
       await server.stop();
@@ -45,20 +49,22 @@ export const test = baseTest.extend({
   openDevice: async ({ browser, server, previewUrl }, provide) => {
     const contexts = [];
     const pageErrors = [];
-    await provide(async ({ user = undefined, path = '/', serverUrl = server.url, now = undefined } = {}) => {
-      const localStorage = [{ name: 'apiUrl', value: serverUrl }];
-      if (user) localStorage.push({ name: 'session-v1', value: JSON.stringify(user.session) });
-      const context = await browser.newContext({
-        baseURL: previewUrl,
-        storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
-      });
-      contexts.push(context);
-      if (now) await context.clock.install({ time: now });
-      const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error));
-      await page.goto(path);
-      return page;
-    });
+    await provide(
+      async ({ user = undefined, path = '/', serverUrl = server.url, now = undefined } = {}) => {
+        const localStorage = [{ name: 'apiUrl', value: serverUrl }];
+        if (user) localStorage.push({ name: 'session-v1', value: JSON.stringify(user.session) });
+        const context = await browser.newContext({
+          baseURL: previewUrl,
+          storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
+        });
+        contexts.push(context);
+        if (now) await context.clock.install({ time: now });
+        const page = await context.newPage();
+        page.on('pageerror', (error) => pageErrors.push(error));
+        await page.goto(path);
+        return page;
+      },
+    );
     await Promise.all(contexts.map((context) => context.close()));
     await server.start();
     expect(pageErrors).toEqual([]);

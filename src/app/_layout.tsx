@@ -22,7 +22,8 @@ export default function RootLayout() {
   }, [isReady]);
 
   if (!isReady) return null;
-  if (session.status === 'failed') return <ErrorScreen retry={() => sessionManager.restoreSession()} />;
+  if (session.status === 'failed')
+    return <ErrorScreen retry={() => sessionManager.restoreSession()} />;
 
   const hasWorkspace = session.status === 'signedIn' && session.workspace !== undefined;
   return (

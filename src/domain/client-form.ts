@@ -3,7 +3,13 @@ import { zClientRecord } from '@/services/api/generated/zod.gen';
 import type { ValuesOf } from '@/services/api/records';
 import { createTextField, EMAIL_MESSAGES } from './form-fields';
 
-export const NEW_CLIENT_VALUES: ValuesOf<'client'> = { name: '', company: null, phone: null, email: null, notes: '' };
+export const NEW_CLIENT_VALUES: ValuesOf<'client'> = {
+  name: '',
+  company: null,
+  phone: null,
+  email: null,
+  notes: '',
+};
 
 const { shape } = zClientRecord;
 
@@ -17,6 +23,12 @@ export const clientFormSchema = z.object({
 
 export type ClientFormInput = z.input<typeof clientFormSchema>;
 
-export function createClientFormInput({ name, company, phone, email, notes }: ValuesOf<'client'>): ClientFormInput {
+export function createClientFormInput({
+  name,
+  company,
+  phone,
+  email,
+  notes,
+}: ValuesOf<'client'>): ClientFormInput {
   return { name, company: company ?? '', phone: phone ?? '', email: email ?? '', notes };
 }

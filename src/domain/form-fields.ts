@@ -5,8 +5,10 @@ import { parseAmountInput } from './amount-input';
 // Form schemas wrap the generated API schemas (`zod.gen.ts`), so each limit is declared once.
 
 function describeIssue(issue: z.core.$ZodIssue, messages: FieldMessages): string {
-  if (issue.code === 'too_big') return `Use ${issue.maximum.toLocaleString('en')} characters or fewer.`;
-  if (issue.code === 'too_small' && issue.minimum !== 1) return `Use at least ${issue.minimum} characters.`;
+  if (issue.code === 'too_big')
+    return `Use ${issue.maximum.toLocaleString('en')} characters or fewer.`;
+  if (issue.code === 'too_small' && issue.minimum !== 1)
+    return `Use at least ${issue.minimum} characters.`;
   return messages.invalid ?? 'Check this value.';
 }
 
@@ -20,7 +22,10 @@ interface FieldMessages {
 export const EMAIL_MESSAGES: FieldMessages = { invalid: 'Enter an address like name@example.com.' };
 
 /** Trims the text and checks it against an API field. Empty text is null where the API allows it. */
-export function createTextField<Output>(apiSchema: z.ZodType<Output>, messages: FieldMessages = {}) {
+export function createTextField<Output>(
+  apiSchema: z.ZodType<Output>,
+  messages: FieldMessages = {},
+) {
   return z.string().transform((text, context) => {
     const trimmedText = text.replaceAll('\0', '').trim();
     const isNull = trimmedText === '' && apiSchema.safeParse(null).success;

@@ -9,7 +9,11 @@ interface ClientFormOptions {
   refusedMutationId?: string;
 }
 
-export function useClientForm({ clientId, initialName = '', refusedMutationId }: ClientFormOptions) {
+export function useClientForm({
+  clientId,
+  initialName = '',
+  refusedMutationId,
+}: ClientFormOptions) {
   const editor = useRecordEditor({
     entityType: 'client',
     recordId: clientId,

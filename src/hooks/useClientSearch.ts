@@ -6,6 +6,9 @@ import { useAppSelector } from './useWorkspace';
 export function useClientSearch() {
   const allClients = useAppSelector(selectClientsInNameOrder);
   const [query, setQuery] = useState('');
-  const clients = useMemo(() => filterByQuery(allClients, query, getClientSearchText), [allClients, query]);
+  const clients = useMemo(
+    () => filterByQuery(allClients, query, getClientSearchText),
+    [allClients, query],
+  );
   return { clients, hasClients: allClients.length > 0, query, setQuery };
 }

@@ -24,18 +24,25 @@ export interface RecordEditor<Type extends EntityType> {
   isMissing: boolean;
   initialValues: ValuesOf<Type>;
   /** Writes the changed fields to the outbox, between the related mutations, in one write. */
-  saveRecord: (values: Partial<ValuesOf<Type>>, related?: { before?: MutationDraft[]; after?: MutationDraft[] }) => Promise<void>;
+  saveRecord: (
+    values: Partial<ValuesOf<Type>>,
+    related?: { before?: MutationDraft[]; after?: MutationDraft[] },
+  ) => Promise<void>;
 }
 
 /** Connects a form to one record. Edits that sync in while it is open are not overwritten. */
-export function useRecordEditor<Type extends EntityType>(options: RecordEditorOptions<Type>): RecordEditor<Type> {
+export function useRecordEditor<Type extends EntityType>(
+  options: RecordEditorOptions<Type>,
+): RecordEditor<Type> {
   const { generateId } = useServices();
   const { store, outbox } = useWorkspace();
 
   const [editor] = useState((): RecordEditor<Type> => {
     const { entityType, defaultValues, refusedMutationId } = options;
     const state = store.getState();
-    const refusedEntry = selectRefusedEntries(state).find((entry) => entry.mutation.id === refusedMutationId);
+    const refusedEntry = selectRefusedEntries(state).find(
+      (entry) => entry.mutation.id === refusedMutationId,
+    );
     const recordId = options.recordId ?? refusedEntry?.mutation.entityId ?? generateId();
     const originalRecord = selectRecord(state, entityType, recordId);
     const refusedValues = refusedEntry?.mutation.values;
@@ -50,7 +57,9 @@ export function useRecordEditor<Type extends EntityType>(options: RecordEditorOp
           ? draftUpdate(entityType, originalRecord, { ...refusedValues, ...values })
           : draftCreate(entityType, recordId, { ...defaultValues, ...refusedValues, ...values });
         const drafts = [...before, draft, ...after];
-        return refusedEntry ? outbox.retryMutation(refusedEntry, drafts) : outbox.enqueueMutations(drafts);
+        return refusedEntry
+          ? outbox.retryMutation(refusedEntry, drafts)
+          : outbox.enqueueMutations(drafts);
       },
     };
   });

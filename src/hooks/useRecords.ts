@@ -3,7 +3,10 @@ import { selectEventChildren, selectRecord, selectRecords } from '@/store/record
 import type { EventChildType } from '@/store/record-tables';
 import { useAppSelector } from './useWorkspace';
 
-export function useRecord<Type extends EntityType>(entityType: Type, id: string | null | undefined): RecordOf<Type> | undefined {
+export function useRecord<Type extends EntityType>(
+  entityType: Type,
+  id: string | null | undefined,
+): RecordOf<Type> | undefined {
   return useAppSelector((state) => selectRecord(state, entityType, id));
 }
 
@@ -11,6 +14,9 @@ export function useRecords<Type extends EntityType>(entityType: Type): RecordOf<
   return useAppSelector((state) => selectRecords(state, entityType));
 }
 
-export function useEventChildren<Type extends EventChildType>(entityType: Type, eventId: string): RecordOf<Type>[] {
+export function useEventChildren<Type extends EventChildType>(
+  entityType: Type,
+  eventId: string,
+): RecordOf<Type>[] {
   return useAppSelector((state) => selectEventChildren(state, entityType, eventId));
 }

@@ -10,7 +10,10 @@ export function AuthLayout({ title, children }: PropsWithChildren<{ title: strin
   return (
     <View className="flex-1 overflow-hidden bg-surface">
       <FormScrollView>
-        <View className="grow justify-center gap-3.5 overflow-hidden px-6" style={{ paddingTop: insets.top + 56, paddingBottom: insets.bottom + 88 }}>
+        <View
+          className="grow justify-center gap-3.5 overflow-hidden px-6"
+          style={{ paddingTop: insets.top + 56, paddingBottom: insets.bottom + 88 }}
+        >
           <View className="absolute -right-[150px] -top-[160px] h-[280px] w-[280px] rounded-full bg-primary" />
           <View className="absolute -right-10 top-[110px] h-24 w-24 rounded-full bg-primary-tint" />
           <View className="absolute -bottom-[110px] -left-[70px] h-[180px] w-[180px] rounded-full bg-primary-tint" />

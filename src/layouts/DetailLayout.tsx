@@ -19,7 +19,11 @@ export function DetailLayout({ title, action, tabs, children }: DetailLayoutProp
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-background" style={{ paddingBottom: insets.bottom }}>
-      <Header title={title} leading={<IconButton icon="arrow-back" label="Back" onPress={navigateBack} />} trailing={action}>
+      <Header
+        title={title}
+        leading={<IconButton icon="arrow-back" label="Back" onPress={navigateBack} />}
+        trailing={action}
+      >
         {tabs ? <View className="pb-2">{tabs}</View> : null}
       </Header>
       <SyncBanner />

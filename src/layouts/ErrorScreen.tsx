@@ -9,7 +9,11 @@ export function ErrorScreen({ retry }: Pick<ErrorBoundaryProps, 'retry'>) {
   useEffect(() => hideSplashScreen(), []);
   return (
     <View className="flex-1 bg-background p-4">
-      <EmptyView icon="construct-outline" title="Something went wrong" message="Everything you saved is still on this phone.">
+      <EmptyView
+        icon="construct-outline"
+        title="Something went wrong"
+        message="Everything you saved is still on this phone."
+      >
         <Button label="Try again" onPress={() => void retry()} />
       </EmptyView>
     </View>

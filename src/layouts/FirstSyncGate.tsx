@@ -22,7 +22,11 @@ export function FirstSyncGate({ children }: PropsWithChildren) {
     );
   }
   return (
-    <EmptyView icon="cloud-download-outline" title="Your records aren't here yet" message={`${failure.message} After one download, they work without signal.`}>
+    <EmptyView
+      icon="cloud-download-outline"
+      title="Your records aren't here yet"
+      message={`${failure.message} After one download, they work without signal.`}
+    >
       <Button label="Retry" isLoading={refreshing} onPress={onRefresh} />
     </EmptyView>
   );

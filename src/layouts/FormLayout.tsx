@@ -23,7 +23,9 @@ type FormLayoutProps<Input extends FieldValues, Output> = PropsWithChildren<{
 }>;
 
 /** A long form with a pinned submit button. Leaving it with changes asks first. */
-export function FormLayout<Input extends FieldValues, Output>(props: FormLayoutProps<Input, Output>) {
+export function FormLayout<Input extends FieldValues, Output>(
+  props: FormLayoutProps<Input, Output>,
+) {
   const { title, form, submitLabel, onSubmit, children } = props;
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -40,7 +42,10 @@ export function FormLayout<Input extends FieldValues, Output>(props: FormLayoutP
 
   return (
     <View className="flex-1 bg-background">
-      <Header title={title} leading={<IconButton icon="close" label="Close" onPress={navigateBack} />} />
+      <Header
+        title={title}
+        leading={<IconButton icon="close" label="Close" onPress={navigateBack} />}
+      />
       <FormScrollView footerHeight={footerHeight}>
         <View className="gap-3.5 p-4">{children}</View>
       </FormScrollView>

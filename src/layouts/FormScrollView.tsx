@@ -1,13 +1,19 @@
 import { useCallback, useRef, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { RevealFieldContext } from '@/components/form/SelectField';
 
 /** Leaves room for a field's label above it, and for its error below it. */
 const FIELD_MARGIN = 44;
 
 /** `footerHeight` is the height of what stays pinned above the keyboard. */
-export function FormScrollView({ footerHeight = 0, children }: PropsWithChildren<{ footerHeight?: number }>) {
+export function FormScrollView({
+  footerHeight = 0,
+  children,
+}: PropsWithChildren<{ footerHeight?: number }>) {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
 

@@ -18,7 +18,10 @@ export function Header({ title, isBlue = false, leading, trailing, children }: H
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
-    <View className={isBlue ? 'bg-primary' : 'border-b border-border bg-surface'} style={{ paddingTop: insets.top }}>
+    <View
+      className={isBlue ? 'bg-primary' : 'border-b border-border bg-surface'}
+      style={{ paddingTop: insets.top }}
+    >
       {isBlue && isFocused && <StatusBar style="light" />}
       <View className="min-h-14 flex-row items-center gap-2 px-3">
         <View className="min-w-11">{leading}</View>

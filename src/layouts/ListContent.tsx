@@ -13,7 +13,11 @@ export function ListContent<Item>(props: FlashListProps<Item> & { ref?: Ref<Flas
   const refreshProps = useSyncRefresh();
   return (
     <FlashList
-      contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom: FLOATING_BUTTON_CLEARANCE }}
+      contentContainerStyle={{
+        paddingHorizontal: 16,
+        paddingTop: 8,
+        paddingBottom: FLOATING_BUTTON_CLEARANCE,
+      }}
       ItemSeparatorComponent={ItemGap}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -7,7 +7,11 @@ import { DetailLayout } from './DetailLayout';
 export function MissingRecordLayout({ recordName }: { recordName: string }) {
   return (
     <DetailLayout title="Deleted">
-      <EmptyView icon="trash-outline" title={`This ${recordName} was deleted`} message="You or a colleague removed it, so it's no longer in Cuebook.">
+      <EmptyView
+        icon="trash-outline"
+        title={`This ${recordName} was deleted`}
+        message="You or a colleague removed it, so it's no longer in Cuebook."
+      >
         <Button label="Go back" variant="secondary" onPress={navigateBack} />
       </EmptyView>
     </DetailLayout>

@@ -44,9 +44,20 @@ export function SyncBanner() {
 
   return (
     <View>
-      {isOffline && <Banner tone="warning" icon="cloud-offline-outline" message="You're offline. Changes will sync later." />}
+      {isOffline && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          message="You're offline. Changes will sync later."
+        />
+      )}
       {!isOffline && failure && (
-        <Banner tone="warning" icon="sync-outline" message={failure.message} action={{ label: 'Retry', onPress: () => void workspace.sync() }} />
+        <Banner
+          tone="warning"
+          icon="sync-outline"
+          message={failure.message}
+          action={{ label: 'Retry', onPress: () => void workspace.sync() }}
+        />
       )}
       {refusedCount > 0 && !isOnNotSavedScreen && (
         <Banner

@@ -12,7 +12,14 @@ export function TabLayout({ title, children }: PropsWithChildren<{ title: string
       <Header
         isBlue
         title={title}
-        leading={<IconButton icon="menu-outline" label="Menu" color="on-primary" onPress={() => router.push('/menu')} />}
+        leading={
+          <IconButton
+            icon="menu-outline"
+            label="Menu"
+            color="on-primary"
+            onPress={() => router.push('/menu')}
+          />
+        }
       />
       <SyncBanner />
       <FirstSyncGate>{children}</FirstSyncGate>

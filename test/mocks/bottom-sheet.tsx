@@ -5,7 +5,10 @@ import { FlatList, ScrollView, TextInput, View } from 'react-native';
 
 export function BottomSheetModal({ ref, children }) {
   const [isOpen, setIsOpen] = useState(false);
-  useImperativeHandle(ref, () => ({ present: () => setIsOpen(true), dismiss: () => setIsOpen(false) }));
+  useImperativeHandle(ref, () => ({
+    present: () => setIsOpen(true),
+    dismiss: () => setIsOpen(false),
+  }));
   return isOpen ? <View>{children}</View> : null;
 }
 

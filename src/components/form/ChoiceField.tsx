@@ -9,7 +9,13 @@ interface ChoiceFieldProps<Values extends FieldValues> extends FormFieldProps<Va
 }
 
 /** One of a few options, all in view. */
-export function ChoiceField<Values extends FieldValues>({ control, name, label, hint, options }: ChoiceFieldProps<Values>) {
+export function ChoiceField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  options,
+}: ChoiceFieldProps<Values>) {
   const { field, fieldState } = useController({ control, name });
   return (
     <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>

@@ -12,7 +12,13 @@ interface DateFieldProps<Values extends FieldValues> extends FormFieldProps<Valu
 }
 
 /** The value is `YYYY-MM-DD`, or empty. */
-export function DateField<Values extends FieldValues>({ control, name, label, hint, isOptional }: DateFieldProps<Values>) {
+export function DateField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  isOptional,
+}: DateFieldProps<Values>) {
   const {
     field: { ref, value, onChange },
     fieldState: { error },

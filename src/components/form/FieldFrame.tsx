@@ -15,10 +15,10 @@ export function FieldFrame({ label, hint, errorMessage, action, children }: Fiel
   return (
     <View className="gap-1">
       <View className="min-h-6 flex-row items-center justify-between gap-3">
-      <Text aria-hidden weight="medium" className="shrink">
-        {label}
-      </Text>
-      {action && <TextButton {...action} />}
+        <Text aria-hidden weight="medium" className="shrink">
+          {label}
+        </Text>
+        {action && <TextButton {...action} />}
       </View>
       {children}
       {errorMessage ? (

@@ -15,7 +15,8 @@ export function PickerPanel({ title, value, onChange, onClose, mode }: PickerPan
   const [draftValue, setDraftValue] = useState(value);
   const pickerProps = { mode, uses24HourClock, onClose };
 
-  if (Platform.OS === 'android') return <DateTimePicker {...pickerProps} value={value} onChange={onChange} />;
+  if (Platform.OS === 'android')
+    return <DateTimePicker {...pickerProps} value={value} onChange={onChange} />;
 
   function confirmValue() {
     onChange(draftValue);

@@ -26,13 +26,37 @@ interface SelectFieldProps {
 
 /** A field that opens a picker. */
 export function SelectField(props: SelectFieldProps) {
-  const { ref, label, hint, errorMessage, icon, valueText, placeholder, trailing, onPress, onClear } = props;
+  const {
+    ref,
+    label,
+    hint,
+    errorMessage,
+    icon,
+    valueText,
+    placeholder,
+    trailing,
+    onPress,
+    onClear,
+  } = props;
   const viewRef = useRef<View>(null);
   const revealField = use(RevealFieldContext);
-  useImperativeHandle(ref, () => ({ focus: () => viewRef.current && revealField?.(viewRef.current) }), [revealField]);
+  useImperativeHandle(
+    ref,
+    () => ({ focus: () => viewRef.current && revealField?.(viewRef.current) }),
+    [revealField],
+  );
 
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={errorMessage} action={onClear && valueText ? { label: 'Clear', accessibilityLabel: `Clear ${label}`, onPress: onClear } : undefined}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      errorMessage={errorMessage}
+      action={
+        onClear && valueText
+          ? { label: 'Clear', accessibilityLabel: `Clear ${label}`, onPress: onClear }
+          : undefined
+      }
+    >
       <Pressable
         ref={viewRef}
         role="button"
@@ -45,7 +69,12 @@ export function SelectField(props: SelectFieldProps) {
       >
         {icon && <Icon name={icon} />}
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
-          <Text variant="row" weight="regular" color={valueText ? 'foreground' : 'secondary'} className="shrink">
+          <Text
+            variant="row"
+            weight="regular"
+            color={valueText ? 'foreground' : 'secondary'}
+            className="shrink"
+          >
             {valueText ?? placeholder}
           </Text>
           {trailing}

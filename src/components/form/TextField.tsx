@@ -4,7 +4,8 @@ import { Input, type InputProps } from '@/components/ui/Input';
 import type { FormFieldProps } from './field-props';
 import { FieldFrame } from './FieldFrame';
 
-export type TextFieldProps<Values extends FieldValues> = FormFieldProps<Values, string> & InputProps;
+export type TextFieldProps<Values extends FieldValues> = FormFieldProps<Values, string> &
+  InputProps;
 
 export const EMAIL_INPUT_PROPS: InputProps = {
   icon: 'mail-outline',
@@ -22,7 +23,13 @@ const NEXT_FIELD_PROPS: InputProps = {
 };
 
 /** The return key moves to the next field. A form's last field overrides it. */
-export function TextField<Values extends FieldValues>({ control, name, label, hint, ...inputProps }: TextFieldProps<Values>) {
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  ...inputProps
+}: TextFieldProps<Values>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },

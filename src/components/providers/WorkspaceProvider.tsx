@@ -12,7 +12,9 @@ const UNKNOWN_CURRENCY = 'XXX';
 
 function FormatterProvider({ children }: PropsWithChildren) {
   const { getRegion } = useServices();
-  const currency = useAppSelector((state) => selectOrganisation(state)?.currency ?? UNKNOWN_CURRENCY);
+  const currency = useAppSelector(
+    (state) => selectOrganisation(state)?.currency ?? UNKNOWN_CURRENCY,
+  );
   const formatter = useMemo(() => createFormatter(getRegion(), currency), [getRegion, currency]);
   return <FormatterContext value={formatter}>{children}</FormatterContext>;
 }

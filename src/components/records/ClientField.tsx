@@ -10,7 +10,13 @@ interface ClientFieldProps<Values extends FieldValues> extends FormFieldProps<Va
 }
 
 /** The value is a client's id, or empty. */
-export function ClientField<Values extends FieldValues>({ control, name, label, hint, isOptional }: ClientFieldProps<Values>) {
+export function ClientField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  isOptional,
+}: ClientFieldProps<Values>) {
   const {
     field: { ref, value, onChange },
     fieldState: { error },

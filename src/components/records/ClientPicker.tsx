@@ -14,7 +14,11 @@ interface ClientPickerProps {
   onClose: () => void;
 }
 
-function NewClientSheet({ initialName, onSelect, onClose }: ClientPickerProps & { initialName: string }) {
+function NewClientSheet({
+  initialName,
+  onSelect,
+  onClose,
+}: ClientPickerProps & { initialName: string }) {
   const { editor, form } = useClientForm({ initialName });
   return (
     <FormSheet
@@ -47,7 +51,12 @@ export function ClientPicker({ onSelect, onClose }: ClientPickerProps) {
       header={
         <>
           <SearchField placeholder="Search clients" value={query} onChangeText={setQuery} />
-          <Button label="New client" icon="person-add-outline" variant="secondary" onPress={newClientSheet.open} />
+          <Button
+            label="New client"
+            icon="person-add-outline"
+            variant="secondary"
+            onPress={newClientSheet.open}
+          />
         </>
       }
       items={clients}
@@ -63,7 +72,9 @@ export function ClientPicker({ onSelect, onClose }: ClientPickerProps) {
       )}
       emptyView={
         <Text color="secondary" className="py-8 text-center">
-          {hasClients ? 'No client matches. Add them as a new client.' : 'Add your first client to book an event for them.'}
+          {hasClients
+            ? 'No client matches. Add them as a new client.'
+            : 'Add your first client to book an event for them.'}
         </Text>
       }
     />

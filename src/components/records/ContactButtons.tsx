@@ -14,8 +14,22 @@ export function ContactButtons({ name, phone, email }: ContactButtonsProps) {
   const openLink = useOpenLink();
   return (
     <View className="flex-row gap-2">
-      {phone ? <IconButton icon="call-outline" tone="success" label={`Call ${name}`} onPress={() => openLink(createPhoneUrl(phone))} /> : null}
-      {email ? <IconButton icon="mail-outline" tone="info" label={`E-mail ${name}`} onPress={() => openLink(createEmailUrl(email))} /> : null}
+      {phone ? (
+        <IconButton
+          icon="call-outline"
+          tone="success"
+          label={`Call ${name}`}
+          onPress={() => openLink(createPhoneUrl(phone))}
+        />
+      ) : null}
+      {email ? (
+        <IconButton
+          icon="mail-outline"
+          tone="info"
+          label={`E-mail ${name}`}
+          onPress={() => openLink(createEmailUrl(email))}
+        />
+      ) : null}
     </View>
   );
 }

@@ -11,7 +11,9 @@ interface DateTileProps {
 export function DateTile({ date, tone = 'info' }: DateTileProps) {
   const day = dayjs(date);
   return (
-    <View className={`h-[50px] w-[46px] items-center justify-center rounded-control ${TONE_FILL_CLASSES[tone]}`}>
+    <View
+      className={`h-[50px] w-[46px] items-center justify-center rounded-control ${TONE_FILL_CLASSES[tone]}`}
+    >
       <Text variant="badge" weight="medium" color={tone} allowFontScaling={false}>
         {day.format('ddd')}
       </Text>

@@ -20,7 +20,9 @@ export function EventRow({ event, subtitle, trailing, actions }: EventRowProps) 
     <ListRow
       title={event.title}
       subtitle={subtitle}
-      leading={<DateTile date={event.date} tone={event.status === 'cancelled' ? 'neutral' : 'info'} />}
+      leading={
+        <DateTile date={event.date} tone={event.status === 'cancelled' ? 'neutral' : 'info'} />
+      }
       trailing={
         <>
           <UnsyncedIcon recordId={event.id} />

@@ -6,7 +6,9 @@ import { selectIsUnsynced } from '@/store/sync-selectors';
 
 export function UnsyncedBadge({ recordId }: { recordId: string }) {
   const isUnsynced = useAppSelector((state) => selectIsUnsynced(state, recordId));
-  return isUnsynced ? <Badge label="Not synced" tone="neutral" icon="cloud-upload-outline" /> : null;
+  return isUnsynced ? (
+    <Badge label="Not synced" tone="neutral" icon="cloud-upload-outline" />
+  ) : null;
 }
 
 /** The compact form, for a row without badges. */

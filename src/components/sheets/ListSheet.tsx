@@ -21,11 +21,18 @@ interface ListSheetProps<Item> {
 
 /** A tall sheet for a picker of any length. Render it only while it is open. */
 export function ListSheet<Item>(props: ListSheetProps<Item>) {
-  const { title, onClose, header, footer, items, getKey, renderItem, emptyView, isDismissible } = props;
+  const { title, onClose, header, footer, items, getKey, renderItem, emptyView, isDismissible } =
+    props;
   const insets = useSafeAreaInsets();
   return (
     <SheetFrame isTall onClose={onClose} isDismissible={isDismissible}>
-      <View role="dialog" aria-modal aria-label={title} className="flex-1" style={{ paddingBottom: insets.bottom }}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        className="flex-1"
+        style={{ paddingBottom: insets.bottom }}
+      >
         <View className="gap-3 px-4 pb-2">
           <SheetHeader title={title} onClose={onClose} />
           {header}
@@ -39,7 +46,9 @@ export function ListSheet<Item>(props: ListSheetProps<Item>) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
         />
-        {footer ? <View className="gap-3 border-t border-border bg-surface px-4 py-3">{footer}</View> : null}
+        {footer ? (
+          <View className="gap-3 border-t border-border bg-surface px-4 py-3">{footer}</View>
+        ) : null}
       </View>
     </SheetFrame>
   );

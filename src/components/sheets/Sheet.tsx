@@ -16,7 +16,13 @@ export function Sheet({ title, onClose, isDismissible, children }: SheetProps) {
   return (
     <SheetFrame onClose={onClose} isDismissible={isDismissible}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-modal aria-label={title} className="gap-3 px-4" style={{ paddingBottom: insets.bottom + 16 }}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="gap-3 px-4"
+          style={{ paddingBottom: insets.bottom + 16 }}
+        >
           <SheetHeader title={title} onClose={onClose} />
           {children}
         </View>

@@ -1,4 +1,8 @@
-import { BottomSheetBackdrop, BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +25,12 @@ type SheetFrameProps = PropsWithChildren<{
 }>;
 
 /** A bottom sheet that is open while it is mounted. Its content is outside the route's context. */
-export function SheetFrame({ onClose, isTall = false, isDismissible = true, children }: SheetFrameProps) {
+export function SheetFrame({
+  onClose,
+  isTall = false,
+  isDismissible = true,
+  children,
+}: SheetFrameProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
@@ -39,7 +48,13 @@ export function SheetFrame({ onClose, isTall = false, isDismissible = true, chil
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} pressBehavior={isDismissible ? 'close' : 'none'} />
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={isDismissible ? 'close' : 'none'}
+      />
     ),
     [isDismissible],
   );

@@ -25,7 +25,10 @@ export function Avatar({ name, size = 'medium' }: AvatarProps) {
   const tone = chooseTone(name);
   const { box, variant } = SIZES[size];
   return (
-    <View aria-hidden className={`items-center justify-center rounded-full ${box} ${TONE_FILL_CLASSES[tone]}`}>
+    <View
+      aria-hidden
+      className={`items-center justify-center rounded-full ${box} ${TONE_FILL_CLASSES[tone]}`}
+    >
       <Text variant={variant} weight="bold" color={tone} allowFontScaling={false}>
         {getInitials(name)}
       </Text>

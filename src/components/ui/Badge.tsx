@@ -12,7 +12,9 @@ interface BadgeProps {
 
 export function Badge({ label, tone, icon }: BadgeProps) {
   return (
-    <View className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${TONE_FILL_CLASSES[tone]}`}>
+    <View
+      className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${TONE_FILL_CLASSES[tone]}`}
+    >
       {icon && <Icon name={icon} size={13} color={tone} />}
       <Text variant="badge" color={tone} maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
         {label}

@@ -20,7 +20,15 @@ interface ButtonProps {
   className?: string;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, isLoading = false, isDisabled = false, className = '' }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  className = '',
+}: ButtonProps) {
   const colors = useColors();
   const { fill, color } = VARIANTS[variant];
   return (
@@ -32,8 +40,17 @@ export function Button({ label, onPress, variant = 'primary', icon, isLoading = 
       onPress={onPress}
       className={`min-h-[50px] flex-row items-center justify-center gap-2 rounded-control px-4 py-2 active:opacity-70 ${fill} ${isDisabled ? 'opacity-50' : ''} ${className}`}
     >
-      {isLoading ? <ActivityIndicator color={colors[color]} /> : icon && <Icon name={icon} color={color} />}
-      <Text variant="row" weight={variant === 'plain' ? 'medium' : 'bold'} color={color} className="shrink text-center">
+      {isLoading ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
+      <Text
+        variant="row"
+        weight={variant === 'plain' ? 'medium' : 'bold'}
+        color={color}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>

@@ -29,6 +29,10 @@ export function EmptyView({ icon, title, message, children }: EmptyViewProps) {
   );
 }
 
-export function NoResultsView({ message = 'Check the spelling, or try fewer words.' }: { message?: string }) {
+export function NoResultsView({
+  message = 'Check the spelling, or try fewer words.',
+}: {
+  message?: string;
+}) {
   return <EmptyView icon="search" title="No matches" message={message} />;
 }

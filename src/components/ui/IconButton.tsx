@@ -13,7 +13,14 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone, color = 'foreground', isDisabled }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone,
+  color = 'foreground',
+  isDisabled,
+}: IconButtonProps) {
   return (
     <Pressable
       role="button"

@@ -9,7 +9,9 @@ interface IconTileProps {
 
 export function IconTile({ icon, tone = 'info' }: IconTileProps) {
   return (
-    <View className={`h-11 w-11 items-center justify-center rounded-control ${TONE_FILL_CLASSES[tone]}`}>
+    <View
+      className={`h-11 w-11 items-center justify-center rounded-control ${TONE_FILL_CLASSES[tone]}`}
+    >
       <Icon name={icon} size={22} color={tone} />
     </View>
   );

@@ -21,7 +21,15 @@ export function getControlClasses({ hasError = false, isActive = false }): strin
   return `min-h-12 flex-row items-center gap-2 rounded-control border bg-surface px-3.5 ${hasError ? 'border-danger' : activeBorder}`;
 }
 
-export function Input({ icon, leading, trailing, hasError, onFocus, onBlur, ...props }: InputProps) {
+export function Input({
+  icon,
+  leading,
+  trailing,
+  hasError,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps) {
   const { SheetTextInput } = useServices();
   const InputComponent = use(IsInSheetContext) ? SheetTextInput : TextInput;
   const colors = useColors();
@@ -35,7 +43,14 @@ export function Input({ icon, leading, trailing, hasError, onFocus, onBlur, ...p
         placeholderTextColor={colors.secondary}
         // A style, because NativeWind does not map classes on the sheet library's input.
         style={[
-          { flex: 1, minWidth: 0, paddingHorizontal: 0, paddingVertical: 12, outlineWidth: 0, outlineStyle: 'solid' },
+          {
+            flex: 1,
+            minWidth: 0,
+            paddingHorizontal: 0,
+            paddingVertical: 12,
+            outlineWidth: 0,
+            outlineStyle: 'solid',
+          },
           { color: colors.foreground, fontFamily: REGULAR_FONT_FAMILY, fontSize: 16 },
           props.multiline && { minHeight: 104, maxHeight: 220, textAlignVertical: 'top' },
         ]}

@@ -18,7 +18,16 @@ type ListRowProps = PropsWithChildren<{
 const CONTENT_CLASSES = 'min-h-14 flex-1 flex-row items-center gap-3 py-3';
 
 /** `children` go under the subtitle. */
-export function ListRow({ title, subtitle, titleColor, leading, trailing, actions, onPress, children }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  trailing,
+  actions,
+  onPress,
+  children,
+}: ListRowProps) {
   const hasChevron = onPress !== undefined && trailing === undefined && !actions;
   const content = (
     <>
@@ -41,7 +50,11 @@ export function ListRow({ title, subtitle, titleColor, leading, trailing, action
   return (
     <View className="flex-row items-center gap-3">
       {onPress ? (
-        <Pressable role="button" onPress={onPress} className={`${CONTENT_CLASSES} active:opacity-60`}>
+        <Pressable
+          role="button"
+          onPress={onPress}
+          className={`${CONTENT_CLASSES} active:opacity-60`}
+        >
           {content}
         </Pressable>
       ) : (

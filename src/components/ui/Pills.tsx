@@ -16,7 +16,11 @@ interface PillsProps<Value> {
 }
 
 /** A scrolling row of filters or tabs. It spans the screen's width and brings its own padding. */
-export function Pills<Value extends string>({ options, selectedValue, onSelect }: PillsProps<Value>) {
+export function Pills<Value extends string>({
+  options,
+  selectedValue,
+  onSelect,
+}: PillsProps<Value>) {
   const scrollViewRef = useRef<ScrollView>(null);
   const { width: windowWidth } = useWindowDimensions();
   const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
@@ -47,10 +51,16 @@ export function Pills<Value extends string>({ options, selectedValue, onSelect }
             aria-selected={isSelected}
             hitSlop={4}
             onPress={() => onSelect(value)}
-            onLayout={({ nativeEvent: { layout } }) => setLayouts((current) => ({ ...current, [value]: layout }))}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setLayouts((current) => ({ ...current, [value]: layout }))
+            }
             className={`min-h-9 justify-center rounded-full px-3.5 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-muted'}`}
           >
-            <Text weight="medium" color={isSelected ? 'on-primary' : 'secondary'} maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+            <Text
+              weight="medium"
+              color={isSelected ? 'on-primary' : 'secondary'}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            >
               {count === undefined ? label : `${label} ${count}`}
             </Text>
           </Pressable>

@@ -20,7 +20,10 @@ export function ProgressBar({ label, fraction, isOnPrimary = false }: ProgressBa
       aria-valuenow={percentage}
       className={`h-1.5 overflow-hidden rounded-full ${isOnPrimary ? 'bg-white/30' : 'bg-border'}`}
     >
-      <View className={`h-full rounded-full ${isOnPrimary ? 'bg-on-primary' : 'bg-primary'}`} style={{ width: `${percentage}%` }} />
+      <View
+        className={`h-full rounded-full ${isOnPrimary ? 'bg-on-primary' : 'bg-primary'}`}
+        style={{ width: `${percentage}%` }}
+      />
     </View>
   );
 }

@@ -19,7 +19,12 @@ export function SearchField(props: SearchFieldProps) {
       autoCorrect={false}
       trailing={
         props.value !== '' && (
-          <IconButton icon="close-circle" label="Clear search" color="secondary" onPress={() => props.onChangeText('')} />
+          <IconButton
+            icon="close-circle"
+            label="Clear search"
+            color="secondary"
+            onPress={() => props.onChangeText('')}
+          />
         )
       }
       {...props}

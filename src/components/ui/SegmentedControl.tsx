@@ -9,7 +9,11 @@ interface SegmentedControlProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string>({ options, selectedValue, onSelect }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value extends string>({
+  options,
+  selectedValue,
+  onSelect,
+}: SegmentedControlProps<Value>) {
   return (
     <View role="tablist" className="flex-row rounded-control bg-muted p-[3px]">
       {options.map(({ value, label }) => {
@@ -24,7 +28,12 @@ export function SegmentedControl<Value extends string>({ options, selectedValue,
             style={isSelected ? SHADOWS.card : undefined}
             className={`min-h-[38px] flex-1 items-center justify-center rounded-[10px] px-1 active:opacity-70 ${isSelected ? 'bg-surface' : ''}`}
           >
-            <Text weight="medium" color={isSelected ? 'foreground' : 'secondary'} maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT} className="text-center">
+            <Text
+              weight="medium"
+              color={isSelected ? 'foreground' : 'secondary'}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              className="text-center"
+            >
               {label}
             </Text>
           </Pressable>

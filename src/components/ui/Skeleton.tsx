@@ -1,6 +1,11 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import { Card } from './Card';
 
 /** Placeholder cards. Reanimated stops the pulse when the system asks for reduced motion. */
@@ -13,7 +18,12 @@ export function Skeleton({ rowCount = 5 }: { rowCount?: number }) {
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" style={[{ gap: 12 }, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[{ gap: 12 }, pulseStyle]}
+    >
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} className="flex-row items-center gap-3 p-4">
           <View className="h-12 w-11 rounded-control bg-muted" />

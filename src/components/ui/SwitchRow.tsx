@@ -13,7 +13,14 @@ export interface SwitchRowProps {
 }
 
 /** The whole row is the switch's touch target. */
-export function SwitchRow({ label, description, leading, value, onValueChange, isDisabled }: SwitchRowProps) {
+export function SwitchRow({
+  label,
+  description,
+  leading,
+  value,
+  onValueChange,
+  isDisabled,
+}: SwitchRowProps) {
   const colors = useColors();
   return (
     <Pressable

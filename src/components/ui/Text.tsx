@@ -33,7 +33,13 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Size, weight and colour are props; `className` is for layout. */
-export function Text({ variant = 'body', weight, color = 'foreground', className = '', ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'foreground',
+  className = '',
+  ...props
+}: TextProps) {
   const { size, weight: defaultWeight } = VARIANT_CLASSES[variant];
   return (
     <NativeText

@@ -10,7 +10,12 @@ export interface TextButtonProps {
 }
 
 /** An inline action. Its 44-point target overlaps the spacing around it. */
-export function TextButton({ label, onPress, accessibilityLabel, color = 'info' }: TextButtonProps) {
+export function TextButton({
+  label,
+  onPress,
+  accessibilityLabel,
+  color = 'info',
+}: TextButtonProps) {
   return (
     <Pressable
       role="button"

@@ -12,7 +12,10 @@ function ToastMessage({ message, isError }: { message?: string; isError: boolean
       style={SHADOWS.raised}
       className="mx-4 max-w-[90%] flex-row items-center gap-2 rounded-card border border-border bg-surface px-4 py-3"
     >
-      <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={isError ? 'danger' : 'success'} />
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        color={isError ? 'danger' : 'success'}
+      />
       <Text weight="medium" className="shrink">
         {message}
       </Text>

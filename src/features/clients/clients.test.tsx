@@ -4,7 +4,10 @@ import { answerDialog, fillField, pressButton, renderApp } from '@test/render-ap
 
 describe('client list', () => {
   it('finds "Léa" when searching for "lea"', async () => {
-    const clients = [createTestClient({ name: 'Léa Martin' }), createTestClient({ name: 'Tom Fischer' })];
+    const clients = [
+      createTestClient({ name: 'Léa Martin' }),
+      createTestClient({ name: 'Tom Fischer' }),
+    ];
     await renderApp({ path: '/clients', records: { client: clients } });
 
     await fillField('Search clients', 'lea');
@@ -58,7 +61,10 @@ describe('client editor', () => {
 describe('client detail', () => {
   it('opens the dialler', async () => {
     const client = createTestClient({ phone: '+33 6 39 98 12 34' });
-    const { services } = await renderApp({ path: `/clients/${client.id}`, records: { client: [client] } });
+    const { services } = await renderApp({
+      path: `/clients/${client.id}`,
+      records: { client: [client] },
+    });
 
     await pressButton('Call');
 
@@ -75,7 +81,10 @@ describe('client detail', () => {
 
   it('deletes a client after confirmation', async () => {
     const client = createTestClient();
-    const { server } = await renderApp({ path: `/clients/${client.id}`, records: { client: [client] } });
+    const { server } = await renderApp({
+      path: `/clients/${client.id}`,
+      records: { client: [client] },
+    });
 
     await pressButton('Client actions');
     await pressButton('Delete client');
@@ -86,8 +95,14 @@ describe('client detail', () => {
 
   it('names the event count in place of deleting a client who has events', async () => {
     const client = createTestClient({ name: 'Léa Martin' });
-    const events = [createTestEvent({ clientId: client.id }), createTestEvent({ clientId: client.id })];
-    await renderApp({ path: `/clients/${client.id}`, records: { client: [client], event: events } });
+    const events = [
+      createTestEvent({ clientId: client.id }),
+      createTestEvent({ clientId: client.id }),
+    ];
+    await renderApp({
+      path: `/clients/${client.id}`,
+      records: { client: [client], event: events },
+    });
 
     await pressButton('Client actions');
     await pressButton('Delete client');

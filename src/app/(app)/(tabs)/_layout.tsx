@@ -17,7 +17,13 @@ export default function TabsLayout() {
           name={name}
           options={{
             title,
-            tabBarIcon: ({ focused, size }) => <Icon name={focused ? activeIcon : icon} size={size} color={focused ? 'info' : 'secondary'} />,
+            tabBarIcon: ({ focused, size }) => (
+              <Icon
+                name={focused ? activeIcon : icon}
+                size={size}
+                color={focused ? 'info' : 'secondary'}
+              />
+            ),
           }}
         />
       ))}

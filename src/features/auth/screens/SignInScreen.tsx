@@ -12,13 +12,19 @@ import { signIn } from '@/services/api/generated';
 import { zSignInRequest } from '@/services/api/generated/zod.gen';
 
 const signInFormSchema = z.object({
-  email: createTextField(zSignInRequest.shape.email, { ...EMAIL_MESSAGES, required: 'Enter your e-mail address.' }),
+  email: createTextField(zSignInRequest.shape.email, {
+    ...EMAIL_MESSAGES,
+    required: 'Enter your e-mail address.',
+  }),
   password: z.string().min(1, 'Enter your password.'),
 });
 
 export function SignInScreen() {
   const sessionManager = useSessionManager();
-  const form = useForm({ resolver: zodResolver(signInFormSchema), defaultValues: { email: '', password: '' } });
+  const form = useForm({
+    resolver: zodResolver(signInFormSchema),
+    defaultValues: { email: '', password: '' },
+  });
   const { submitForm, isSubmitting, error } = useFormSubmission(form, async (body) => {
     const { data: session } = await signIn({ client: sessionManager.publicClient, body });
     await sessionManager.startSession(session);
@@ -26,8 +32,25 @@ export function SignInScreen() {
 
   return (
     <AuthLayout title="Sign in">
-      <TextField control={form.control} name="email" label="E-mail" placeholder="you@example.com" autoComplete="email" {...EMAIL_INPUT_PROPS} />
-      <TextField control={form.control} name="password" label="Password" placeholder="Your password" icon="lock-closed-outline" secureTextEntry autoComplete="current-password" returnKeyType="go" onSubmitEditing={submitForm} />
+      <TextField
+        control={form.control}
+        name="email"
+        label="E-mail"
+        placeholder="you@example.com"
+        autoComplete="email"
+        {...EMAIL_INPUT_PROPS}
+      />
+      <TextField
+        control={form.control}
+        name="password"
+        label="Password"
+        placeholder="Your password"
+        icon="lock-closed-outline"
+        secureTextEntry
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
       <ErrorNotice error={error} onRetry={submitForm} />
       <Button label="Sign in" isLoading={isSubmitting} onPress={submitForm} />
     </AuthLayout>

@@ -24,7 +24,10 @@ export function ClientEvents({ clientId }: { clientId: string }) {
     <>
       <SectionHeader
         title={events.length === 0 ? 'Events' : `Events · ${events.length}`}
-        action={{ label: 'New event', onPress: () => router.push(`/events/new?clientId=${clientId}`) }}
+        action={{
+          label: 'New event',
+          onPress: () => router.push(`/events/new?clientId=${clientId}`),
+        }}
       />
       {events.length === 0 ? (
         <Card>
@@ -36,12 +39,21 @@ export function ClientEvents({ clientId }: { clientId: string }) {
             <EventRow
               key={event.id}
               event={event}
-              subtitle={joinDetails([formatMonth(event.date), event.fee !== '0.00' && formatShortAmount(convertToCents(event.fee))])}
+              subtitle={joinDetails([
+                formatMonth(event.date),
+                event.fee !== '0.00' && formatShortAmount(convertToCents(event.fee)),
+              ])}
             />
           ))}
         </ListCard>
       )}
-      {events.length > visibleCount && <Button label="Show earlier events" variant="plain" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />}
+      {events.length > visibleCount && (
+        <Button
+          label="Show earlier events"
+          variant="plain"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
     </>
   );
 }

@@ -32,15 +32,42 @@ export function ClientProfile({ client }: { client: ClientRecord }) {
         <UnsyncedBadge recordId={id} />
         {hasContactDetails && (
           <View className="flex-row gap-3 self-stretch">
-            {phone ? <Button label="Call" icon="call-outline" className="flex-1" onPress={() => openLink(createPhoneUrl(phone))} /> : null}
-            {email ? <Button label="E-mail" icon="mail-outline" variant="secondary" className="flex-1" onPress={() => openLink(createEmailUrl(email))} /> : null}
+            {phone ? (
+              <Button
+                label="Call"
+                icon="call-outline"
+                className="flex-1"
+                onPress={() => openLink(createPhoneUrl(phone))}
+              />
+            ) : null}
+            {email ? (
+              <Button
+                label="E-mail"
+                icon="mail-outline"
+                variant="secondary"
+                className="flex-1"
+                onPress={() => openLink(createEmailUrl(email))}
+              />
+            ) : null}
           </View>
         )}
       </Card>
       {hasContactDetails && (
         <ListCard>
-          {phone ? <ListRow title={phone} subtitle="Phone" leading={<IconTile icon="call-outline" tone="success" />} /> : null}
-          {email ? <ListRow title={email} subtitle="E-mail address" leading={<IconTile icon="mail-outline" />} /> : null}
+          {phone ? (
+            <ListRow
+              title={phone}
+              subtitle="Phone"
+              leading={<IconTile icon="call-outline" tone="success" />}
+            />
+          ) : null}
+          {email ? (
+            <ListRow
+              title={email}
+              subtitle="E-mail address"
+              leading={<IconTile icon="mail-outline" />}
+            />
+          ) : null}
         </ListCard>
       )}
     </>

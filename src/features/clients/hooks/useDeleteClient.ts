@@ -20,7 +20,8 @@ export function useDeleteClient(): (client: ClientRecord) => Promise<void> {
     if (eventCount > 0) {
       await dialogs.show({
         title: `${client.name} has ${formatCount(eventCount, 'event')}`,
-        message: 'A client with events stays in Cuebook. Delete the events or give them another client first.',
+        message:
+          'A client with events stays in Cuebook. Delete the events or give them another client first.',
         actions: [],
         cancelLabel: 'OK',
       });

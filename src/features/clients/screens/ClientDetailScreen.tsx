@@ -19,7 +19,10 @@ export function ClientDetailScreen() {
   if (!client) return <MissingRecordLayout recordName="client" />;
 
   return (
-    <DetailLayout title="Client" action={<IconButton icon="ellipsis-horizontal" label="Client actions" onPress={menu.open} />}>
+    <DetailLayout
+      title="Client"
+      action={<IconButton icon="ellipsis-horizontal" label="Client actions" onPress={menu.open} />}
+    >
       <ScrollContent>
         <ClientProfile client={client} />
         <NotesCard label="Notes" text={client.notes} />
@@ -30,8 +33,17 @@ export function ClientDetailScreen() {
           title={client.name}
           onClose={menu.close}
           actions={[
-            { label: 'Edit client', icon: 'create-outline', onPress: () => router.push(`/clients/${client.id}/edit`) },
-            { label: 'Delete client', icon: 'trash-outline', isDestructive: true, onPress: () => void deleteClient(client) },
+            {
+              label: 'Edit client',
+              icon: 'create-outline',
+              onPress: () => router.push(`/clients/${client.id}/edit`),
+            },
+            {
+              label: 'Delete client',
+              icon: 'trash-outline',
+              isDestructive: true,
+              onPress: () => void deleteClient(client),
+            },
           ]}
         />
       )}

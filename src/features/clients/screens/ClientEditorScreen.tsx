@@ -23,7 +23,13 @@ export function ClientEditorScreen() {
       }}
     >
       <ClientFields control={form.control} />
-      <TextField control={form.control} name="notes" label="Notes" hint="Only your team sees these." multiline />
+      <TextField
+        control={form.control}
+        name="notes"
+        label="Notes"
+        hint="Only your team sees these."
+        multiline
+      />
     </FormLayout>
   );
 }

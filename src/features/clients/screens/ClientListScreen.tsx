@@ -20,7 +20,9 @@ function openNewClient(): void {
 }
 
 function ClientCard({ client }: { client: ClientRecord }) {
-  const eventCount = useAppSelector((state) => selectEventsByClientId(state).get(client.id)?.length ?? 0);
+  const eventCount = useAppSelector(
+    (state) => selectEventsByClientId(state).get(client.id)?.length ?? 0,
+  );
   return (
     <Card className="px-4">
       <ClientRow
@@ -39,7 +41,11 @@ export function ClientListScreen() {
     return (
       <TabLayout title="Clients">
         <ScrollContent>
-          <EmptyView icon="people" title="Add your first client" message="Keep their number, their e-mail and their events one tap away.">
+          <EmptyView
+            icon="people"
+            title="Add your first client"
+            message="Keep their number, their e-mail and their events one tap away."
+          >
             <Button label="New client" icon="add" onPress={openNewClient} />
           </EmptyView>
         </ScrollContent>

@@ -27,17 +27,37 @@ export function DashboardScreen() {
     <TabLayout title="Home">
       <ScrollContent>
         {events.length === 0 ? (
-          <EmptyView icon="musical-notes" title="Create your first event" message="Keep the venue, the music, the equipment and the fee together.">
+          <EmptyView
+            icon="musical-notes"
+            title="Create your first event"
+            message="Keep the venue, the music, the equipment and the fee together."
+          >
             <Button label="New event" icon="add" onPress={() => router.push('/events/new')} />
           </EmptyView>
         ) : (
           <>
-            <SectionHeader title="Upcoming events" action={{ label: 'See all', onPress: () => router.navigate('/events') }} />
+            <SectionHeader
+              title="Upcoming events"
+              action={{ label: 'See all', onPress: () => router.navigate('/events') }}
+            />
             <ListCard>
               {upcomingEvents.map((event) => (
-                <EventRow key={event.id} event={event} subtitle={joinDetails([formatTimeRange(event.startTime, event.endTime), formatRelativeDate(event.date, getLocalDate(now))])} />
+                <EventRow
+                  key={event.id}
+                  event={event}
+                  subtitle={joinDetails([
+                    formatTimeRange(event.startTime, event.endTime),
+                    formatRelativeDate(event.date, getLocalDate(now)),
+                  ])}
+                />
               ))}
-              {upcomingEvents.length === 0 && <ListRow title="Nothing coming up" subtitle="Add your next event." onPress={() => router.push('/events/new')} />}
+              {upcomingEvents.length === 0 && (
+                <ListRow
+                  title="Nothing coming up"
+                  subtitle="Add your next event."
+                  onPress={() => router.push('/events/new')}
+                />
+              )}
             </ListCard>
           </>
         )}

@@ -21,10 +21,16 @@ export function BalanceCard({ event }: { event: EventRecord }) {
           {formatAmount(balanceDueCents)}
         </Text>
       </View>
-      <ProgressBar isOnPrimary label="Share of the fee paid" fraction={feeCents === 0 ? 0 : 1 - balanceDueCents / feeCents} />
+      <ProgressBar
+        isOnPrimary
+        label="Share of the fee paid"
+        fraction={feeCents === 0 ? 0 : 1 - balanceDueCents / feeCents}
+      />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="caption" color="on-primary">
-          {depositCents === 0 ? 'No deposit' : `Deposit ${formatAmount(depositCents)} ${event.depositPaid ? 'paid' : 'not paid'}`}
+          {depositCents === 0
+            ? 'No deposit'
+            : `Deposit ${formatAmount(depositCents)} ${event.depositPaid ? 'paid' : 'not paid'}`}
         </Text>
         <Text variant="caption" color="on-primary">
           Fee {formatAmount(feeCents)}

@@ -16,13 +16,20 @@ export function BookedDateNotice({ eventId, schedule }: BookedDateNoticeProps) {
   const eventsByDate = useAppSelector(selectEventsByDate);
   const { formatTimeRange } = useFormatter();
   const sameDateEvents = eventsByDate.get(schedule.date) ?? [];
-  const otherEvents = [...new Set([...findOverlappingEvents(eventsByDate, schedule), ...sameDateEvents])].filter(
-    (event) => event.id !== eventId && event.status !== 'cancelled',
-  );
+  const otherEvents = [
+    ...new Set([...findOverlappingEvents(eventsByDate, schedule), ...sameDateEvents]),
+  ].filter((event) => event.id !== eventId && event.status !== 'cancelled');
   if (otherEvents.length === 0) return null;
 
   const lines = otherEvents.map(({ title, startTime, endTime, status }) =>
     joinDetails([title, formatTimeRange(startTime, endTime), EVENT_STATUS_STYLES[status].label]),
   );
-  return <Notice tone="warning" icon="calendar-outline" title="This date is already booked" message={lines.join('\n')} />;
+  return (
+    <Notice
+      tone="warning"
+      icon="calendar-outline"
+      title="This date is already booked"
+      message={lines.join('\n')}
+    />
+  );
 }

@@ -18,7 +18,11 @@ export function EventCard({ event }: { event: EventRecord }) {
   const feeCents = convertToCents(event.fee);
 
   return (
-    <Pressable role="button" onPress={() => router.push(`/events/${event.id}`)} className="active:opacity-70">
+    <Pressable
+      role="button"
+      onPress={() => router.push(`/events/${event.id}`)}
+      className="active:opacity-70"
+    >
       <Card className="flex-row gap-3 p-4">
         <DateTile date={event.date} tone={event.status === 'cancelled' ? 'neutral' : 'info'} />
         <View className="flex-1">
@@ -33,7 +37,9 @@ export function EventCard({ event }: { event: EventRecord }) {
           </Text>
           <View className="mt-2 flex-row flex-wrap items-center gap-1.5">
             <EventStatusBadge status={event.status} />
-            {event.status === 'confirmed' && isDepositDue(event) && <Badge label="Deposit due" tone="warning" />}
+            {event.status === 'confirmed' && isDepositDue(event) && (
+              <Badge label="Deposit due" tone="warning" />
+            )}
             <UnsyncedBadge recordId={event.id} />
           </View>
         </View>

@@ -17,7 +17,10 @@ export function EventDetailsCard({ event }: { event: EventRecord }) {
     <ListCard>
       <ListRow
         title={formatFullDate(event.date)}
-        subtitle={formatTimeRange(event.startTime, event.endTime) + (endsOnNextDay(event) ? ' next day' : '')}
+        subtitle={
+          formatTimeRange(event.startTime, event.endTime) +
+          (endsOnNextDay(event) ? ' next day' : '')
+        }
         leading={<IconTile icon="calendar-outline" />}
         trailing={<UnsyncedIcon recordId={event.id} />}
       />

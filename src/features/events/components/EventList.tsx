@@ -29,16 +29,23 @@ function EventListItem({ row }: { row: EventListRow }) {
   const { formatMonth } = useFormatter();
   if (row.type === 'event') return <EventCard event={row.event} />;
   if (row.type === 'past') return <LabelledDivider icon="time-outline" label="Earlier months" />;
-  return <SectionHeader title={formatMonth(row.month)} caption={formatCount(row.eventCount, 'event')} />;
+  return (
+    <SectionHeader title={formatMonth(row.month)} caption={formatCount(row.eventCount, 'event')} />
+  );
 }
 
 export function EventList() {
-  const { rows, counts, hasEvents, query, setQuery, statusFilter, setStatusFilter } = useEventList();
+  const { rows, counts, hasEvents, query, setQuery, statusFilter, setStatusFilter } =
+    useEventList();
 
   if (!hasEvents) {
     return (
       <ScrollContent>
-        <EmptyView icon="musical-notes" title="No events yet" message="Every booking lives here, from the first inquiry to the last song.">
+        <EmptyView
+          icon="musical-notes"
+          title="No events yet"
+          message="Every booking lives here, from the first inquiry to the last song."
+        >
           <Button label="New event" icon="add" onPress={openNewEvent} />
         </EmptyView>
       </ScrollContent>
@@ -47,7 +54,11 @@ export function EventList() {
   return (
     <>
       <View className="px-4 pb-2 pt-3">
-        <SearchField placeholder="Search by title or client" value={query} onChangeText={setQuery} />
+        <SearchField
+          placeholder="Search by title or client"
+          value={query}
+          onChangeText={setQuery}
+        />
       </View>
       <Pills
         options={STATUS_FILTERS.map((filter) => ({ ...filter, count: counts[filter.value] }))}

@@ -11,11 +11,29 @@ interface EventMenuProps {
 export function EventMenu({ event, onClose }: EventMenuProps) {
   const { changeStatus, deleteEvent } = useEventActions(event);
   const actions: SheetAction[] = [
-    { label: 'Edit event', icon: 'create-outline', onPress: () => router.push(`/events/${event.id}/edit`) },
+    {
+      label: 'Edit event',
+      icon: 'create-outline',
+      onPress: () => router.push(`/events/${event.id}/edit`),
+    },
     event.status === 'cancelled'
-      ? { label: 'Reopen event', icon: 'refresh-outline', onPress: () => void changeStatus('inquiry') }
-      : { label: 'Cancel event', icon: 'close-circle-outline', isDestructive: true, onPress: () => void changeStatus('cancelled') },
-    { label: 'Delete event', icon: 'trash-outline', isDestructive: true, onPress: () => void deleteEvent() },
+      ? {
+          label: 'Reopen event',
+          icon: 'refresh-outline',
+          onPress: () => void changeStatus('inquiry'),
+        }
+      : {
+          label: 'Cancel event',
+          icon: 'close-circle-outline',
+          isDestructive: true,
+          onPress: () => void changeStatus('cancelled'),
+        },
+    {
+      label: 'Delete event',
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => void deleteEvent(),
+    },
   ];
   return <ActionSheet title={event.title} actions={actions} onClose={onClose} />;
 }

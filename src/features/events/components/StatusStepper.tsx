@@ -29,19 +29,34 @@ export function StatusStepper({ status, onSelect }: StatusStepperProps) {
           <Pressable
             key={step}
             role="button"
-            aria-label={isReached ? `${label}, ${isCurrent ? 'current status' : 'done'}` : `Move to ${label}`}
+            aria-label={
+              isReached ? `${label}, ${isCurrent ? 'current status' : 'done'}` : `Move to ${label}`
+            }
             disabled={isReached}
             onPress={() => onSelect(step)}
             className="flex-1 items-center gap-1.5 active:opacity-60"
           >
             <View className="flex-row items-center gap-1 self-stretch">
               <Connector isHidden={index === 0} isReached={isReached} />
-              <View className={`h-[30px] w-[30px] items-center justify-center rounded-full ${isReached ? reachedFill : 'bg-border'}`}>
-                {isReached && <Icon name="checkmark" size={18} color={isDone ? 'surface' : 'on-primary'} />}
+              <View
+                className={`h-[30px] w-[30px] items-center justify-center rounded-full ${isReached ? reachedFill : 'bg-border'}`}
+              >
+                {isReached && (
+                  <Icon name="checkmark" size={18} color={isDone ? 'surface' : 'on-primary'} />
+                )}
               </View>
-              <Connector isHidden={index === STATUS_STEPS.length - 1} isReached={index < currentIndex} />
+              <Connector
+                isHidden={index === STATUS_STEPS.length - 1}
+                isReached={index < currentIndex}
+              />
             </View>
-            <Text variant="badge" weight={isCurrent ? 'bold' : 'regular'} color={isCurrent ? 'foreground' : 'secondary'} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="badge"
+              weight={isCurrent ? 'bold' : 'regular'}
+              color={isCurrent ? 'foreground' : 'secondary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {label}
             </Text>
           </Pressable>

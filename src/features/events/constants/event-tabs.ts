@@ -1,4 +1,2 @@
 /** Each `segment` is a route file in `src/app/(app)/events/[eventId]/(detail)/`. */
-export const EVENT_TABS = [
-  { segment: '', label: 'Overview' },
-];
+export const EVENT_TABS = [{ segment: '', label: 'Overview' }];

@@ -20,7 +20,8 @@ export function useEventActions(event: EventRecord) {
   async function deleteEvent() {
     const isConfirmed = await confirmAction({
       title: `Delete ${event.title}?`,
-      message: 'Its running order, music, equipment list, files and share page are deleted too, for your whole team.',
+      message:
+        'Its running order, music, equipment list, files and share page are deleted too, for your whole team.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });

@@ -7,7 +7,13 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { navigateBack } from '@/utils/navigation';
 import { STATUS_CONFIRMATIONS } from '../constants/status-confirmations';
-import { createEventFormInput, createEventFormSchema, NEW_EVENT_VALUES, type EventFormInput, type EventFormValues } from '../utils/event-form';
+import {
+  createEventFormInput,
+  createEventFormSchema,
+  NEW_EVENT_VALUES,
+  type EventFormInput,
+  type EventFormValues,
+} from '../utils/event-form';
 
 export type EventForm = UseFormReturn<EventFormInput, unknown, EventFormValues>;
 
@@ -20,7 +26,12 @@ type EventEditorParams = {
 };
 
 export function useEventForm() {
-  const { eventId, refusedMutationId, clientId = '', date = '' } = useLocalSearchParams<EventEditorParams>();
+  const {
+    eventId,
+    refusedMutationId,
+    clientId = '',
+    date = '',
+  } = useLocalSearchParams<EventEditorParams>();
   const { region } = useFormatter();
   const confirmAction = useConfirm();
   const editor = useRecordEditor({

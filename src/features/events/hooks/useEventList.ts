@@ -3,7 +3,12 @@ import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import { getMonth } from '@/utils/dates';
 import { filterByQuery } from '@/utils/search';
-import { countEventsByStatus, createEventListRows, selectSearchableEvents, type StatusFilter } from '../utils/event-list';
+import {
+  countEventsByStatus,
+  createEventListRows,
+  selectSearchableEvents,
+  type StatusFilter,
+} from '../utils/event-list';
 
 export function useEventList() {
   const allItems = useAppSelector(selectSearchableEvents);
@@ -13,9 +18,20 @@ export function useEventList() {
 
   const { rows, counts } = useMemo(() => {
     const matches = filterByQuery(allItems, query, (item) => item.searchText);
-    const items = statusFilter === 'all' ? matches : matches.filter(({ event }) => event.status === statusFilter);
+    const items =
+      statusFilter === 'all'
+        ? matches
+        : matches.filter(({ event }) => event.status === statusFilter);
     return { rows: createEventListRows(items, currentMonth), counts: countEventsByStatus(matches) };
   }, [allItems, query, statusFilter, currentMonth]);
 
-  return { rows, counts, hasEvents: allItems.length > 0, query, setQuery, statusFilter, setStatusFilter };
+  return {
+    rows,
+    counts,
+    hasEvents: allItems.length > 0,
+    query,
+    setQuery,
+    statusFilter,
+    setStatusFilter,
+  };
 }

@@ -18,11 +18,23 @@ export function EventEditorScreen() {
 
   const { control } = form;
   const originalStatus = editor.originalRecord?.status;
-  const statuses = originalStatus ? [originalStatus, ...getNextStatuses(originalStatus)] : EVENT_STATUSES;
+  const statuses = originalStatus
+    ? [originalStatus, ...getNextStatuses(originalStatus)]
+    : EVENT_STATUSES;
 
   return (
-    <FormLayout title={editor.originalRecord ? 'Edit event' : 'New event'} form={form} submitLabel="Save event" onSubmit={saveEvent}>
-      <TextField control={control} name="title" label="Title" placeholder="Wedding, birthday, club night…" />
+    <FormLayout
+      title={editor.originalRecord ? 'Edit event' : 'New event'}
+      form={form}
+      submitLabel="Save event"
+      onSubmit={saveEvent}
+    >
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Wedding, birthday, club night…"
+      />
       <ClientField control={control} name="clientId" label="Client" />
 
       <SectionHeader title="When and where" />
@@ -37,8 +49,19 @@ export function EventEditorScreen() {
       <SwitchField control={control} name="depositPaid" label="Deposit paid" />
 
       <SectionHeader title="Booking" />
-      <ChoiceField control={control} name="status" label="Status" options={statuses.map((value) => ({ value, label: EVENT_STATUS_STYLES[value].label }))} />
-      <TextField control={control} name="internalNotes" label="Internal notes" hint="The client never sees these." multiline />
+      <ChoiceField
+        control={control}
+        name="status"
+        label="Status"
+        options={statuses.map((value) => ({ value, label: EVENT_STATUS_STYLES[value].label }))}
+      />
+      <TextField
+        control={control}
+        name="internalNotes"
+        label="Internal notes"
+        hint="The client never sees these."
+        multiline
+      />
     </FormLayout>
   );
 }

@@ -39,7 +39,7 @@ export function createEventFormSchema(region: Region) {
       venueAddress: createTextField(shape.venueAddress),
       venueLat: shape.venueLat.unwrap(),
       venueLng: shape.venueLng.unwrap(),
-      status: shape.status.unwrap(),
+      status: shape.status,
       fee: createAmountField(region),
       depositAmount: createAmountField(region),
       depositPaid: z.boolean(),
@@ -49,7 +49,8 @@ export function createEventFormSchema(region: Region) {
       path: ['depositAmount'],
       message: "The deposit can't be more than the fee.",
       // Also runs while other fields are invalid, so that all errors show at once.
-      when: ({ issues }) => !issues.some(({ path }) => path?.[0] === 'fee' || path?.[0] === 'depositAmount'),
+      when: ({ issues }) =>
+        !issues.some(({ path }) => path?.[0] === 'fee' || path?.[0] === 'depositAmount'),
     });
 }
 

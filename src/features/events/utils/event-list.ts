@@ -23,12 +23,16 @@ export type EventListRow =
 
 const getTitleSearchText = memoiseByObject((event: EventRecord) => createSearchText([event.title]));
 
-const getClientNameSearchText = memoiseByObject((client: ClientRecord) => createSearchText([client.name, client.company]));
+const getClientNameSearchText = memoiseByObject((client: ClientRecord) =>
+  createSearchText([client.name, client.company]),
+);
 
 export const selectSearchableEvents = createSelector(
   [selectEventsInDateOrder, (state: RootState) => selectRecords(state, 'client')],
   (events, clients): SearchableEvent[] => {
-    const clientTextsById = new Map(clients.map((client) => [client.id, getClientNameSearchText(client)]));
+    const clientTextsById = new Map(
+      clients.map((client) => [client.id, getClientNameSearchText(client)]),
+    );
     return events.map((event) => ({
       event,
       month: getMonth(event.date),
@@ -38,7 +42,14 @@ export const selectSearchableEvents = createSelector(
 );
 
 export function countEventsByStatus(items: SearchableEvent[]): Record<StatusFilter, number> {
-  const counts = { all: items.length, inquiry: 0, quoted: 0, confirmed: 0, completed: 0, cancelled: 0 };
+  const counts = {
+    all: items.length,
+    inquiry: 0,
+    quoted: 0,
+    confirmed: 0,
+    completed: 0,
+    cancelled: 0,
+  };
   for (const { event } of items) counts[event.status] += 1;
   return counts;
 }
@@ -53,7 +64,10 @@ function createMonthRows(items: SearchableEvent[]): EventListRow[] {
 }
 
 /** Lists this month and later ones in date order, then the earlier months, latest first. */
-export function createEventListRows(items: SearchableEvent[], currentMonth: string): EventListRow[] {
+export function createEventListRows(
+  items: SearchableEvent[],
+  currentMonth: string,
+): EventListRow[] {
   const currentRows = createMonthRows(items.filter((item) => item.month >= currentMonth));
   const pastRows = createMonthRows(items.filter((item) => item.month < currentMonth).reverse());
   if (pastRows.length === 0) return currentRows;

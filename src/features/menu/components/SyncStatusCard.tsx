@@ -28,7 +28,11 @@ export function SyncStatusCard() {
         />
       )}
       {pendingCount + refusedCount === 0 && (
-        <ListRow title="All changes sent" subtitle="Nothing is waiting on this phone." leading={<IconTile icon="cloud-done-outline" tone="success" />} />
+        <ListRow
+          title="All changes sent"
+          subtitle="Nothing is waiting on this phone."
+          leading={<IconTile icon="cloud-done-outline" tone="success" />}
+        />
       )}
     </ListCard>
   );

@@ -34,7 +34,13 @@ export function MenuScreen() {
 
   return (
     <View className="flex-1 bg-background">
-      <Header isBlue title="Menu" leading={<IconButton icon="close" label="Close" color="on-primary" onPress={navigateBack} />}>
+      <Header
+        isBlue
+        title="Menu"
+        leading={
+          <IconButton icon="close" label="Close" color="on-primary" onPress={navigateBack} />
+        }
+      >
         <View className="flex-row items-center gap-4 px-4 pb-6 pt-2">
           <Avatar name={user.displayName} size="large" />
           <View className="flex-1">
@@ -42,7 +48,9 @@ export function MenuScreen() {
               {user.displayName}
             </Text>
             <Text color="on-primary" numberOfLines={2}>
-              {organisation ? joinDetails([isOwner ? 'Owner' : 'Member', organisation.name]) : user.email}
+              {organisation
+                ? joinDetails([isOwner ? 'Owner' : 'Member', organisation.name])
+                : user.email}
             </Text>
           </View>
         </View>
@@ -50,7 +58,13 @@ export function MenuScreen() {
       <ScrollContent>
         <ListCard>
           {MENU_ENTRIES.map(({ title, subtitle, icon, tone, href }) => (
-            <ListRow key={href} title={title} subtitle={subtitle} leading={<IconTile icon={icon} tone={tone} />} onPress={() => router.push(href)} />
+            <ListRow
+              key={href}
+              title={title}
+              subtitle={subtitle}
+              leading={<IconTile icon={icon} tone={tone} />}
+              onPress={() => router.push(href)}
+            />
           ))}
         </ListCard>
         <SyncStatusCard />

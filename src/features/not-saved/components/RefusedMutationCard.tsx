@@ -28,10 +28,17 @@ export function RefusedMutationCard({ entry }: { entry: OutboxEntry }) {
           <Text selectable>{text}</Text>
         </View>
       ))}
-      {editorHref ? <Button label="Correct" icon="create-outline" onPress={() => router.push(editorHref)} /> : null}
+      {editorHref ? (
+        <Button label="Correct" icon="create-outline" onPress={() => router.push(editorHref)} />
+      ) : null}
       <View className="flex-row gap-3">
         <Button label="Retry" variant="secondary" className="flex-1" onPress={retryMutation} />
-        <Button label="Discard" variant="danger" className="flex-1" onPress={() => void discardMutation()} />
+        <Button
+          label="Discard"
+          variant="danger"
+          className="flex-1"
+          onPress={() => void discardMutation()}
+        />
       </View>
     </Card>
   );

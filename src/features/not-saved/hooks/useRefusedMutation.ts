@@ -21,7 +21,10 @@ export function useRefusedMutation(entry: OutboxEntry) {
   const record = useRecord(entry.mutation.entityType, entry.mutation.entityId);
 
   async function discardMutation() {
-    const dependentCount = findDependentEntries(selectRefusedEntries(store.getState()), entry).length;
+    const dependentCount = findDependentEntries(
+      selectRefusedEntries(store.getState()),
+      entry,
+    ).length;
     const isConfirmed = await confirmAction({
       title: 'Discard this change?',
       message:

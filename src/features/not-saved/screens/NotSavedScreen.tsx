@@ -11,7 +11,11 @@ export function NotSavedScreen() {
   return (
     <DetailLayout title="Not saved">
       {entries.length === 0 ? (
-        <EmptyView icon="cloud-done-outline" title="Nothing to review" message="If a change can't be saved, it waits here with everything you typed." />
+        <EmptyView
+          icon="cloud-done-outline"
+          title="Nothing to review"
+          message="If a change can't be saved, it waits here with everything you typed."
+        />
       ) : (
         <ListContent
           data={entries}

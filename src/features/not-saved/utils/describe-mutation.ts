@@ -55,12 +55,18 @@ function getEditorHref(mutation: Mutation, doesRecordExist: boolean): string | u
 }
 
 /** `record` is the mutation's record as the phone has it now, if it exists. */
-export function describeMutation(mutation: Mutation, record: FieldValues | undefined, formatter: Formatter): MutationDescription {
+export function describeMutation(
+  mutation: Mutation,
+  record: FieldValues | undefined,
+  formatter: Formatter,
+): MutationDescription {
   const { entityType, operation, values = {} } = mutation;
   const knownValues = { ...record, ...values };
   return {
     action: `${OPERATION_WORDS[operation]} ${ENTITY_NAMES[entityType] ?? splitCamelCase(entityType)}`,
-    recordLabel: LABEL_FIELDS.map((field) => knownValues[field]).find((value) => typeof value === 'string'),
+    recordLabel: LABEL_FIELDS.map((field) => knownValues[field]).find(
+      (value) => typeof value === 'string',
+    ),
     fields: Object.entries(values)
       .filter(([field]) => !HIDDEN_FIELD_PATTERN.test(field))
       .filter(([, value]) => operation !== 'create' || !BLANK_VALUES.includes(value))

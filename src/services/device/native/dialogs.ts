@@ -10,9 +10,14 @@ export const nativeDialogs: Dialogs = {
         style: action.isDestructive ? ('destructive' as const) : ('default' as const),
         onPress: () => resolve(action),
       }));
-      Alert.alert(title, message, [{ text: cancelLabel, style: 'cancel', onPress: cancelDialog }, ...actionButtons], {
-        cancelable: true,
-        onDismiss: cancelDialog,
-      });
+      Alert.alert(
+        title,
+        message,
+        [{ text: cancelLabel, style: 'cancel', onPress: cancelDialog }, ...actionButtons],
+        {
+          cancelable: true,
+          onDismiss: cancelDialog,
+        },
+      );
     }),
 };
