@@ -78,6 +78,12 @@ describe('playlist import', () => {
     ]);
   });
 
+  it('removes the apostrophe that keeps a name from being a formula', async () => {
+    expect(await previewValues(owner, 'musicEntry', "Title,Artist\n'Round Midnight,'+44")).toMatchObject([
+      { title: "'Round Midnight", artist: '+44' },
+    ]);
+  });
+
   it('lists a repeated track once', async () => {
     const file = 'Title,Artist\nAlors on danse,Stromae\nALORS ON DANSE,stromae';
 

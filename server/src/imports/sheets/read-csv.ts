@@ -16,6 +16,8 @@ const DELIMITERS = ['\t', ';', ','];
 /** Leaves room for a title, and for an empty row after every data row. */
 const MAX_PARSED_ROW_COUNT = 2 * (MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT);
 const TRAILING_EMPTY_ROWS_PATTERN = /(?<![\s,;])[\s,;]+$/;
+/** The apostrophe with which an exporter keeps a cell such as `+44 20` from being a formula. */
+const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@])/;
 const DELIMITER_SAMPLE_LENGTH = 100_000;
 const PARSER_OPTIONS: Options = {
   relax_column_count: true,
@@ -36,7 +38,7 @@ function decodeText(file: Buffer): string {
 function parseCells(text: string, options: Options): string[][] {
   try {
     const cellRows: string[][] = parse(text, { ...PARSER_OPTIONS, ...options });
-    return cellRows.map((cells) => cells.map((cell) => cell.trim()));
+    return cellRows.map((cells) => cells.map((cell) => cell.trim().replace(FORMULA_ESCAPE_PATTERN, '')));
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw createUnreadableFileError(

@@ -1,0 +1,24 @@
+import type { ImportPreview } from '@/services/api/generated';
+import { selectRecord } from '@/store/record-selectors';
+import type { RootState } from '@/store/store';
+import { draftUpdate, type MutationDraft } from '@/sync/mutation-drafts';
+
+/** Converts a preview of clients, events or equipment to ordinary mutations. */
+export function createImportDrafts(
+  state: RootState,
+  { records, clientUpdates }: ImportPreview,
+): MutationDraft[] {
+  const updates = clientUpdates.flatMap(({ entityId, values }) => {
+    const client = selectRecord(state, 'client', entityId);
+    return client ? [draftUpdate('client', client, values)] : [];
+  });
+  const creates = records.map(
+    ({ entityType, entityId, values }): MutationDraft => ({
+      entityType,
+      entityId,
+      operation: 'create',
+      values,
+    }),
+  );
+  return [...updates, ...creates];
+}
