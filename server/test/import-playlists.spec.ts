@@ -79,9 +79,9 @@ describe('playlist import', () => {
   });
 
   it('removes the apostrophe that keeps a name from being a formula', async () => {
-    expect(await previewValues(owner, 'musicEntry', "Title,Artist\n'Round Midnight,'+44")).toMatchObject([
-      { title: "'Round Midnight", artist: '+44' },
-    ]);
+    expect(
+      await previewValues(owner, 'musicEntry', "Title,Artist\n'Round Midnight,'+44"),
+    ).toMatchObject([{ title: "'Round Midnight", artist: '+44' }]);
   });
 
   it('lists a repeated track once', async () => {

@@ -38,7 +38,9 @@ function decodeText(file: Buffer): string {
 function parseCells(text: string, options: Options): string[][] {
   try {
     const cellRows: string[][] = parse(text, { ...PARSER_OPTIONS, ...options });
-    return cellRows.map((cells) => cells.map((cell) => cell.trim().replace(FORMULA_ESCAPE_PATTERN, '')));
+    return cellRows.map((cells) =>
+      cells.map((cell) => cell.trim().replace(FORMULA_ESCAPE_PATTERN, '')),
+    );
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw createUnreadableFileError(

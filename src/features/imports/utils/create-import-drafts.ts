@@ -12,13 +12,11 @@ export function createImportDrafts(
     const client = selectRecord(state, 'client', entityId);
     return client ? [draftUpdate('client', client, values)] : [];
   });
-  const creates = records.map(
-    ({ entityType, entityId, values }): MutationDraft => ({
-      entityType,
-      entityId,
-      operation: 'create',
-      values,
-    }),
-  );
+  const creates = records.map(({ entityType, entityId, values }): MutationDraft => ({
+    entityType,
+    entityId,
+    operation: 'create',
+    values,
+  }));
   return [...updates, ...creates];
 }

@@ -18,7 +18,8 @@ function groupByList(entries: MusicEntryRecord[]) {
 }
 
 function formatLine({ title, artist }: MusicEntryRecord, index: number): string {
-  const name = title === null ? `Anything by ${artist}` : [artist, title].filter(Boolean).join(' - ');
+  const name =
+    title === null ? `Anything by ${artist}` : [artist, title].filter(Boolean).join(' - ');
   return `${index + 1}. ${name}`;
 }
 

@@ -24,7 +24,10 @@ function splitNames(text: string, order: LineOrder): { title: string; artist: st
   const wholeArtist = WHOLE_ARTIST_PATTERN.exec(text)?.[1];
   if (wholeArtist) return { title: '', artist: wholeArtist };
 
-  const parts = text.split(DASH_PATTERN).map((part) => part.trim()).filter(Boolean);
+  const parts = text
+    .split(DASH_PATTERN)
+    .map((part) => part.trim())
+    .filter(Boolean);
   if (parts.length > 1) {
     // Further dashes belong to the title, as in `Heroes - 2017 Remaster`.
     const artist = (order === 'artistFirst' ? parts.shift() : parts.pop()) ?? '';
