@@ -111,7 +111,7 @@ function sendRequest(http, route) {
 
 /** Returns the routes that do not refuse `http` with the error `code`. */
 async function listRoutesNotRefusing(http, routes, code) {
-  const matchingRoutes = [];
+  const matchingRoutes: string[] = [];
   for (const route of routes) {
     const response = await sendRequest(http, route);
     if (response.body.code !== code) matchingRoutes.push(route);

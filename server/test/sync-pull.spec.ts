@@ -39,7 +39,7 @@ describe('revisions', () => {
 
   it('commits the writes of one organisation in the order in which they began', async () => {
     const commitOrder = [];
-    let laterWrite;
+    let laterWrite = Promise.resolve(0);
 
     await server.application.get(WriteTransactionService).run(owner, async () => {
       laterWrite = pushClients(1).then(() => commitOrder.push('later'));
