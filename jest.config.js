@@ -21,6 +21,11 @@ const sharedConfig = {
   },
 };
 
+const nodeConfig = {
+  ...sharedConfig,
+  transform: { '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+};
+
 function createScreenProject(platform) {
   return {
     ...sharedConfig,
@@ -38,12 +43,16 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     {
-      ...sharedConfig,
+      ...nodeConfig,
       displayName: 'logic',
       testMatch: ['**/*.test.ts'],
-      transform: {
-        '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
-      },
+      testPathIgnorePatterns: ['<rootDir>/test/reliability/'],
+    },
+    {
+      ...nodeConfig,
+      displayName: 'reliability',
+      testMatch: ['<rootDir>/test/reliability/*.test.ts'],
+      globalSetup: '<rootDir>/test/real-server/build-server.ts',
     },
     createScreenProject('ios'),
     createScreenProject('android'),

@@ -19,13 +19,14 @@ function listShards(tables: RecordTables): Map<string, Shard> {
   );
 }
 
-/** An unreadable shard is left out, and the null cursor makes the next pull restore it. */
+/** What is unreadable is left out, and the null cursor makes the next pull restore it. */
 export async function readCache(storage: ScopedStorage): Promise<CacheState> {
   const tables: Partial<Record<EntityType, Record<string, Shard>>> = {};
   let cursor: string | null = null;
   let isIntact = true;
 
-  for (const [key, value] of await storage.readAll()) {
+  const pairs = await storage.readAll().catch(() => []);
+  for (const [key, value] of pairs) {
     if (key === CURSOR_KEY) {
       cursor = value;
       continue;

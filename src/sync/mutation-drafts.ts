@@ -4,17 +4,29 @@ import type { EntityType, FieldValues, RecordOf, ValuesOf } from '@/services/api
 /** A mutation before the outbox gives it an id and a time. */
 export type MutationDraft = Omit<Mutation, 'id' | 'updatedAt'>;
 
-/** Fields that are sent together when any of them changes. */
-const FIELD_GROUPS = [['venueName', 'venueAddress', 'venueLat', 'venueLng']];
+/** Fields that are sent together when any of them changes. They match the server's `fieldGroups`. */
+const FIELD_GROUPS: Partial<Record<EntityType, string[][]>> = {
+  appointment: [
+    ['start', 'end'],
+    ['clientId', 'contactName'],
+  ],
+  event: [['venueName', 'venueAddress', 'venueLat', 'venueLng']],
+  request: [['status', 'eventId']],
+};
 
 function pickFields(values: FieldValues, fields: string[]): FieldValues {
   return Object.fromEntries(fields.map((field) => [field, values[field]]));
 }
 
-function listChangedFields(previousValues: FieldValues, values: FieldValues): string[] {
+function listChangedFields(
+  entityType: EntityType,
+  previousValues: FieldValues,
+  values: FieldValues,
+): string[] {
+  const groups = FIELD_GROUPS[entityType] ?? [];
   return Object.keys(values)
     .filter((field) => JSON.stringify(values[field]) !== JSON.stringify(previousValues[field]))
-    .flatMap((field) => FIELD_GROUPS.find((group) => group.includes(field)) ?? field);
+    .flatMap((field) => groups.find((group) => group.includes(field)) ?? field);
 }
 
 export function draftCreate<Type extends EntityType>(
@@ -31,7 +43,7 @@ export function draftUpdate<Type extends EntityType>(
   record: RecordOf<Type>,
   values: Partial<ValuesOf<Type>>,
 ): MutationDraft {
-  const changedFields = listChangedFields(record, values);
+  const changedFields = listChangedFields(entityType, record, values);
   return {
     entityType,
     entityId: record.id,

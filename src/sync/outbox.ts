@@ -12,6 +12,15 @@ interface OutboxDependencies {
   onEnqueued: () => void;
 }
 
+/** A damaged entry must not keep the user from the others. It stays on disk. */
+function parseEntry(json: string): OutboxEntry[] {
+  try {
+    return [JSON.parse(json) as OutboxEntry];
+  } catch {
+    return [];
+  }
+}
+
 /** Returns the refused entries that failed because the create in `entry` did, at any depth. */
 export function findDependentEntries(
   refusedEntries: OutboxEntry[],
@@ -38,8 +47,8 @@ export class Outbox {
 
   async load(): Promise<void> {
     const pairs = await this.dependencies.storage.readAll();
-    const entries = pairs.map(([, value]) => JSON.parse(value) as OutboxEntry);
-    this.nextSequence = entries.reduce((next, entry) => Math.max(next, entry.sequence + 1), 1);
+    const entries = pairs.flatMap(([, value]) => parseEntry(value));
+    this.nextSequence = pairs.reduce((next, [key]) => Math.max(next, Number(key) + 1), 1);
     this.dependencies.store.dispatch(outboxChanged({ entries }));
   }
 
@@ -75,7 +84,9 @@ export class Outbox {
         ? { ...entry, status: 'acknowledged' }
         : { ...entry, status: 'refused', refusalMessage: result.message };
     });
-    await this.writeEntries(entries.filter((entry) => entry.status === 'refused'));
+    const refusedEntries = entries.filter((entry) => entry.status === 'refused');
+    // Full storage must not hold up later mutations. Sent again, these get the same refusals.
+    await this.writeEntries(refusedEntries).catch(() => undefined);
     this.dependencies.store.dispatch(outboxChanged({ entries }));
   }
 
@@ -101,8 +112,14 @@ export class Outbox {
         status: 'pending',
       }));
 
-    await this.writeEntries(entries);
-    await this.removeFromDisk(removedEntries);
+    try {
+      await this.writeEntries(entries);
+      await this.removeFromDisk(removedEntries);
+    } catch (error) {
+      // A write of several keys is not atomic on iOS, and a failed save must not sync in part.
+      await this.removeFromDisk(entries);
+      throw error;
+    }
     const removedMutationIds = removedEntries.map((entry) => entry.mutation.id);
     store.dispatch(outboxChanged({ entries, removedMutationIds }));
     if (entries.length > 0) onEnqueued();

@@ -1,40 +1,123 @@
-import { randomUUID } from 'node:crypto';
-import { FakeAppLifecycle, FakeNetwork } from '@dev/services/fake-device-state';
-import { MemoryKeyValueStore, MemorySecureStore } from '@dev/services/memory-stores';
-import { createTestServer } from '@test/test-server';
-import { selectRecords } from '@/store/record-selectors';
-import { draftCreate } from './mutation-drafts';
-import { SessionManager } from './session-manager';
+import { Refusal } from '@dev/api/route';
+import { createTestClient, TEST_ORG_ID } from '@test/factories';
+import { recordPushes, useSyncedDevice } from '@test/sync-fixture';
+import { draftUpdate } from './mutation-drafts';
 
-describe('SessionManager', () => {
-  it('sends an offline edit after a restart', async () => {
-    const server = createTestServer();
-    const services = {
-      api: { baseUrl: 'http://localhost', adapter: server.adapter },
-      appLifecycle: new FakeAppLifecycle(),
-      generateId: randomUUID,
-      keyValueStore: new MemoryKeyValueStore(),
-      network: new FakeNetwork(),
-      secureStore: new MemorySecureStore(),
+const createSyncedDevice = useSyncedDevice();
+const client = createTestClient({ name: 'Léa Martin' });
+const draftRename = (name) => draftUpdate('client', client, { name });
+
+let server;
+let device;
+
+beforeEach(async () => {
+  ({ server, device } = await createSyncedDevice({ client: [client] }));
+});
+
+async function saveOfflineThenExpireToken(...drafts) {
+  server.isReachable = false;
+  await device.save(...drafts);
+  await device.sync();
+  server.database.accountsByToken.clear();
+  server.isReachable = true;
+  await device.sync();
+}
+
+describe('launch', () => {
+  it('shows the cached records while no request has been answered', async () => {
+    server.routes['GET /sync/pull'] = () => new Promise(() => {});
+
+    await device.restart();
+
+    expect(device.listRecords('client')).toEqual([client]);
+  });
+});
+
+describe('a 401', () => {
+  it("signs out with the server's message", async () => {
+    await saveOfflineThenExpireToken();
+
+    expect(device.session).toEqual({ status: 'signedOut', notice: 'Please sign in again.' });
+  });
+
+  it('keeps three offline edits, which apply once when the same user signs in', async () => {
+    await saveOfflineThenExpireToken(
+      draftRename('Léa Dubois'),
+      draftUpdate('client', client, { company: 'Dubois & Co' }),
+      draftUpdate('client', client, { notes: 'Call first' }),
+    );
+    const pushes = recordPushes(server);
+
+    await device.signIn(server.database.createSession(server.owner));
+
+    expect(pushes.flat()).toHaveLength(3);
+    expect(server.listRecords('client')).toMatchObject([
+      { name: 'Léa Dubois', company: 'Dubois & Co', notes: 'Call first' },
+    ]);
+  });
+
+  it('neither shows nor sends the edits when another user signs in', async () => {
+    await saveOfflineThenExpireToken(draftRename('Léa Dubois'));
+    const member = server.database.createAccount({ email: 'sam@example.com', displayName: 'Sam' });
+    server.database.addMember(member, TEST_ORG_ID, 'member');
+
+    await device.signIn(server.database.createSession(member));
+
+    expect(device.listRecords('client')).toEqual([client]);
+  });
+});
+
+describe('losing the membership', () => {
+  it("clears the phone's data", async () => {
+    server.routes['GET /sync/pull'] = () => {
+      throw new Refusal(401, 'MEMBERSHIP_ENDED', "You're no longer a member.");
     };
-    server.isReachable = false;
-    const firstRun = new SessionManager(services);
-    await firstRun.startSession(server.database.createSession(server.owner));
-    await firstRun.state
-      .getValue()
-      .workspace.outbox.enqueueMutations([
-        draftCreate('client', randomUUID(), { name: 'Léa Martin' }),
-      ]);
-    firstRun.stop();
 
-    server.isReachable = true;
-    const secondRun = new SessionManager(services);
-    await secondRun.restoreSession();
-    const { workspace } = secondRun.state.getValue();
+    await device.sync();
+
+    expect(device.session.status).toBe('signedOut');
+    expect(device.storage.values.size).toBe(0);
+  });
+
+  it("clears the phone's data at the next sign-in if the token had expired", async () => {
+    await saveOfflineThenExpireToken();
+
+    await device.signIn(server.database.createSession({ ...server.owner, orgId: null }));
+
+    expect(device.storage.values.size).toBe(0);
+  });
+});
+
+describe('sign-out', () => {
+  it('clears the token and the data without a connection', async () => {
+    server.isReachable = false;
+    await device.save(draftRename('Léa Dubois'));
+
+    await device.sessionManager.signOut();
+
+    expect(device.storage.values.size).toBe(0);
+    expect(device.services.secureStore.values.size).toBe(0);
+  });
+
+  it('stores nothing from a pull that is answered afterwards', async () => {
+    const { workspace } = device;
+    const pullPage = server.routes['GET /sync/pull'];
+    server.database.setRecord(TEST_ORG_ID, 'client', client.id, { ...client, name: 'Zoé' });
+    server.routes['GET /sync/pull'] = async (request) => {
+      const page = pullPage(request);
+      await device.sessionManager.signOut();
+      return page;
+    };
+
     await workspace.sync();
 
-    expect(server.listRecords('client')).toMatchObject([{ name: 'Léa Martin' }]);
-    expect(selectRecords(workspace.store.getState(), 'client')).toHaveLength(1);
-    expect(workspace.store.getState().outbox).toEqual([]);
+    expect(device.storage.values.size).toBe(0);
+  });
+
+  it('revokes the token', async () => {
+    await device.sessionManager.signOut();
+    await device.sync();
+
+    expect(server.database.accountsByToken.size).toBe(0);
   });
 });

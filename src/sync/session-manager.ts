@@ -2,6 +2,7 @@ import { createApiClient, type ApiClient, type ApiConnection } from '@/services/
 import { signOut, type ErrorBody, type Session, type User } from '@/services/api/generated';
 import type { SecureStore } from '@/services/device/secure-store';
 import { ObservableValue } from '@/utils/observable-value';
+import { ScopedStorage } from './scoped-storage';
 import { readStoredSession, removeStoredSession, writeStoredSession } from './stored-session';
 import { createWorkspaceStorage, Workspace, type WorkspaceServices } from './workspace';
 
@@ -47,6 +48,7 @@ export class SessionManager {
   }
 
   async startSession(session: Session): Promise<void> {
+    await this.removeFormerOrganisationData(session.user);
     await writeStoredSession(this.services.secureStore, session);
     await this.openSession(session);
   }
@@ -65,8 +67,7 @@ export class SessionManager {
   async signOut(): Promise<void> {
     const state = this.state.getValue();
     if (state.status !== 'signedIn') return;
-    await this.endSession();
-    await this.clearUserData(state.user);
+    await this.clearDataAndEndSession(state.user);
     // Without a connection the token stays valid on the server until it expires.
     signOut({ client: this.publicClient, auth: state.token }).catch(() => undefined);
   }
@@ -91,14 +92,15 @@ export class SessionManager {
       ? new Workspace(this.services, { userId: user.id, orgId: user.orgId }, client, signal)
       : undefined;
     await workspace?.open();
-    if (!signal.aborted)
-      this.state.setValue({ status: 'signedIn', token, user, client, workspace });
+    if (signal.aborted) return;
+    this.state.setValue({ status: 'signedIn', token, user, client, workspace });
   }
 
   /** The outbox stays for the user's next sign-in, unless they lost access to the organisation. */
   private async handleUnauthenticated(user: User, refusal: ErrorBody): Promise<void> {
-    await this.endSession(refusal.message);
-    if (refusal.code === 'MEMBERSHIP_ENDED') await this.clearUserData(user);
+    if (refusal.code === 'MEMBERSHIP_ENDED')
+      await this.clearDataAndEndSession(user, refusal.message);
+    else await this.endSession(refusal.message);
   }
 
   private async endSession(notice?: string): Promise<void> {
@@ -107,7 +109,24 @@ export class SessionManager {
     this.state.setValue({ status: 'signedOut', notice });
   }
 
-  private async clearUserData({ id: userId, orgId }: User): Promise<void> {
-    if (orgId) await createWorkspaceStorage(this.services.keyValueStore, { userId, orgId }).clear();
+  /** The token goes last, so that an interruption cannot leave records without their session. */
+  private async clearDataAndEndSession(
+    { id: userId, orgId }: User,
+    notice?: string,
+  ): Promise<void> {
+    this.stop();
+    try {
+      if (orgId)
+        await createWorkspaceStorage(this.services.keyValueStore, { userId, orgId }).clear();
+    } finally {
+      await this.endSession(notice);
+    }
+  }
+
+  /** A member who is removed while signed out never receives `MEMBERSHIP_ENDED`. */
+  private async removeFormerOrganisationData({ id: userId, orgId }: User): Promise<void> {
+    const storage = new ScopedStorage(this.services.keyValueStore, `${userId}/`);
+    const keys = await storage.listKeys();
+    await storage.remove(keys.filter((key) => !key.startsWith(`${orgId}/`)));
   }
 }

@@ -21,7 +21,7 @@ import { RetryingTask } from './retrying-task';
 import { ScopedStorage } from './scoped-storage';
 
 // The format versions are part of the keys. A new version needs a migration from the old keys.
-const CACHE_SCOPE = 'cache-v1';
+export const CACHE_SCOPE = 'cache-v1';
 const OUTBOX_SCOPE = 'outbox-v1';
 const DEVICE_SETTINGS_KEY = 'device-settings-v1';
 

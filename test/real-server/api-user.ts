@@ -49,11 +49,21 @@ export class ApiUser {
     return JSON.parse(text || 'null') as Reply;
   }
 
-  async authenticate(action: 'sign-up' | 'sign-in'): Promise<void> {
+  async authenticate(action: 'sign-up' | 'sign-in'): Promise<Session> {
     const credentials = { email: this.email, password: PASSWORD, displayName: 'Alex Moreau' };
-    const { token, user } = await this.request<Session>('POST', `/auth/${action}`, credentials);
-    this.token = token;
-    this.id = user.id;
+    const session = await this.request<Session>('POST', `/auth/${action}`, credentials);
+    this.token = session.token;
+    this.id = session.user.id;
+    return session;
+  }
+
+  async uploadFile(eventId: string, id: string, content: string): Promise<Response> {
+    const body = new FormData();
+    body.append('id', id);
+    body.append('fileName', 'Contract.pdf');
+    body.append('file', new Blob([content]));
+    const url = `${this.serverUrl}/events/${eventId}/attachments`;
+    return fetch(url, { method: 'POST', headers: this.headers, body });
   }
 
   async pushMutations(mutations: Mutation[]): Promise<MutationResult[]> {

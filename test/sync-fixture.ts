@@ -1,0 +1,39 @@
+import { useTestDevices } from './test-device';
+import { createTestServer } from './test-server';
+
+/** Returns a function that starts an in-memory server, and syncs its Owner's device with it. */
+export function useSyncedDevice() {
+  const signInOnDevice = useTestDevices();
+
+  return async function createSyncedDevice(recordsByType = {}) {
+    const server = createTestServer(recordsByType);
+    const api = { baseUrl: 'http://localhost', adapter: server.adapter };
+    const device = await signInOnDevice(api, server.database.createSession(server.owner));
+    server.requestLog.length = 0;
+    return { server, device };
+  };
+}
+
+/** Wraps the handler of `route`. `interceptor` receives the request and the original handler. */
+export function interceptRoute(server, route, interceptor) {
+  const handler = server.routes[route];
+  server.routes[route] = (request) => interceptor(request, handler);
+}
+
+/** Wraps the handler of `route` for one request. */
+export function interceptRouteOnce(server, route, interceptor) {
+  interceptRoute(server, route, (request, handler) => {
+    server.routes[route] = handler;
+    return interceptor(request, handler);
+  });
+}
+
+/** Returns the list to which the mutations of each later push are added. */
+export function recordPushes(server) {
+  const pushes = [];
+  interceptRoute(server, 'POST /sync/push', (request, handler) => {
+    pushes.push(request.body.mutations);
+    return handler(request);
+  });
+  return pushes;
+}
