@@ -3,8 +3,10 @@ import type { ApiConnection } from '@/services/api/api-client';
 import type { AppServices } from '@/services/app-services';
 import { FakeAppLifecycle, FakeNetwork } from './services/fake-device-state';
 import { FakeDialogs } from './services/fake-dialogs';
+import { fakeHaptics } from './services/fake-haptics';
 import { FakeLinks } from './services/fake-links';
 import { IRISH_REGION } from './services/fake-region';
+import { FakeScreenWakeLock } from './services/fake-screen-wake-lock';
 import { FakeDateTimePicker } from './services/FakeDateTimePicker';
 import { MemoryKeyValueStore, MemorySecureStore } from './services/memory-stores';
 
@@ -17,9 +19,11 @@ export function createFakeServices(api: ApiConnection) {
     dialogs: new FakeDialogs(),
     generateId: () => crypto.randomUUID(),
     getRegion: () => IRISH_REGION,
+    haptics: fakeHaptics,
     keyValueStore: new MemoryKeyValueStore(),
     links: new FakeLinks(),
     network: new FakeNetwork(),
+    screenWakeLock: new FakeScreenWakeLock(),
     secureStore: new MemorySecureStore(),
     SheetTextInput: TextInput,
   } satisfies AppServices;

@@ -5,9 +5,11 @@ import type { ApiConnection } from './api/api-client';
 import type { AppLifecycle } from './device/app-lifecycle';
 import type { DateTimePickerProps } from './device/date-time-picker';
 import type { Dialogs } from './device/dialogs';
+import type { Haptics } from './device/haptics';
 import type { KeyValueStore } from './device/key-value-store';
 import type { Links } from './device/links';
 import type { Network } from './device/network';
+import type { ScreenWakeLock } from './device/screen-wake-lock';
 import type { SecureStore } from './device/secure-store';
 
 /** Everything that the app needs from the phone. Each entry point supplies one implementation. */
@@ -18,9 +20,11 @@ export interface AppServices {
   dialogs: Dialogs;
   generateId: () => string;
   getRegion: () => Region;
+  haptics: Haptics;
   keyValueStore: KeyValueStore;
   links: Links;
   network: Network;
+  screenWakeLock: ScreenWakeLock;
   secureStore: SecureStore;
   /** A text input that keeps its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;

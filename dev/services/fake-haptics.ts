@@ -1,0 +1,3 @@
+import type { Haptics } from '@/services/device/haptics';
+
+export const fakeHaptics: Haptics = { playImpact() {}, playSelection() {} };
