@@ -4,6 +4,7 @@ import type { AppServices } from '@/services/app-services';
 import { FakeAppLifecycle, FakeNetwork } from './services/fake-device-state';
 import { FakeDialogs } from './services/fake-dialogs';
 import { fakeHaptics } from './services/fake-haptics';
+import { createFakeFileServices } from './services/fake-file-services';
 import { FakeLinks } from './services/fake-links';
 import { IRISH_REGION } from './services/fake-region';
 import { FakeScreenWakeLock } from './services/fake-screen-wake-lock';
@@ -13,6 +14,7 @@ import { MemoryKeyValueStore, MemorySecureStore } from './services/memory-stores
 /** A stand-in for every device service. Tests use them all; the preview replaces some. */
 export function createFakeServices(api: ApiConnection) {
   return {
+    ...createFakeFileServices(api.adapter),
     api,
     appLifecycle: new FakeAppLifecycle(),
     DateTimePicker: FakeDateTimePicker,

@@ -2,6 +2,7 @@ import type { AppServices } from '@/services/app-services';
 import { nativeAppLifecycle } from '@/services/device/native/app-lifecycle';
 import { nativeLinks } from '@/services/device/native/links';
 import { createFakeServices } from './fake-services';
+import { browserFileServices } from './services/browser-file-services';
 import {
   browserKeyValueStore,
   browserNetwork,
@@ -13,6 +14,7 @@ const apiUrl = localStorage.getItem('apiUrl') ?? 'http://localhost:3000';
 
 export const previewServices = {
   ...createFakeServices({ baseUrl: apiUrl }),
+  ...browserFileServices,
   appLifecycle: nativeAppLifecycle,
   keyValueStore: browserKeyValueStore,
   links: nativeLinks,

@@ -23,14 +23,20 @@ export class InMemoryServer {
     const response = { statusText: '', headers: {}, config };
     try {
       const reply: unknown = await this.handleRequest(config);
-      return { ...response, status: 200, data: JSON.stringify(reply) };
+      return {
+        ...response,
+        status: 200,
+        data: reply instanceof Blob ? reply : JSON.stringify(reply),
+      };
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      throw new AxiosError(error.message, AxiosError.ERR_BAD_REQUEST, config, undefined, {
+      const refusal = {
         ...response,
         status: error.body.statusCode,
-        data: error.body,
-      });
+        data: JSON.stringify(error.body),
+      };
+      if (config.validateStatus?.(refusal.status)) return refusal;
+      throw new AxiosError(error.message, AxiosError.ERR_BAD_REQUEST, config, undefined, refusal);
     }
   };
 

@@ -3,21 +3,32 @@ import type { TextInput, TextInputProps } from 'react-native';
 import type { Region } from '@/utils/formatter';
 import type { ApiConnection } from './api/api-client';
 import type { AppLifecycle } from './device/app-lifecycle';
+import type { Clipboard } from './device/clipboard';
 import type { DateTimePickerProps } from './device/date-time-picker';
 import type { Dialogs } from './device/dialogs';
 import type { Haptics } from './device/haptics';
+import type { FilePicker } from './device/file-picker';
+import type { FileStore } from './device/file-store';
+import type { FileTransfer } from './device/file-transfer';
+import type { FileViewer } from './device/file-viewer';
 import type { KeyValueStore } from './device/key-value-store';
 import type { Links } from './device/links';
 import type { Network } from './device/network';
 import type { ScreenWakeLock } from './device/screen-wake-lock';
 import type { SecureStore } from './device/secure-store';
+import type { ShareSheet } from './device/share-sheet';
 
 /** Everything that the app needs from the phone. Each entry point supplies one implementation. */
 export interface AppServices {
   api: ApiConnection;
   appLifecycle: AppLifecycle;
+  clipboard: Clipboard;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   dialogs: Dialogs;
+  filePicker: FilePicker;
+  fileStore: FileStore;
+  fileTransfer: FileTransfer;
+  fileViewer: FileViewer;
   generateId: () => string;
   getRegion: () => Region;
   haptics: Haptics;
@@ -26,6 +37,7 @@ export interface AppServices {
   network: Network;
   screenWakeLock: ScreenWakeLock;
   secureStore: SecureStore;
+  shareSheet: ShareSheet;
   /** A text input that keeps its bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 }

@@ -2,15 +2,21 @@ import { randomUUID } from 'expo-crypto';
 import { getApiUrl } from './api/api-url';
 import type { AppServices } from './app-services';
 import { nativeAppLifecycle } from './device/native/app-lifecycle';
+import { nativeClipboard } from './device/native/clipboard';
 import { NativeDateTimePicker } from './device/native/DateTimePicker';
 import { nativeDialogs } from './device/native/dialogs';
 import { nativeHaptics } from './device/native/haptics';
+import { nativeFilePicker } from './device/native/file-picker';
+import { nativeFileStore } from './device/native/file-store';
+import { nativeFileTransfer } from './device/native/file-transfer';
+import { nativeFileViewer } from './device/native/file-viewer';
 import { nativeKeyValueStore } from './device/native/key-value-store';
 import { nativeLinks } from './device/native/links';
 import { createNativeNetwork } from './device/native/network';
 import { getNativeRegion } from './device/native/region';
 import { nativeScreenWakeLock } from './device/native/screen-wake-lock';
 import { nativeSecureStore } from './device/native/secure-store';
+import { nativeShareSheet } from './device/native/share-sheet';
 import { NativeSheetTextInput } from './device/native/SheetTextInput';
 
 const apiUrl = getApiUrl();
@@ -18,8 +24,13 @@ const apiUrl = getApiUrl();
 export const nativeServices: AppServices = {
   api: { baseUrl: apiUrl },
   appLifecycle: nativeAppLifecycle,
+  clipboard: nativeClipboard,
   DateTimePicker: NativeDateTimePicker,
   dialogs: nativeDialogs,
+  filePicker: nativeFilePicker,
+  fileStore: nativeFileStore,
+  fileTransfer: nativeFileTransfer,
+  fileViewer: nativeFileViewer,
   generateId: randomUUID,
   getRegion: getNativeRegion,
   haptics: nativeHaptics,
@@ -28,5 +39,6 @@ export const nativeServices: AppServices = {
   network: createNativeNetwork(apiUrl),
   screenWakeLock: nativeScreenWakeLock,
   secureStore: nativeSecureStore,
+  shareSheet: nativeShareSheet,
   SheetTextInput: NativeSheetTextInput,
 };
