@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { FirstSyncGate } from './FirstSyncGate';
 import { Header } from './Header';
+import { NotificationBell } from './NotificationBell';
 import { SyncBanner } from './SyncBanner';
 
 export function TabLayout({ title, children }: PropsWithChildren<{ title: string }>) {
@@ -20,6 +21,7 @@ export function TabLayout({ title, children }: PropsWithChildren<{ title: string
             onPress={() => router.push('/menu')}
           />
         }
+        trailing={<NotificationBell />}
       />
       <SyncBanner />
       <FirstSyncGate>{children}</FirstSyncGate>

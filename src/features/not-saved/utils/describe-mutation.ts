@@ -1,4 +1,4 @@
-import { convertToCents } from '@/domain/money';
+import { formatFieldValues, splitCamelCase, type FieldText } from '@/domain/field-text';
 import type { Mutation } from '@/services/api/generated';
 import type { EntityType, FieldValues } from '@/services/api/records';
 import type { Formatter } from '@/utils/formatter';
@@ -6,7 +6,7 @@ import type { Formatter } from '@/utils/formatter';
 export interface MutationDescription {
   action: string;
   recordLabel: string | undefined;
-  fields: { label: string; text: string }[];
+  fields: FieldText[];
   editorHref: string | undefined;
 }
 
@@ -28,22 +28,7 @@ const EDITOR_PATHS: Partial<Record<EntityType, string>> = {
 
 const OPERATION_WORDS = { create: 'New', update: 'Edit to', delete: 'Deleting' };
 const LABEL_FIELDS = ['title', 'name', 'label', 'contactName', 'description', 'fileName', 'artist'];
-const HIDDEN_FIELD_PATTERN = /(Ids?|Lat|Lng|^position|^durationSec)$/;
-const AMOUNT_FIELD_PATTERN = /(^fee|Amount|Cost|Price)$/;
-const DATE_FIELD_PATTERN = /(^d|D)ate$/;
 const BLANK_VALUES: unknown[] = [null, '', false, '0.00'];
-
-function splitCamelCase(name: string): string {
-  return name.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
-}
-
-function formatValue(field: string, value: unknown, formatter: Formatter): string {
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (value === null || value === '') return 'Cleared';
-  if (typeof value !== 'string') return JSON.stringify(value);
-  if (AMOUNT_FIELD_PATTERN.test(field)) return formatter.formatAmount(convertToCents(value));
-  return DATE_FIELD_PATTERN.test(field) ? formatter.formatFullDate(value) : value;
-}
 
 function getEditorHref(mutation: Mutation, doesRecordExist: boolean): string | undefined {
   const editorPath = EDITOR_PATHS[mutation.entityType];
@@ -62,18 +47,15 @@ export function describeMutation(
 ): MutationDescription {
   const { entityType, operation, values = {} } = mutation;
   const knownValues = { ...record, ...values };
+  const enteredFields = Object.entries(values).filter(
+    ([, value]) => operation !== 'create' || !BLANK_VALUES.includes(value),
+  );
   return {
     action: `${OPERATION_WORDS[operation]} ${ENTITY_NAMES[entityType] ?? splitCamelCase(entityType)}`,
     recordLabel: LABEL_FIELDS.map((field) => knownValues[field]).find(
       (value) => typeof value === 'string',
     ),
-    fields: Object.entries(values)
-      .filter(([field]) => !HIDDEN_FIELD_PATTERN.test(field))
-      .filter(([, value]) => operation !== 'create' || !BLANK_VALUES.includes(value))
-      .map(([field, value]) => ({
-        label: field.charAt(0).toUpperCase() + splitCamelCase(field.slice(1)),
-        text: formatValue(field, value, formatter),
-      })),
+    fields: formatFieldValues(Object.fromEntries(enteredFields), formatter),
     editorHref: getEditorHref(mutation, record !== undefined),
   };
 }

@@ -1,0 +1,93 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { EventRecord, SubRentalRecord } from '@/services/api/generated';
+import { findEventChildren } from '@/store/record-selectors';
+import type { RecordTable } from '@/store/record-tables';
+import type { RootState } from '@/store/store';
+import { groupByKey } from '@/utils/collections';
+import { getMonth } from '@/utils/dates';
+import { selectEventsInDateOrder } from './event-selectors';
+import { convertToCents } from './money';
+import { calculateTotalMarginCents } from './sub-rental-margin';
+
+// The dashboard and Finance both take their figures from this module.
+
+export interface FeeTotal {
+  cents: number;
+  eventCount: number;
+}
+
+export interface MonthRevenue extends FeeTotal {
+  /** `YYYY-MM` */
+  month: string;
+}
+
+export interface EventMargin {
+  event: EventRecord;
+  marginCents: number;
+  subRentalCount: number;
+}
+
+const NO_EVENTS: EventRecord[] = [];
+
+const selectEventsByMonth = createSelector([selectEventsInDateOrder], (events) =>
+  groupByKey(events, (event) => getMonth(event.date)),
+);
+
+/** The events dated in `month`, in date order. */
+export function selectMonthEvents(state: RootState, month: string): EventRecord[] {
+  return selectEventsByMonth(state).get(month) ?? NO_EVENTS;
+}
+
+export function isBooked({ status }: EventRecord): boolean {
+  return status === 'confirmed' || status === 'completed';
+}
+
+export function isQuoted({ status }: EventRecord): boolean {
+  return status === 'quoted';
+}
+
+export function sumCents<Item>(items: Item[], getCents: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getCents(item), 0);
+}
+
+function sumFees(events: EventRecord[]): FeeTotal {
+  const cents = sumCents(events, (event) => convertToCents(event.fee));
+  return { cents, eventCount: events.length };
+}
+
+export function calculateRevenue(events: EventRecord[]): FeeTotal {
+  return sumFees(events.filter(isBooked));
+}
+
+export function calculateOpenQuotes(events: EventRecord[]): FeeTotal {
+  return sumFees(events.filter(isQuoted));
+}
+
+export function selectMonthRevenue(state: RootState, month: string): MonthRevenue {
+  return { month, ...calculateRevenue(selectMonthEvents(state, month)) };
+}
+
+/** Returns the whole percentage of change, or null if there is nothing to compare with. */
+export function calculateChangePercent(cents: number, previousCents: number): number | null {
+  return previousCents === 0 ? null : Math.round(((cents - previousCents) / previousCents) * 100);
+}
+
+/** Returns the margin of each event that has sub-rentals and is not cancelled. */
+export function listEventMargins(
+  events: EventRecord[],
+  subRentalTable: RecordTable<SubRentalRecord>,
+): EventMargin[] {
+  const margins: EventMargin[] = [];
+  for (const event of events) {
+    if (event.status === 'cancelled') continue;
+    const subRentals = findEventChildren(subRentalTable, event.id);
+    if (subRentals.length === 0) continue;
+    const marginCents = calculateTotalMarginCents(subRentals);
+    margins.push({ event, marginCents, subRentalCount: subRentals.length });
+  }
+  return margins;
+}
+
+export function sumMarginCents(margins: EventMargin[]): number {
+  return sumCents(margins, (margin) => margin.marginCents);
+}

@@ -1,0 +1,43 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { EventRecord } from '@/services/api/generated';
+import { selectEventsInDateOrder } from './event-selectors';
+import { isBooked } from './finance';
+import { calculateBalanceDueCents, convertToAmount, convertToCents } from './money';
+
+type PaymentValues = Pick<EventRecord, 'depositPaid' | 'balanceReceivedAmount'>;
+
+export interface Debt {
+  event: EventRecord;
+  remainingCents: number;
+}
+
+/** The balance due less what was received of it. Negative if the client has overpaid. */
+export function calculateRemainingCents(event: EventRecord): number {
+  return calculateBalanceDueCents(event) - convertToCents(event.balanceReceivedAmount);
+}
+
+export function getUnpaidDepositCents({ depositAmount, depositPaid }: EventRecord): number {
+  return depositPaid ? 0 : convertToCents(depositAmount);
+}
+
+/**
+ * Returns the event's values after a payment. An unpaid deposit is settled first, once the
+ * payments cover it, so that the same money cannot be counted again by marking the deposit paid.
+ */
+export function applyPayment(event: EventRecord, paymentCents: number): PaymentValues {
+  const receivedCents = convertToCents(event.balanceReceivedAmount) + paymentCents;
+  const depositCents = getUnpaidDepositCents(event);
+  const settlesDeposit = depositCents > 0 && receivedCents >= depositCents;
+  return {
+    depositPaid: event.depositPaid || settlesDeposit,
+    balanceReceivedAmount: convertToAmount(receivedCents - (settlesDeposit ? depositCents : 0)),
+  };
+}
+
+/** The booked events that are not paid in full, oldest first. */
+export const selectDebts = createSelector([selectEventsInDateOrder], (events): Debt[] =>
+  events
+    .filter(isBooked)
+    .map((event) => ({ event, remainingCents: calculateRemainingCents(event) }))
+    .filter((debt) => debt.remainingCents > 0),
+);
