@@ -1,10 +1,12 @@
 import { accountRoutes } from './account-routes';
 import { activityRoutes } from './activity-routes';
+import { requestFormRoutes } from './request-form-routes';
 import type { Routes } from './route';
 import { syncRoutes } from './sync-routes';
 
 export const ROUTES: Routes = {
   ...accountRoutes,
   ...activityRoutes,
+  ...requestFormRoutes,
   ...syncRoutes,
 };

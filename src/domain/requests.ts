@@ -16,6 +16,8 @@ export const REQUEST_STATUS_STYLES: Record<RequestStatus, { label: string; tone:
   declined: { label: 'Declined', tone: 'neutral' },
 };
 
+export const REQUEST_STYLE = { tone: 'warning', icon: 'mail-outline' } as const;
+
 /** An open request still needs an answer. */
 export function isRequestOpen({ status }: RequestRecord): boolean {
   return status === 'new' || status === 'in_progress';

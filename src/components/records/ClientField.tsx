@@ -7,6 +7,8 @@ import { ClientPicker } from './ClientPicker';
 
 interface ClientFieldProps<Values extends FieldValues> extends FormFieldProps<Values, string> {
   isOptional?: boolean;
+  /** A client that is created when the form is saved. */
+  newClient?: { id: string; name: string };
 }
 
 /** The value is a client's id, or empty. */
@@ -16,12 +18,15 @@ export function ClientField<Values extends FieldValues>({
   label,
   hint,
   isOptional,
+  newClient,
 }: ClientFieldProps<Values>) {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
   const client = useRecord('client', value);
+  const newClientText =
+    newClient && newClient.id === value ? `${newClient.name} (new client)` : undefined;
   const picker = useDisclosure();
 
   return (
@@ -32,7 +37,7 @@ export function ClientField<Values extends FieldValues>({
         hint={hint}
         errorMessage={error?.message}
         icon="person-outline"
-        valueText={client?.name}
+        valueText={client?.name ?? newClientText}
         placeholder="Choose a client"
         onPress={picker.open}
         onClear={isOptional ? () => onChange('') : undefined}

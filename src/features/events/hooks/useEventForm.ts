@@ -14,6 +14,7 @@ import {
   type EventFormInput,
   type EventFormValues,
 } from '../utils/event-form';
+import { useRequestConversion } from './useRequestConversion';
 
 export type EventForm = UseFormReturn<EventFormInput, unknown, EventFormValues>;
 
@@ -23,6 +24,8 @@ type EventEditorParams = {
   /** Initial values of a new event. */
   clientId?: string;
   date?: string;
+  /** The request that a new event is converted from. */
+  requestId?: string;
 };
 
 export function useEventForm() {
@@ -31,13 +34,15 @@ export function useEventForm() {
     refusedMutationId,
     clientId = '',
     date = '',
+    requestId,
   } = useLocalSearchParams<EventEditorParams>();
   const { region } = useFormatter();
   const confirmAction = useConfirm();
+  const conversion = useRequestConversion(requestId, clientId);
   const editor = useRecordEditor({
     entityType: 'event',
     recordId: eventId,
-    defaultValues: { ...NEW_EVENT_VALUES, clientId, date },
+    defaultValues: { ...NEW_EVENT_VALUES, clientId, date, ...conversion?.eventValues },
     refusedMutationId,
   });
   const schema = useMemo(() => createEventFormSchema(region), [region]);
@@ -51,10 +56,13 @@ export function useEventForm() {
     const isStatusChanged = originalRecord !== undefined && values.status !== originalRecord.status;
     if (isStatusChanged && !(await confirmAction(STATUS_CONFIRMATIONS[values.status]))) return;
 
-    await editor.saveRecord(values);
+    await editor.saveRecord(
+      values,
+      conversion?.createRelatedDrafts(editor.recordId, values.clientId),
+    );
     if (originalRecord) navigateBack();
     else router.replace(`/events/${editor.recordId}`);
   }
 
-  return { editor, form, saveEvent };
+  return { editor, form, newClient: conversion?.newClient, saveEvent };
 }

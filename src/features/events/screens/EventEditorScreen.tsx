@@ -13,7 +13,7 @@ import { VenueFields } from '../components/VenueFields';
 import { useEventForm } from '../hooks/useEventForm';
 
 export function EventEditorScreen() {
-  const { editor, form, saveEvent } = useEventForm();
+  const { editor, form, newClient, saveEvent } = useEventForm();
   if (editor.isMissing) return <MissingRecordLayout recordName="event" />;
 
   const { control } = form;
@@ -35,7 +35,7 @@ export function EventEditorScreen() {
         label="Title"
         placeholder="Wedding, birthday, club night…"
       />
-      <ClientField control={control} name="clientId" label="Client" />
+      <ClientField control={control} name="clientId" label="Client" newClient={newClient} />
 
       <SectionHeader title="When and where" />
       <ScheduleFields form={form} eventId={editor.recordId} />

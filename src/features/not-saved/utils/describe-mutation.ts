@@ -22,8 +22,10 @@ const ENTITY_NAMES: Partial<Record<EntityType, string>> = {
 
 /** The types whose `new` and `edit` routes accept `refusedMutationId`. */
 const EDITOR_PATHS: Partial<Record<EntityType, string>> = {
+  appointment: '/appointments',
   client: '/clients',
   event: '/events',
+  request: '/requests',
 };
 
 const OPERATION_WORDS = { create: 'New', update: 'Edit to', delete: 'Deleting' };

@@ -1,0 +1,1 @@
+export { RequestFormScreen as default } from '@/features/requests';

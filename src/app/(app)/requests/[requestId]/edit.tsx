@@ -1,0 +1,1 @@
+export { RequestEditorScreen as default } from '@/features/requests';

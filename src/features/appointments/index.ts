@@ -1,0 +1,2 @@
+export { AppointmentDetailScreen } from './screens/AppointmentDetailScreen';
+export { AppointmentEditorScreen } from './screens/AppointmentEditorScreen';
