@@ -87,7 +87,7 @@ export const importPreviewSchema = z
     validationErrors: z.array(validationErrorSchema),
     clientUpdates: z.array(clientUpdateSchema).describe('Details that existing clients lack.'),
     duplicateCount: z.int().describe('Valid rows that exist already or repeat an earlier row.'),
-    ambiguousDate: z.string().nullable().describe('A date that needs `dateOrder` to be read.'),
+    ambiguousDate: z.string().nullable().describe('A date whose reading depends on `dateOrder`.'),
     missingFields: z.array(z.string()).describe('What a required column, still unmapped, holds.'),
     columns: z.array(z.object({ header: z.string(), sample: z.string() })),
     fields: z.array(

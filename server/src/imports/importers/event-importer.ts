@@ -40,10 +40,11 @@ export const eventImporter: Importer<EventField> = {
 
   async readRecords(rows, context) {
     const dateCells = collectCells(rows, ['date']);
+    const inferredDateOrder = inferDateOrder(dateCells);
     const settings = {
       timeZone: context.timeZone,
       today: DateTime.now().setZone(context.timeZone).toFormat('yyyy-MM-dd'),
-      dateOrder: context.dateOrder ?? inferDateOrder(dateCells),
+      dateOrder: context.dateOrder ?? inferredDateOrder,
       decimalSeparators: findDecimalSeparators(collectCells(rows, AMOUNT_FIELDS)),
     };
     const directory = await ClientDirectory.load(context);
@@ -82,7 +83,7 @@ export const eventImporter: Importer<EventField> = {
     return {
       records,
       clientUpdates: directory.listUpdates(),
-      ambiguousDate: settings.dateOrder ? undefined : dateCells.find(isAmbiguousDate)?.toString(),
+      ambiguousDate: inferredDateOrder ? undefined : dateCells.find(isAmbiguousDate)?.toString(),
     };
   },
 };

@@ -1,0 +1,107 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
+import { ListContent } from '@/layouts/ListContent';
+import type { ImportValidationError } from '@/services/api/generated';
+import { joinDetails } from '@/utils/text';
+import type { FileImport } from '../hooks/useFileImport';
+import { ColumnList } from './ColumnList';
+
+type ReviewTab = 'records' | 'errors' | 'columns';
+
+type ReviewItem<Item> = { record: Item } | { error: ImportValidationError };
+
+interface ImportReviewProps<Item> {
+  /** Shown above the tabs. */
+  header: ReactNode;
+  records: Item[];
+  renderRecord: (record: Item) => ReactElement;
+  validationErrors: ImportValidationError[];
+  /** Undefined for pasted text, which has no columns. */
+  fileImport?: FileImport;
+  submitLabel: string;
+  canSubmit: boolean;
+  isSubmitting: boolean;
+  onSubmit: () => void;
+}
+
+function ValidationErrorRow({ error }: { error: ImportValidationError }) {
+  return (
+    <ListRow
+      title={joinDetails([`Row ${error.row}`, error.column])}
+      leading={<IconTile icon="alert-circle-outline" tone="danger" />}
+    >
+      <Text variant="caption" color="secondary">
+        {error.cause}
+      </Text>
+    </ListRow>
+  );
+}
+
+/** The records, errors and columns of an import, above its pinned submit button. */
+export function ImportReview<Item>(props: ImportReviewProps<Item>) {
+  const { header, records, renderRecord, validationErrors, fileImport } = props;
+  const preview = fileImport?.loadedFile?.preview;
+  const isMappingIncomplete = preview !== undefined && preview.missingFields.length > 0;
+  const [chosenTab, setChosenTab] = useState<ReviewTab>();
+
+  const tabs: { value: ReviewTab; label: string }[] = [{ value: 'records', label: `New ${records.length}` }];
+  if (validationErrors.length > 0) tabs.push({ value: 'errors', label: `Problems ${validationErrors.length}` });
+  if (preview) tabs.push({ value: 'columns', label: 'Columns' });
+
+  const defaultTab = records.length === 0 && validationErrors.length > 0 ? 'errors' : 'records';
+  const availableTab = tabs.find(({ value }) => value === chosenTab)?.value ?? defaultTab;
+  const tab = isMappingIncomplete ? 'columns' : availableTab;
+  const itemsByTab: Record<ReviewTab, ReviewItem<Item>[]> = {
+    records: records.map((record) => ({ record })),
+    errors: validationErrors.map((error) => ({ error })),
+    columns: [],
+  };
+
+  return (
+    <>
+      <ListContent
+        data={itemsByTab[tab]}
+        getItemType={() => tab}
+        renderItem={({ item }) => (
+          <Card className="px-4">
+            {'error' in item ? <ValidationErrorRow error={item.error} /> : renderRecord(item.record)}
+          </Card>
+        )}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3 pt-2">
+            {header}
+            {tabs.length > 1 && !isMappingIncomplete && (
+              <SegmentedControl options={tabs} selectedValue={tab} onSelect={setChosenTab} />
+            )}
+            {tab === 'records' && records.length === 0 && (
+              <Notice tone="info" icon="checkmark-done" message="There is nothing new to add." />
+            )}
+            {tab === 'errors' && (
+              <Text variant="caption" color="secondary">
+                These rows are left out. Correct them and import again: nothing is added twice.
+              </Text>
+            )}
+            {tab === 'columns' && preview && (
+              <ColumnList preview={preview} onChange={fileImport.changeColumnMapping} />
+            )}
+          </View>
+        }
+      />
+      <View className="border-t border-border bg-surface px-4 py-3">
+        <Button
+          label={props.submitLabel}
+          isDisabled={!props.canSubmit}
+          isLoading={props.isSubmitting || fileImport?.isLoading}
+          onPress={props.onSubmit}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { ListCard } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import {
+  getEntryName,
+  MAX_MUSIC_ENTRIES_PER_EVENT,
+  MUSIC_LIST_STYLES,
+  MUSIC_LISTS,
+} from '@/domain/music-entries';
+import { formatCount } from '@/utils/text';
+import type { FileImport } from '../hooks/useFileImport';
+import { useImportSubmission } from '../hooks/useImportSubmission';
+import { usePlaylistReview } from '../hooks/usePlaylistReview';
+import type { Playlist } from '../utils/playlist-entry';
+import { ImportReview } from './ImportReview';
+import { PlaylistEntryRow } from './PlaylistEntryRow';
+
+const MAX_NAMED_CONFLICT_COUNT = 5;
+const LIST_OPTIONS = MUSIC_LISTS.map((list) => ({
+  value: list,
+  label: `Into ${MUSIC_LIST_STYLES[list].label}`,
+}));
+
+interface PlaylistReviewProps {
+  eventId: string;
+  playlist: Playlist;
+  renderSource: (summary: string) => ReactNode;
+  fileImport?: FileImport;
+  onImported: (changeCount: number) => void;
+}
+
+export function PlaylistReview({ eventId, playlist, renderSource, fileImport, onImported }: PlaylistReviewProps) {
+  const review = usePlaylistReview(eventId, playlist.entries);
+  const { isSubmitting, submitDrafts } = useImportSubmission();
+  const { conflicts, duplicateCount, changeCount, isOverLimit } = review;
+  const conflictNames = conflicts.slice(0, MAX_NAMED_CONFLICT_COUNT).map(getEntryName).join(', ');
+
+  const header = (
+    <>
+      {renderSource(duplicateCount > 0 ? `${formatCount(duplicateCount, 'duplicate')} skipped` : '')}
+      {playlist.entries.some((entry) => !entry.list) && (
+        <SegmentedControl options={LIST_OPTIONS} selectedValue={review.list} onSelect={review.setList} />
+      )}
+      {conflicts.length > 0 && (
+        <ListCard>
+          <SwitchRow
+            label={`Move ${formatCount(conflicts.length, 'track')} from the other list`}
+            description={conflicts.length > MAX_NAMED_CONFLICT_COUNT ? `${conflictNames}…` : conflictNames}
+            value={review.shouldMoveConflicts}
+            onValueChange={review.setShouldMoveConflicts}
+          />
+        </ListCard>
+      )}
+      {isOverLimit && (
+        <Notice
+          tone="danger"
+          icon="alert-circle-outline"
+          title="This playlist is too long"
+          message={`An event holds up to ${MAX_MUSIC_ENTRIES_PER_EVENT} tracks and artists, and this one has ${review.eventEntries.length}.`}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <ImportReview
+      header={header}
+      records={review.additions}
+      renderRecord={(entry) => <PlaylistEntryRow entry={entry} eventEntries={review.eventEntries} />}
+      validationErrors={playlist.validationErrors}
+      fileImport={fileImport}
+      submitLabel={`Add ${formatCount(changeCount, 'track')}`}
+      canSubmit={changeCount > 0 && !isOverLimit}
+      isSubmitting={isSubmitting}
+      onSubmit={() => void submitDrafts(review.createDrafts(), () => onImported(changeCount))}
+    />
+  );
+}
