@@ -1,0 +1,1 @@
+export { PlaylistImportScreen as default } from '@/features/imports';

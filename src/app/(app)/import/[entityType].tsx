@@ -1,0 +1,1 @@
+export { SpreadsheetImportScreen as default } from '@/features/imports';

@@ -1,0 +1,1 @@
+export { CalendarFeedScreen } from './screens/CalendarFeedScreen';
