@@ -1,8 +1,4 @@
-import type {
-  CalendarFeedLink,
-  CalendarFeedStatus,
-  ImportPreview,
-} from '@/services/api/generated';
+import type { CalendarFeedLink, CalendarFeedStatus, ImportPreview } from '@/services/api/generated';
 import { requireMember, requireOwner, type RouteRequest, type Routes } from './route';
 
 export const EMPTY_IMPORT_PREVIEW: ImportPreview = {

@@ -1,4 +1,10 @@
-import type { ActivityEntry, Change, Session, User } from '@/services/api/generated';
+import type {
+  ActivityEntry,
+  CalendarFeedLink,
+  Change,
+  Session,
+  User,
+} from '@/services/api/generated';
 import type { EntityType, FieldValues } from '@/services/api/records';
 
 export interface Account extends User {
@@ -19,6 +25,7 @@ export class InMemoryDatabase {
   readonly accountsByToken = new Map<string, Account>();
   /** Oldest first. Mutations add none. */
   readonly activities: ActivityEntry[] = [];
+  readonly calendarFeedsByUserId = new Map<string, CalendarFeedLink>();
   /** Replacing it invalidates every cursor, like a restore from backup. */
   epoch = crypto.randomUUID();
   latestRevision = 0;

@@ -1,6 +1,7 @@
 import { accountRoutes } from './account-routes';
 import { activityRoutes } from './activity-routes';
 import { requestFormRoutes } from './request-form-routes';
+import { importExportRoutes } from './import-export-routes';
 import type { Routes } from './route';
 import { syncRoutes } from './sync-routes';
 
@@ -8,5 +9,6 @@ export const ROUTES: Routes = {
   ...accountRoutes,
   ...activityRoutes,
   ...requestFormRoutes,
+  ...importExportRoutes,
   ...syncRoutes,
 };

@@ -104,7 +104,10 @@ test('export as a member', async ({ server, openDevice }) => {
 });
 
 test('calendar feed', async ({ server, openDevice }) => {
-  const page = await openDevice({ user: await createOwner(server), path: '/settings/calendar-feed' });
+  const page = await openDevice({
+    user: await createOwner(server),
+    path: '/settings/calendar-feed',
+  });
   await captureWhenVisible(page, 'Create my link', 'calendar-feed-off');
   await pressButton(page, 'Create my link');
   await captureWhenVisible(page, 'Your private link', 'calendar-feed-link');

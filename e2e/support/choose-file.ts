@@ -4,6 +4,10 @@ import { pressButton } from './actions';
 export async function chooseFile(page, buttonName, fileName, content) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
-  const file = { name: fileName, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+  const file = {
+    name: fileName,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  };
   await (await fileChooser).setFiles(file);
 }

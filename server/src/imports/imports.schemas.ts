@@ -35,8 +35,8 @@ export const previewRequestSchema = z.object({
 
 export type PreviewRequest = z.output<typeof previewRequestSchema>;
 
-/** The request with its file part, for the OpenAPI file. */
-export const previewFormSchema = previewRequestSchema.extend({ file: z.file() });
+/** For the OpenAPI file. `file` is optional there, because the app streams it outside the body. */
+export const previewFormSchema = previewRequestSchema.extend({ file: z.file().optional() });
 
 /** `list` is present only if the file names one. */
 export const playlistEntrySchema = musicEntryValuesSchema

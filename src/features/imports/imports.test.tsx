@@ -145,6 +145,8 @@ describe('export', () => {
 
     await pressButton(/Export everything/);
 
-    expect(services.shareSheet.sharedFiles).toMatchObject([{ fileName: 'Cuebook 2027-06-09.xlsx' }]);
+    expect(services.shareSheet.sharedFiles).toMatchObject([
+      { fileName: 'Cuebook 2027-06-09.xlsx' },
+    ]);
   });
 });

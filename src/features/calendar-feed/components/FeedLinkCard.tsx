@@ -35,7 +35,12 @@ export function FeedLinkCard({ url }: { url: string }) {
         icon="calendar-outline"
         onPress={() => openLink(url.replace(/^https?/, 'webcal'))}
       />
-      <Button label="Copy link" icon="copy-outline" variant="secondary" onPress={() => void copyLink()} />
+      <Button
+        label="Copy link"
+        icon="copy-outline"
+        variant="secondary"
+        onPress={() => void copyLink()}
+      />
       <Text variant="caption" color="secondary">
         For Google Calendar or Outlook, copy the link, open their website and add a calendar from a
         URL.

@@ -39,7 +39,11 @@ function CalendarFeedContent() {
   if (!feed && error === undefined) return <Skeleton rowCount={2} />;
   if (!feed) {
     return (
-      <EmptyView icon="cloud-offline-outline" title="This needs a connection" message={getErrorMessage(error)}>
+      <EmptyView
+        icon="cloud-offline-outline"
+        title="This needs a connection"
+        message={getErrorMessage(error)}
+      >
         <Button label="Retry" onPress={loadFeed} />
       </EmptyView>
     );
@@ -52,7 +56,12 @@ function CalendarFeedContent() {
         message="A private link shows your events and appointments in Apple Calendar, Google Calendar or Outlook. Fees and notes stay in Cuebook."
       >
         <ErrorNotice error={error} />
-        <Button label="Create my link" icon="link" isLoading={isSaving} onPress={() => void createLink()} />
+        <Button
+          label="Create my link"
+          icon="link"
+          isLoading={isSaving}
+          onPress={() => void createLink()}
+        />
       </EmptyView>
     );
   }

@@ -16,7 +16,10 @@ interface ColumnListProps {
 }
 
 /** Shows what each column is imported as, and lets the user correct it. */
-export function ColumnList({ preview: { columns, columnMapping, fields }, onChange }: ColumnListProps) {
+export function ColumnList({
+  preview: { columns, columnMapping, fields },
+  onChange,
+}: ColumnListProps) {
   const [editedHeader, setEditedHeader] = useState<string>();
   const findField = (header: string) => fields.find(({ name }) => name === columnMapping[header]);
 
@@ -51,7 +54,9 @@ export function ColumnList({ preview: { columns, columnMapping, fields }, onChan
             <ListRow
               title={field?.label ?? SKIPPED_LABEL}
               titleColor={field === findField(editedHeader) ? 'info' : 'foreground'}
-              trailing={field === findField(editedHeader) ? <Icon name="checkmark" color="info" /> : null}
+              trailing={
+                field === findField(editedHeader) ? <Icon name="checkmark" color="info" /> : null
+              }
               onPress={() => {
                 setEditedHeader(undefined);
                 onChange(assignColumn(columnMapping, editedHeader, field));

@@ -22,7 +22,11 @@ export function FileSummary({ fileImport, loadedFile, summary }: FileSummaryProp
         icon="grid-outline"
         title={loadedFile.file.name}
         summary={summary}
-        action={{ label: 'Change', accessibilityLabel: 'Change file', onPress: fileImport.chooseFile }}
+        action={{
+          label: 'Change',
+          accessibilityLabel: 'Change file',
+          onPress: fileImport.chooseFile,
+        }}
       >
         {sheetNames.length > 1 && (
           <ListRow

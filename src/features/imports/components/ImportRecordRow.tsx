@@ -19,7 +19,13 @@ interface ImportRecordRowProps {
   newClientNames: Map<string, string>;
 }
 
-function ImportedEventRow({ event, newClientName }: { event: EventValues; newClientName?: string }) {
+function ImportedEventRow({
+  event,
+  newClientName,
+}: {
+  event: EventValues;
+  newClientName?: string;
+}) {
   const { formatShortAmount, formatShortDate, formatTimeRange } = useFormatter();
   const client = useRecord('client', event.clientId);
   const schedule = [formatShortDate(event.date), formatTimeRange(event.startTime, event.endTime)];

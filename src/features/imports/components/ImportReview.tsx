@@ -51,8 +51,11 @@ export function ImportReview<Item>(props: ImportReviewProps<Item>) {
   const isMappingIncomplete = preview !== undefined && preview.missingFields.length > 0;
   const [chosenTab, setChosenTab] = useState<ReviewTab>();
 
-  const tabs: { value: ReviewTab; label: string }[] = [{ value: 'records', label: `New ${records.length}` }];
-  if (validationErrors.length > 0) tabs.push({ value: 'errors', label: `Problems ${validationErrors.length}` });
+  const tabs: { value: ReviewTab; label: string }[] = [
+    { value: 'records', label: `New ${records.length}` },
+  ];
+  if (validationErrors.length > 0)
+    tabs.push({ value: 'errors', label: `Problems ${validationErrors.length}` });
   if (preview) tabs.push({ value: 'columns', label: 'Columns' });
 
   const defaultTab = records.length === 0 && validationErrors.length > 0 ? 'errors' : 'records';
@@ -71,7 +74,11 @@ export function ImportReview<Item>(props: ImportReviewProps<Item>) {
         getItemType={() => tab}
         renderItem={({ item }) => (
           <Card className="px-4">
-            {'error' in item ? <ValidationErrorRow error={item.error} /> : renderRecord(item.record)}
+            {'error' in item ? (
+              <ValidationErrorRow error={item.error} />
+            ) : (
+              renderRecord(item.record)
+            )}
           </Card>
         )}
         ListHeaderComponent={

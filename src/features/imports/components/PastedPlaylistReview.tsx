@@ -13,7 +13,12 @@ interface PastedPlaylistReviewProps {
   onImported: (changeCount: number) => void;
 }
 
-export function PastedPlaylistReview({ eventId, text, onEdit, onImported }: PastedPlaylistReviewProps) {
+export function PastedPlaylistReview({
+  eventId,
+  text,
+  onEdit,
+  onImported,
+}: PastedPlaylistReviewProps) {
   const navigation = useNavigation();
   const isImportedRef = useRef(false);
   const [isTitleFirst, setIsTitleFirst] = useState(false);
@@ -45,7 +50,9 @@ export function PastedPlaylistReview({ eventId, text, onEdit, onImported }: Past
         >
           <SwitchRow
             label="Title comes first"
-            description={isTitleFirst ? 'Get Lucky - Daft Punk' : 'Turn on if titles and artists are swapped'}
+            description={
+              isTitleFirst ? 'Get Lucky - Daft Punk' : 'Turn on if titles and artists are swapped'
+            }
             value={isTitleFirst}
             onValueChange={setIsTitleFirst}
           />

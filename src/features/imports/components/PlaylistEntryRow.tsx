@@ -25,7 +25,10 @@ export function PlaylistEntryRow({ entry, eventEntries }: PlaylistEntryRowProps)
       title={getEntryName(entry)}
       subtitle={getEntryDescription(entry)}
       leading={
-        <IconTile icon={isWanted ? 'musical-note' : 'ban-outline'} tone={MUSIC_LIST_STYLES[entry.list].tone} />
+        <IconTile
+          icon={isWanted ? 'musical-note' : 'ban-outline'}
+          tone={MUSIC_LIST_STYLES[entry.list].tone}
+        />
       }
       trailing={
         entry.durationSec !== null && (

@@ -31,7 +31,13 @@ interface PlaylistReviewProps {
   onImported: (changeCount: number) => void;
 }
 
-export function PlaylistReview({ eventId, playlist, renderSource, fileImport, onImported }: PlaylistReviewProps) {
+export function PlaylistReview({
+  eventId,
+  playlist,
+  renderSource,
+  fileImport,
+  onImported,
+}: PlaylistReviewProps) {
   const review = usePlaylistReview(eventId, playlist.entries);
   const { isSubmitting, submitDrafts } = useImportSubmission();
   const { conflicts, duplicateCount, changeCount, isOverLimit } = review;
@@ -39,15 +45,23 @@ export function PlaylistReview({ eventId, playlist, renderSource, fileImport, on
 
   const header = (
     <>
-      {renderSource(duplicateCount > 0 ? `${formatCount(duplicateCount, 'duplicate')} skipped` : '')}
+      {renderSource(
+        duplicateCount > 0 ? `${formatCount(duplicateCount, 'duplicate')} skipped` : '',
+      )}
       {playlist.entries.some((entry) => !entry.list) && (
-        <SegmentedControl options={LIST_OPTIONS} selectedValue={review.list} onSelect={review.setList} />
+        <SegmentedControl
+          options={LIST_OPTIONS}
+          selectedValue={review.list}
+          onSelect={review.setList}
+        />
       )}
       {conflicts.length > 0 && (
         <ListCard>
           <SwitchRow
             label={`Move ${formatCount(conflicts.length, 'track')} from the other list`}
-            description={conflicts.length > MAX_NAMED_CONFLICT_COUNT ? `${conflictNames}…` : conflictNames}
+            description={
+              conflicts.length > MAX_NAMED_CONFLICT_COUNT ? `${conflictNames}…` : conflictNames
+            }
             value={review.shouldMoveConflicts}
             onValueChange={review.setShouldMoveConflicts}
           />
@@ -68,7 +82,9 @@ export function PlaylistReview({ eventId, playlist, renderSource, fileImport, on
     <ImportReview
       header={header}
       records={review.additions}
-      renderRecord={(entry) => <PlaylistEntryRow entry={entry} eventEntries={review.eventEntries} />}
+      renderRecord={(entry) => (
+        <PlaylistEntryRow entry={entry} eventEntries={review.eventEntries} />
+      )}
       validationErrors={playlist.validationErrors}
       fileImport={fileImport}
       submitLabel={`Add ${formatCount(changeCount, 'track')}`}

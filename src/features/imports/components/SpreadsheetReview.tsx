@@ -35,7 +35,8 @@ export function SpreadsheetReview(props: SpreadsheetReviewProps) {
   const summary = joinDetails([
     newClientCount > 0 && formatCount(newClientCount, 'new client'),
     duplicateCount > 0 && `${formatCount(duplicateCount, 'duplicate')} skipped`,
-    clientUpdates.length > 0 && `Adds missing details to ${formatCount(clientUpdates.length, 'client')}`,
+    clientUpdates.length > 0 &&
+      `Adds missing details to ${formatCount(clientUpdates.length, 'client')}`,
   ]);
   const header = (
     <>

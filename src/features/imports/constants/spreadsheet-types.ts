@@ -56,7 +56,8 @@ export const SPREADSHEET_TYPES: Record<SpreadsheetEntityType, SpreadsheetType> =
     icon: 'cube-outline',
     tone: 'warning',
     listHref: '/inventory',
-    introduction: 'Each row needs a name. Categories, quantities and serial numbers come along too.',
+    introduction:
+      'Each row needs a name. Categories, quantities and serial numbers come along too.',
     exampleRows: [
       ['Item', 'Category', 'Quantity'],
       ['Subwoofer', 'Sound', '2'],

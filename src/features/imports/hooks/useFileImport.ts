@@ -3,7 +3,11 @@ import { useServices } from '@/hooks/useServices';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { isConnectionError } from '@/services/api/api-errors';
 import { createFileUploadOptions } from '@/services/api/file-upload';
-import { previewImport, type ImportPreview, type PreviewImportData } from '@/services/api/generated';
+import {
+  previewImport,
+  type ImportPreview,
+  type PreviewImportData,
+} from '@/services/api/generated';
 import type { PickedFile } from '@/services/device/file-picker';
 import { getErrorMessage } from '@/services/error-message';
 import { selectPendingEntries } from '@/store/sync-selectors';
@@ -39,7 +43,10 @@ export function useFileImport(entityType: PreviewBody['entityType']) {
   const [failure, setFailure] = useState<Failure>();
   const [isLoading, setIsLoading] = useState(false);
 
-  async function requestPreview(file: PickedFile, options: PreviewOptions): Promise<LoadedFile | Failure> {
+  async function requestPreview(
+    file: PickedFile,
+    options: PreviewOptions,
+  ): Promise<LoadedFile | Failure> {
     const retry = () => void loadPreview(file, options);
     if (file.sizeBytes > MAX_FILE_BYTES) {
       return { message: `${file.name} is larger than 10 MB. Split it into smaller files.` };
@@ -57,7 +64,10 @@ export function useFileImport(entityType: PreviewBody['entityType']) {
       });
       return { file, options, preview };
     } catch (error) {
-      return { message: getErrorMessage(error), retry: isConnectionError(error) ? retry : undefined };
+      return {
+        message: getErrorMessage(error),
+        retry: isConnectionError(error) ? retry : undefined,
+      };
     }
   }
 

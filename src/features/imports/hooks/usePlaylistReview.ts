@@ -20,7 +20,12 @@ export function usePlaylistReview(eventId: string, playlistEntries: PlaylistEntr
 
   function createDrafts(): MutationDraft[] {
     const creates = plan.additions.map((entry) =>
-      draftCreate('musicEntry', generateId(), { ...entry, eventId, catalogueId: null, played: false }),
+      draftCreate('musicEntry', generateId(), {
+        ...entry,
+        eventId,
+        catalogueId: null,
+        played: false,
+      }),
     );
     const moves = movedEntries.map((entry) =>
       draftUpdate('musicEntry', entry, { list: entry.list === 'wanted' ? 'avoid' : 'wanted' }),

@@ -40,7 +40,9 @@ function SpreadsheetImport({ entityType }: { entityType: SpreadsheetEntityType }
     );
   }
   if (!loadedFile) {
-    return <ImportIntroduction spreadsheetType={SPREADSHEET_TYPES[entityType]} fileImport={fileImport} />;
+    return (
+      <ImportIntroduction spreadsheetType={SPREADSHEET_TYPES[entityType]} fileImport={fileImport} />
+    );
   }
   return (
     <SpreadsheetReview

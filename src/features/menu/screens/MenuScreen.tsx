@@ -25,7 +25,15 @@ interface MenuEntry {
   href: string;
 }
 
-const MENU_ENTRIES: MenuEntry[] = [];
+const MENU_ENTRIES: MenuEntry[] = [
+  {
+    title: 'Import and export',
+    subtitle: 'Spreadsheets in, one workbook out',
+    icon: 'swap-vertical-outline',
+    tone: 'accent',
+    href: '/import',
+  },
+];
 
 export function MenuScreen() {
   const { user } = useSignedInSession();
