@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import type { ApiConnection } from '@/services/api/api-client';
 import type { AppServices } from '@/services/app-services';
+import { FakeBiometrics } from './services/fake-biometrics';
 import { FakeAppLifecycle, FakeNetwork } from './services/fake-device-state';
 import { FakeDialogs } from './services/fake-dialogs';
 import { fakeHaptics } from './services/fake-haptics';
@@ -13,12 +14,15 @@ import { MemoryKeyValueStore, MemorySecureStore } from './services/memory-stores
 
 /** A stand-in for every device service. Tests use them all; the preview replaces some. */
 export function createFakeServices(api: ApiConnection) {
+  const dialogs = new FakeDialogs();
   return {
     ...createFakeFileServices(api.adapter),
     api,
+    appearance: { setThemePreference: () => undefined },
     appLifecycle: new FakeAppLifecycle(),
+    biometrics: new FakeBiometrics(dialogs),
     DateTimePicker: FakeDateTimePicker,
-    dialogs: new FakeDialogs(),
+    dialogs,
     generateId: () => crypto.randomUUID(),
     getRegion: () => IRISH_REGION,
     haptics: fakeHaptics,

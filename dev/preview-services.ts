@@ -21,3 +21,5 @@ export const previewServices = {
   network: browserNetwork,
   secureStore: browserSecureStore,
 } satisfies AppServices;
+
+previewServices.biometrics.enrolledMethod = 'faceId';

@@ -22,10 +22,11 @@ export async function renderApp({
   server = createTestServer(records),
   services = createFakeServices({ baseUrl: 'http://localhost', adapter: server.adapter }),
   isSignedIn = true,
+  account = server.owner,
 } = {}) {
   jest.useFakeTimers({ now: new Date(now) });
   if (isSignedIn)
-    await writeStoredSession(services.secureStore, server.database.createSession(server.owner));
+    await writeStoredSession(services.secureStore, server.database.createSession(account));
 
   const view = renderRouter('./src/app', {
     initialUrl: path,
@@ -53,6 +54,13 @@ export function pressButton(name) {
 export async function fillField(label, text) {
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
   await flushPendingWork();
+}
+
+/** Submits the Sign in screen. */
+export async function signInAs({ email, password }) {
+  await fillField('E-mail', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
 }
 
 /** Sets a date field to `YYYY-MM-DD` or a time field to `HH:mm`. */

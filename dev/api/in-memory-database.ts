@@ -2,6 +2,7 @@ import type {
   ActivityEntry,
   CalendarFeedLink,
   Change,
+  Invite,
   Session,
   User,
 } from '@/services/api/generated';
@@ -23,6 +24,8 @@ interface StoredChange {
 export class InMemoryDatabase {
   readonly accounts: Account[] = [];
   readonly accountsByToken = new Map<string, Account>();
+  readonly endedMembershipTokens = new Set<string>();
+  invites: (Invite & { orgId: string })[] = [];
   /** Oldest first. Mutations add none. */
   readonly activities: ActivityEntry[] = [];
   readonly calendarFeedsByUserId = new Map<string, CalendarFeedLink>();
@@ -58,6 +61,20 @@ export class InMemoryDatabase {
       email,
       joinedAt,
     });
+  }
+
+  /** Deletes the user's membership and revokes their tokens. */
+  removeMember(userId: string): void {
+    const account = this.accounts.find(({ id }) => id === userId);
+    if (!account?.orgId) return;
+    const membership = this.listRecords(account.orgId, 'membership').find(
+      (record) => record.userId === userId,
+    );
+    this.setRecord(account.orgId, 'membership', String(membership?.id), null);
+    account.orgId = null;
+    for (const [token, { id }] of this.accountsByToken) {
+      if (id === userId) this.endedMembershipTokens.add(token);
+    }
   }
 
   /** Stores a record, or deletes it if `record` is null. */

@@ -24,7 +24,17 @@ export type Routes = Record<string, (request: RouteRequest<never>) => unknown>;
 
 export function requireAccount({ database, token }: RouteRequest): Account {
   const account = database.accountsByToken.get(token);
+  if (database.endedMembershipTokens.has(token)) {
+    throw new Refusal(401, 'MEMBERSHIP_ENDED', "You're no longer a member of this organisation.");
+  }
   if (!account) throw new Refusal(401, 'UNAUTHENTICATED', 'Please sign in again.');
+  return account;
+}
+
+export function requirePassword(request: RouteRequest, password: string): Account {
+  const account = requireAccount(request);
+  if (account.password !== password)
+    throw new Refusal(403, 'INCORRECT_PASSWORD', 'That password is incorrect.');
   return account;
 }
 

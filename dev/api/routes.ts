@@ -2,6 +2,7 @@ import { accountRoutes } from './account-routes';
 import { activityRoutes } from './activity-routes';
 import { requestFormRoutes } from './request-form-routes';
 import { importExportRoutes } from './import-export-routes';
+import { organisationRoutes } from './organisation-routes';
 import type { Routes } from './route';
 import { syncRoutes } from './sync-routes';
 
@@ -10,5 +11,6 @@ export const ROUTES: Routes = {
   ...activityRoutes,
   ...requestFormRoutes,
   ...importExportRoutes,
+  ...organisationRoutes,
   ...syncRoutes,
 };

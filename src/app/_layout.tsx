@@ -35,6 +35,11 @@ export default function RootLayout() {
         </Stack.Protected>
         <Stack.Protected guard={session.status === 'signedOut'}>
           <Stack.Screen name="sign-in" />
+          <Stack.Screen name="sign-up" />
+          <Stack.Screen name="forgot-password" />
+        </Stack.Protected>
+        <Stack.Protected guard={session.status === 'signedIn' && !hasWorkspace}>
+          <Stack.Screen name="organisation-setup" />
         </Stack.Protected>
       </AppStack>
       <ToastHost />

@@ -38,6 +38,14 @@ export function createTextField<Output>(
   });
 }
 
+/** Checks the text exactly as typed, as a password requires. */
+export function createUntrimmedTextField(apiSchema: z.ZodString) {
+  return z.string().superRefine((text, context) => {
+    const [issue] = apiSchema.safeParse(text).error?.issues ?? [];
+    if (issue) context.addIssue(describeIssue(issue, {}));
+  });
+}
+
 /** Converts typed text to an API amount. */
 export function createAmountField(region: Region) {
   return z.string().transform((text, context) => {

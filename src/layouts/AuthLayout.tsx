@@ -3,9 +3,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
+import { TextButton, type TextButtonProps } from '@/components/ui/TextButton';
 import { FormScrollView } from './FormScrollView';
 
-export function AuthLayout({ title, children }: PropsWithChildren<{ title: string }>) {
+type AuthLayoutProps = PropsWithChildren<{ title: string; description?: string }>;
+
+export function AuthLayout({ title, description, children }: AuthLayoutProps) {
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 overflow-hidden bg-surface">
@@ -29,9 +32,24 @@ export function AuthLayout({ title, children }: PropsWithChildren<{ title: strin
           <Text role="heading" variant="title">
             {title}
           </Text>
+          {description ? (
+            <Text color="secondary" className="-mt-2">
+              {description}
+            </Text>
+          ) : null}
           {children}
         </View>
       </FormScrollView>
+    </View>
+  );
+}
+
+/** The line under a form that leads to another one. */
+export function AuthFooter({ text, ...buttonProps }: TextButtonProps & { text: string }) {
+  return (
+    <View className="mt-1 flex-row flex-wrap items-center justify-center gap-1.5">
+      <Text color="secondary">{text}</Text>
+      <TextButton {...buttonProps} />
     </View>
   );
 }

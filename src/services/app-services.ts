@@ -3,6 +3,8 @@ import type { TextInput, TextInputProps } from 'react-native';
 import type { Region } from '@/utils/formatter';
 import type { ApiConnection } from './api/api-client';
 import type { AppLifecycle } from './device/app-lifecycle';
+import type { Appearance } from './device/appearance';
+import type { Biometrics } from './device/biometrics';
 import type { Clipboard } from './device/clipboard';
 import type { DateTimePickerProps } from './device/date-time-picker';
 import type { Dialogs } from './device/dialogs';
@@ -21,7 +23,9 @@ import type { ShareSheet } from './device/share-sheet';
 /** Everything that the app needs from the phone. Each entry point supplies one implementation. */
 export interface AppServices {
   api: ApiConnection;
+  appearance: Appearance;
   appLifecycle: AppLifecycle;
+  biometrics: Biometrics;
   clipboard: Clipboard;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   dialogs: Dialogs;

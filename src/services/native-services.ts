@@ -2,6 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { getApiUrl } from './api/api-url';
 import type { AppServices } from './app-services';
 import { nativeAppLifecycle } from './device/native/app-lifecycle';
+import { nativeAppearance } from './device/native/appearance';
+import { nativeBiometrics } from './device/native/biometrics';
 import { nativeClipboard } from './device/native/clipboard';
 import { NativeDateTimePicker } from './device/native/DateTimePicker';
 import { nativeDialogs } from './device/native/dialogs';
@@ -23,7 +25,9 @@ const apiUrl = getApiUrl();
 
 export const nativeServices: AppServices = {
   api: { baseUrl: apiUrl },
+  appearance: nativeAppearance,
   appLifecycle: nativeAppLifecycle,
+  biometrics: nativeBiometrics,
   clipboard: nativeClipboard,
   DateTimePicker: NativeDateTimePicker,
   dialogs: nativeDialogs,

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 /** A user's choices that describe this phone, and so are never synced. Each has a default. */
 export const deviceSettingsSchema = z.object({
+  biometricsEnabled: z.boolean().default(false),
+  biometricsOffered: z.boolean().default(false),
   contactsSyncEnabled: z.boolean().default(false),
 });
 

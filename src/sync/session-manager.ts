@@ -14,6 +14,8 @@ export interface SessionServices extends WorkspaceServices {
 export interface SignedInState extends Session {
   status: 'signedIn';
   client: ApiClient;
+  /** True if the session was resumed at launch, without the user entering their password. */
+  isRestored: boolean;
   /** Undefined until the user has an organisation. */
   workspace?: Workspace;
 }
@@ -40,7 +42,7 @@ export class SessionManager {
   async restoreSession(): Promise<void> {
     try {
       const session = await readStoredSession(this.services.secureStore);
-      if (session) await this.openSession(session);
+      if (session) await this.openSession(session, { isRestored: true });
       else this.state.setValue({ status: 'signedOut' });
     } catch (error) {
       this.state.setValue({ status: 'failed', error });
@@ -50,7 +52,7 @@ export class SessionManager {
   async startSession(session: Session): Promise<void> {
     await this.removeFormerOrganisationData(session.user);
     await writeStoredSession(this.services.secureStore, session);
-    await this.openSession(session);
+    await this.openSession(session, { isRestored: false });
   }
 
   /** Stores a changed profile, and opens the workspace when the user has joined an organisation. */
@@ -77,7 +79,10 @@ export class SessionManager {
     this.abortController.abort();
   }
 
-  private async openSession({ token, user }: Session): Promise<void> {
+  private async openSession(
+    { token, user }: Session,
+    { isRestored }: Pick<SignedInState, 'isRestored'>,
+  ): Promise<void> {
     this.stop();
     this.abortController = new AbortController();
     const { signal } = this.abortController;
@@ -93,7 +98,7 @@ export class SessionManager {
       : undefined;
     await workspace?.open();
     if (signal.aborted) return;
-    this.state.setValue({ status: 'signedIn', token, user, client, workspace });
+    this.state.setValue({ status: 'signedIn', token, user, client, isRestored, workspace });
   }
 
   /** The outbox stays for the user's next sign-in, unless they lost access to the organisation. */

@@ -1,4 +1,5 @@
 import { WorkspaceProvider } from '@/components/providers/WorkspaceProvider';
+import { AppLock } from '@/features/app-lock';
 import { AppStack } from '@/layouts/AppStack';
 
 /** Puts the tabs beneath a screen that a link opens. */
@@ -7,7 +8,9 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function WorkspaceLayout() {
   return (
     <WorkspaceProvider>
-      <AppStack />
+      <AppLock>
+        <AppStack />
+      </AppLock>
     </WorkspaceProvider>
   );
 }

@@ -16,6 +16,19 @@ export const EMAIL_INPUT_PROPS: InputProps = {
 
 export const PHONE_INPUT_PROPS: InputProps = { icon: 'call-outline', keyboardType: 'phone-pad' };
 
+export const NAME_INPUT_PROPS: InputProps = {
+  icon: 'person-outline',
+  autoCapitalize: 'words',
+  autoComplete: 'name',
+};
+
+/** The return key closes the keyboard. */
+export const LAST_FIELD_PROPS: InputProps = {
+  returnKeyType: 'done',
+  submitBehavior: 'blurAndSubmit',
+  onSubmitEditing: undefined,
+};
+
 const NEXT_FIELD_PROPS: InputProps = {
   returnKeyType: 'next',
   submitBehavior: 'submit',

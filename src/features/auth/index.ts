@@ -1,1 +1,3 @@
+export { ForgotPasswordScreen } from './screens/ForgotPasswordScreen';
 export { SignInScreen } from './screens/SignInScreen';
+export { SignUpScreen } from './screens/SignUpScreen';

@@ -33,6 +33,13 @@ const MENU_ENTRIES: MenuEntry[] = [
     tone: 'accent',
     href: '/import',
   },
+  {
+    title: 'Settings',
+    subtitle: 'Your account, your team and this phone',
+    icon: 'settings-outline',
+    tone: 'neutral',
+    href: '/settings',
+  },
 ];
 
 export function MenuScreen() {

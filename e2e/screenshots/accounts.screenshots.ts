@@ -1,0 +1,111 @@
+import { answerDialog, fillField, getVisibleText, pressButton } from '../support/actions';
+import { createMember, createOwner, signInAsDemoOwner, TEST_PASSWORD } from '../support/api-user';
+import { captureScreen } from '../support/capture';
+import { expect, test } from '../support/fixtures';
+
+test('sign-in and password reset', async ({ server, openDevice }) => {
+  const page = await openDevice();
+  await page.getByText('New here?').waitFor();
+  await captureScreen(page, 'accounts-sign-in');
+
+  await fillField(page, 'E-mail', 'alex@northlight.test');
+  await fillField(page, 'Password', 'wrong password');
+  await pressButton(page, 'Sign in');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'accounts-sign-in-refused');
+
+  await pressButton(page, 'Forgot password?');
+  await captureScreen(page, 'accounts-forgot-password');
+  await pressButton(page, 'Send the link');
+  await expect.poll(() => server.output).toContain('reset-password');
+  await captureScreen(page, 'accounts-forgot-password-sent');
+
+  await page.goto(server.output.match(/http\S+reset-password\S+/g).at(-1));
+  await captureScreen(page, 'accounts-reset-page');
+});
+
+test('sign-up, setup and lock', async ({ openDevice }) => {
+  const page = await openDevice({ path: '/sign-up' });
+  await pressButton(page, 'Create account');
+  await captureScreen(page, 'accounts-sign-up-errors');
+
+  await fillField(page, 'Your name', 'Nina Costa');
+  await fillField(page, 'E-mail', 'nina@example.com');
+  await fillField(page, 'Password', TEST_PASSWORD);
+  await pressButton(page, 'Create account');
+  await page.getByRole('tab', { name: 'Join a team' }).click();
+  await captureScreen(page, 'accounts-setup-join');
+  await page.getByRole('tab', { name: 'Start my own' }).click();
+  await fillField(page, 'Organisation name', 'Costa Sound');
+  await captureScreen(page, 'accounts-setup-create');
+  await pressButton(page, /^Currency: /);
+  await captureScreen(page, 'accounts-setup-currency');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Create organisation');
+  await page.getByText('Unlock with Face ID?').waitFor();
+  await captureScreen(page, 'lock-offer');
+  await pressButton(page, 'Use Face ID');
+  await answerDialog(page, 'Match');
+  await page.getByText('Unlock with Face ID?').waitFor({ state: 'hidden' });
+
+  await page.reload();
+  await answerDialog(page, 'No match');
+  await captureScreen(page, 'lock-prompt-failed');
+  await pressButton(page, 'Use password');
+  await captureScreen(page, 'lock-password');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'lock-offline');
+});
+
+test('settings', async ({ server, openDevice }) => {
+  const page = await openDevice({ user: await signInAsDemoOwner(server), path: '/settings' });
+  await page.getByText('2 members').waitFor();
+  await captureScreen(page, 'settings');
+
+  for (const [buttonName, screenshotName] of [
+    ['Edit profile', 'settings-profile'],
+    ['Change password', 'settings-password'],
+    ['Delete organisation', 'settings-delete-organisation'],
+  ]) {
+    await pressButton(page, buttonName);
+    await captureScreen(page, screenshotName);
+    await pressButton(page, 'Close');
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  }
+  await page.getByRole('tab', { name: 'Dark' }).click();
+  await captureScreen(page, 'settings-dark-theme');
+  await page.getByRole('tab', { name: 'Automatic' }).click();
+
+  await pressButton(page, /^Notifications/);
+  await captureScreen(page, 'settings-notifications');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Northlight Sound/);
+  await captureScreen(page, 'settings-organisation');
+  await pressButton(page, /^Time zone: /);
+  await captureScreen(page, 'settings-time-zone');
+});
+
+test('team', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const member = await createMember(server, owner);
+  const page = await openDevice({ user: owner, path: '/settings/team' });
+  await pressButton(page, 'Invite someone');
+  await page.getByText(/^Expires /).waitFor();
+  await captureScreen(page, 'team');
+  await pressButton(page, 'Actions for Sam Okafor');
+  await captureScreen(page, 'team-member-actions');
+
+  await page.route('**/invites', (route) => route.abort());
+  await page.reload();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'team-invites-failed');
+
+  const memberPage = await openDevice({ user: member, path: '/settings/team' });
+  await getVisibleText(memberPage, 'Only the Owner').waitFor();
+  await captureScreen(memberPage, 'team-as-member');
+  await owner.sendRequest('DELETE', `/members/${member.session.user.id}`);
+  await memberPage.reload();
+  await memberPage.getByText('New here?').waitFor();
+  await captureScreen(memberPage, 'team-member-removed');
+});

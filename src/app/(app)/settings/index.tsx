@@ -1,0 +1,10 @@
+import { BiometricsCard } from '@/features/app-lock';
+import { SettingsScreen } from '@/features/settings';
+
+export default function SettingsRoute() {
+  return (
+    <SettingsScreen>
+      <BiometricsCard />
+    </SettingsScreen>
+  );
+}

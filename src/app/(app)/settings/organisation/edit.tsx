@@ -1,0 +1,1 @@
+export { OrganisationEditorScreen as default } from '@/features/organisation';

@@ -1,0 +1,1 @@
+export { OrganisationSetupScreen as default } from '@/features/organisation';

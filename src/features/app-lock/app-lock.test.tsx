@@ -1,0 +1,218 @@
+import { act, screen } from '@testing-library/react-native';
+import * as LocalAuthentication from 'expo-local-authentication';
+import { Platform } from 'react-native';
+import { createFakeServices } from '@dev/fake-services';
+import {
+  answerDialog,
+  fillField,
+  flushPendingWork,
+  pressButton,
+  pressControl,
+  renderApp,
+  setOnline,
+  signInAs,
+} from '@test/render-app';
+import { createTestServer, TEST_LOGIN } from '@test/test-server';
+import { nativeBiometrics } from '@/services/device/native/biometrics';
+import { createWorkspaceStorage } from '@/sync/workspace';
+
+jest.mock('expo-local-authentication', () => ({
+  AuthenticationType: { FINGERPRINT: 1, FACIAL_RECOGNITION: 2 },
+  authenticateAsync: jest.fn(),
+  isEnrolledAsync: jest.fn(),
+  supportedAuthenticationTypesAsync: jest.fn(),
+}));
+
+const MINUTE_MS = 60_000;
+
+function createEnrolledDevice() {
+  const server = createTestServer();
+  const services = createFakeServices({ baseUrl: 'http://localhost', adapter: server.adapter });
+  services.biometrics.enrolledMethod = 'faceId';
+  return { server, services };
+}
+
+/** Cold-starts the app with biometric unlock enabled. Its first prompt is open. */
+async function renderLockedApp(path = '/settings') {
+  const { server, services } = createEnrolledDevice();
+  const identity = { userId: server.owner.id, orgId: server.owner.orgId };
+  await createWorkspaceStorage(services.keyValueStore, identity).write([
+    ['device-settings-v1', JSON.stringify({ biometricsEnabled: true })],
+  ]);
+  return renderApp({ path, server, services });
+}
+
+async function renderUnlockedApp(path?) {
+  const app = await renderLockedApp(path);
+  await answerDialog('Match');
+  return app;
+}
+
+async function stayInBackground({ services }, durationMs) {
+  act(() => services.appLifecycle.isInForeground.setValue(false));
+  jest.setSystemTime(Date.now() + durationMs);
+  act(() => services.appLifecycle.isInForeground.setValue(true));
+  await flushPendingWork();
+}
+
+function isLocked() {
+  return screen.queryByText('Cuebook is locked') !== null;
+}
+
+describe('enabling biometric unlock', () => {
+  it('is offered after sign-in and, once accepted, locks the app', async () => {
+    const app = await renderApp({ ...createEnrolledDevice(), isSignedIn: false });
+    await signInAs(TEST_LOGIN);
+
+    await pressButton('Use Face ID');
+    await answerDialog('Match');
+    await stayInBackground(app, 6 * MINUTE_MS);
+
+    expect(isLocked()).toBe(true);
+  });
+
+  it('never locks after the offer is declined', async () => {
+    const app = await renderApp({ ...createEnrolledDevice(), isSignedIn: false });
+    await signInAs(TEST_LOGIN);
+
+    await pressButton('Not now');
+    await stayInBackground(app, 6 * MINUTE_MS);
+
+    expect(screen.getByRole('button', { name: 'Menu' })).toBeOnTheScreen();
+  });
+
+  it('is not offered without enrolled biometrics', async () => {
+    await renderApp({ isSignedIn: false });
+
+    await signInAs(TEST_LOGIN);
+
+    expect(screen.getByRole('button', { name: 'Menu' })).toBeOnTheScreen();
+  });
+
+  it('stays off when the confirming prompt fails', async () => {
+    await renderApp({ ...createEnrolledDevice(), path: '/settings' });
+
+    await pressControl('switch', 'Unlock with Face ID');
+    await answerDialog('No match');
+
+    expect(screen.getByRole('switch', { name: 'Unlock with Face ID' })).not.toBeChecked();
+  });
+});
+
+describe('locking', () => {
+  it('locks on a cold start, hiding the screen from screen readers', async () => {
+    await renderLockedApp('/settings');
+
+    expect(isLocked()).toBe(true);
+    expect(screen.queryByText('Change password')).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    [5 * MINUTE_MS, false],
+    [5 * MINUTE_MS + 1, true],
+    [-60 * MINUTE_MS, true],
+  ])('after %i ms in the background, locked is %s', async (durationMs, expectedIsLocked) => {
+    await stayInBackground(await renderUnlockedApp(), durationMs);
+
+    expect(isLocked()).toBe(expectedIsLocked);
+  });
+
+  it('covers the screen while in the background', async () => {
+    const { services } = await renderUnlockedApp();
+
+    act(() => services.appLifecycle.isInForeground.setValue(false));
+
+    expect(screen.getByTestId('privacy-cover')).toBeOnTheScreen();
+  });
+
+  it('keeps a half-filled form', async () => {
+    const app = await renderUnlockedApp('/clients/new');
+    await fillField('Name', 'Léa Mar');
+
+    await stayInBackground(app, 6 * MINUTE_MS);
+    await answerDialog('Match');
+
+    expect(screen.getByDisplayValue('Léa Mar')).toBeOnTheScreen();
+  });
+});
+
+describe('password fallback', () => {
+  it('asks for the password after the third failed prompt', async () => {
+    await renderLockedApp();
+
+    await answerDialog('No match');
+    await pressButton('Unlock with Face ID');
+    await answerDialog('No match');
+    await pressButton('Unlock with Face ID');
+    await answerDialog('No match');
+
+    expect(screen.getByLabelText('Password')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [TEST_LOGIN.password, false],
+    ['wrong password', true],
+  ])(
+    'after an OS lockout and the password "%s", locked is %s',
+    async (password, expectedIsLocked) => {
+      await renderLockedApp();
+      await answerDialog('Lockout');
+
+      await fillField('Password', password);
+      await pressButton('Unlock');
+
+      expect(isLocked()).toBe(expectedIsLocked);
+    },
+  );
+
+  it('does not offer the phone’s passcode while online', async () => {
+    await renderLockedApp();
+
+    await answerDialog('Lockout');
+
+    expect(screen.queryByText("Use your phone's passcode")).not.toBeOnTheScreen();
+  });
+
+  it('unlocks with the phone’s passcode while offline', async () => {
+    await setOnline(await renderLockedApp(), false);
+    await answerDialog('Lockout');
+
+    await pressButton("Use your phone's passcode");
+    await answerDialog('Correct passcode');
+
+    expect(isLocked()).toBe(false);
+  });
+});
+
+describe('nativeBiometrics', () => {
+  it.each([
+    [{ success: true }, 'success'],
+    [{ success: false, error: 'authentication_failed' }, 'failure'],
+    [{ success: false, error: 'user_cancel' }, 'failure'],
+    [{ success: false, error: 'lockout' }, 'fallback'],
+    [{ success: false, error: 'user_fallback' }, 'fallback'],
+  ])('converts %j to %s', async (nativeResult, expectedResult) => {
+    LocalAuthentication.authenticateAsync.mockResolvedValue(nativeResult);
+
+    expect(await nativeBiometrics.promptForBiometrics('Unlock')).toBe(expectedResult);
+  });
+
+  it('disables the passcode in the biometric prompt', async () => {
+    LocalAuthentication.authenticateAsync.mockResolvedValue({ success: true });
+
+    await nativeBiometrics.promptForBiometrics('Unlock');
+
+    expect(LocalAuthentication.authenticateAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ disableDeviceFallback: true }),
+    );
+  });
+
+  it('names Face ID on iOS only', async () => {
+    LocalAuthentication.isEnrolledAsync.mockResolvedValue(true);
+    LocalAuthentication.supportedAuthenticationTypesAsync.mockResolvedValue([2]);
+
+    expect(await nativeBiometrics.getEnrolledMethod()).toBe(
+      Platform.select({ ios: 'faceId', android: 'biometrics' }),
+    );
+  });
+});

@@ -1,0 +1,30 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useSignedInSession } from '@/hooks/useSession';
+import { useAppSelector } from '@/hooks/useWorkspace';
+import { useBiometricsSetting } from '../hooks/useBiometricsSetting';
+import { useLockState } from '../hooks/useLockState';
+import { BiometricsOfferScreen } from '../screens/BiometricsOfferScreen';
+import { LockScreen } from '../screens/LockScreen';
+import { PrivacyCover } from './PrivacyCover';
+
+/** Covers `children` without unmounting them, so that a half-filled form survives the lock. */
+export function AppLock({ children }: PropsWithChildren) {
+  const { isLocked, isInBackground, unlock } = useLockState();
+  const { isEnrolled, method, setIsEnabled } = useBiometricsSetting();
+  const { isRestored } = useSignedInSession();
+  const wasOffered = useAppSelector((state) => state.deviceSettings.biometricsOffered);
+  const isOffering = isEnrolled && !isRestored && !wasOffered;
+
+  return (
+    <View className="flex-1">
+      {/* Not collapsable, because flattening the view when aria-hidden changes would move its native children. */}
+      <View aria-hidden={isLocked || isOffering} collapsable={false} className="flex-1">
+        {children}
+      </View>
+      {isOffering && <BiometricsOfferScreen method={method} onAnswer={setIsEnabled} />}
+      {isInBackground && <PrivacyCover />}
+      {isLocked && <LockScreen method={method} onUnlock={unlock} />}
+    </View>
+  );
+}

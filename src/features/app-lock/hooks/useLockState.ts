@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '@/hooks/useServices';
+import { useSignedInSession } from '@/hooks/useSession';
+import { useAppSelector } from '@/hooks/useWorkspace';
+
+const LOCK_TIMEOUT_MS = 5 * 60_000;
+
+/** A negative duration means that the clock was set back, which must not avoid the lock. */
+function hasTimedOut(backgroundDurationMs: number): boolean {
+  return backgroundDurationMs > LOCK_TIMEOUT_MS || backgroundDurationMs < 0;
+}
+
+/** With biometrics enabled, locks on a cold start and after `LOCK_TIMEOUT_MS` in the background. */
+export function useLockState() {
+  const { appLifecycle } = useServices();
+  const { isRestored } = useSignedInSession();
+  const isEnabled = useAppSelector((state) => state.deviceSettings.biometricsEnabled);
+  const [isLocked, setIsLocked] = useState(isEnabled && isRestored);
+  const [isInBackground, setIsInBackground] = useState(false);
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    let backgroundSince: number | undefined;
+    return appLifecycle.subscribe((isInForeground) => {
+      setIsInBackground(!isInForeground);
+      if (!isInForeground) {
+        backgroundSince ??= Date.now();
+        return;
+      }
+      if (backgroundSince !== undefined && hasTimedOut(Date.now() - backgroundSince))
+        setIsLocked(true);
+      backgroundSince = undefined;
+    });
+  }, [appLifecycle, isEnabled]);
+
+  return { isLocked, isInBackground, unlock: () => setIsLocked(false) };
+}

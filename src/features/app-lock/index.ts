@@ -1,0 +1,2 @@
+export { AppLock } from './components/AppLock';
+export { BiometricsCard } from './components/BiometricsCard';

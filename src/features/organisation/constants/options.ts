@@ -1,0 +1,16 @@
+import timeZones from '@vvo/tzdb/raw-time-zones.json';
+import type { SelectOption } from '@/components/form/SearchSelectField';
+// English names from the Unicode CLDR. Hermes has no Intl.DisplayNames or Intl.supportedValuesOf.
+import currencyNames from './currency-names.json';
+
+export const CURRENCY_OPTIONS: SelectOption[] = Object.entries(currencyNames).map(
+  ([code, name]) => ({ value: code, label: name, description: code }),
+);
+
+export const TIME_ZONE_OPTIONS: SelectOption[] = timeZones.map(
+  ({ name, countryName, mainCities }) => ({
+    value: name,
+    label: name.replaceAll('_', ' '),
+    description: `${countryName} · ${mainCities.join(', ')}`,
+  }),
+);

@@ -1,0 +1,2 @@
+export { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
+export { SettingsScreen } from './screens/SettingsScreen';
