@@ -1,5 +1,6 @@
 import { accountRoutes } from './account-routes';
 import { activityRoutes } from './activity-routes';
+import { musicRoutes } from './music-routes';
 import { requestFormRoutes } from './request-form-routes';
 import { importExportRoutes } from './import-export-routes';
 import { organisationRoutes } from './organisation-routes';
@@ -9,6 +10,7 @@ import { syncRoutes } from './sync-routes';
 export const ROUTES: Routes = {
   ...accountRoutes,
   ...activityRoutes,
+  ...musicRoutes,
   ...requestFormRoutes,
   ...importExportRoutes,
   ...organisationRoutes,

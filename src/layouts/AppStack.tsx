@@ -6,7 +6,7 @@ import { useColors } from '@/theme/ThemeScope';
 /** Forms slide up as ordinary screens: a native modal would cover sheets, toasts and the lock. */
 function getAnimation(routeName: string) {
   if (routeName === 'menu') return 'slide_from_left';
-  return /(^|\/)(new|edit)$/.test(routeName) ? 'slide_from_bottom' : 'default';
+  return /(^|\/)(new|edit|duplicate|live)$/.test(routeName) ? 'slide_from_bottom' : 'default';
 }
 
 /** A stack navigator with the host of its screens' sheets. */

@@ -5,8 +5,10 @@ import { PALETTES, type ColorScheme, type Palette } from './colors';
 
 const ColorSchemeContext = createContext<ColorScheme>('light');
 
+type ThemeScopeProps = PropsWithChildren<{ scheme: ColorScheme; className?: string }>;
+
 /** Sets the colour tokens of everything inside it. A nested scope overrides the outer one. */
-export function ThemeScope({ scheme, children }: PropsWithChildren<{ scheme: ColorScheme }>) {
+export function ThemeScope({ scheme, className = 'flex-1', children }: ThemeScopeProps) {
   const variables = useMemo(() => {
     const entries = Object.entries(PALETTES[scheme]);
     return vars(Object.fromEntries(entries.map(([name, color]) => [`--color-${name}`, color])));
@@ -14,7 +16,7 @@ export function ThemeScope({ scheme, children }: PropsWithChildren<{ scheme: Col
 
   return (
     <ColorSchemeContext value={scheme}>
-      <View style={variables} className="flex-1">
+      <View style={variables} className={className}>
         {children}
       </View>
     </ColorSchemeContext>

@@ -29,6 +29,11 @@ export function convertMinutesToTime(minuteCount: number): string {
   return new Date(minuteCount * 60_000).toISOString().slice(11, 16);
 }
 
+/** Wraps around midnight in either direction. */
+export function addMinutes(time: string, minuteCount: number): string {
+  return convertMinutesToTime(getMinuteOfDay(time) + minuteCount);
+}
+
 /** Counts the wall-clock minutes from 1970-01-01 00:00. */
 export function getMinuteNumber(date: string, time: string): number {
   return getDayNumber(date) * MINUTES_PER_DAY + getMinuteOfDay(time);

@@ -10,8 +10,8 @@ type FormSheetProps<Input extends FieldValues, Output> = PropsWithChildren<{
   title: string;
   form: UseFormReturn<Input, unknown, Output>;
   submitLabel: string;
-  /** The sheet closes when it resolves, and shows the error when it rejects. */
-  onSubmit: (values: Output) => Promise<void>;
+  /** The sheet closes unless it resolves with false, and shows the error when it rejects. */
+  onSubmit: (values: Output) => Promise<boolean | void>;
   onClose: () => void;
   /** Shown under the submit button, such as Delete. */
   footer?: ReactNode;
@@ -23,8 +23,7 @@ export function FormSheet<Input extends FieldValues, Output>(props: FormSheetPro
   const confirmAction = useConfirm();
   const { isDirty } = useFormState({ control: form.control });
   const { submitForm, isSubmitting, error } = useFormSubmission(form, async (values) => {
-    await onSubmit(values);
-    onClose();
+    if ((await onSubmit(values)) !== false) onClose();
   });
 
   async function requestClose() {

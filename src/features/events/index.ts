@@ -1,4 +1,5 @@
 export { EventList } from './components/EventList';
+export { DuplicateEventScreen } from './screens/DuplicateEventScreen';
 export { EventDetailLayout } from './screens/EventDetailLayout';
 export { EventEditorScreen } from './screens/EventEditorScreen';
 export { EventOverviewScreen } from './screens/EventOverviewScreen';

@@ -16,6 +16,11 @@ export function EventMenu({ event, onClose }: EventMenuProps) {
       icon: 'create-outline',
       onPress: () => router.push(`/events/${event.id}/edit`),
     },
+    {
+      label: 'Duplicate event',
+      icon: 'copy-outline',
+      onPress: () => router.push(`/events/${event.id}/duplicate`),
+    },
     event.status === 'cancelled'
       ? {
           label: 'Reopen event',

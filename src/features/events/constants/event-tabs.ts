@@ -1,2 +1,6 @@
 /** Each `segment` is a route file in `src/app/(app)/events/[eventId]/(detail)/`. */
-export const EVENT_TABS = [{ segment: '', label: 'Overview' }];
+export const EVENT_TABS = [
+  { segment: '', label: 'Overview' },
+  { segment: 'running-order', label: 'Running order' },
+  { segment: 'music', label: 'Music' },
+];

@@ -1,3 +1,4 @@
+import { LiveModeBanner } from '@/components/records/LiveModeBanner';
 import { NotesCard } from '@/components/records/NotesCard';
 import { useCurrentEvent } from '@/hooks/useCurrentEvent';
 import { ScrollContent } from '@/layouts/ScrollContent';
@@ -10,6 +11,7 @@ export function EventOverviewScreen() {
   const event = useCurrentEvent();
   return (
     <ScrollContent>
+      <LiveModeBanner eventId={event.id} />
       <EventStatusSection event={event} />
       <BalanceCard event={event} />
       <EventDetailsCard event={event} />

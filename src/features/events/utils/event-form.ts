@@ -26,13 +26,18 @@ export const NEW_EVENT_VALUES: ValuesOf<'event'> = {
   musicNote: '',
 };
 
+const { shape } = zEventRecord;
+
+export const REQUIRED_EVENT_FIELDS = {
+  title: createTextField(shape.title, { required: 'Give the event a title.' }),
+  clientId: createTextField(shape.clientId, { required: 'Choose or add a client.' }),
+  date: createTextField(shape.date, { required: 'Choose a date.' }),
+};
+
 export function createEventFormSchema(region: Region) {
-  const { shape } = zEventRecord;
   return z
     .object({
-      title: createTextField(shape.title, { required: 'Give the event a title.' }),
-      clientId: createTextField(shape.clientId, { required: 'Choose or add a client.' }),
-      date: createTextField(shape.date, { required: 'Choose a date.' }),
+      ...REQUIRED_EVENT_FIELDS,
       startTime: createTextField(shape.startTime),
       endTime: createTextField(shape.endTime),
       venueName: createTextField(shape.venueName),

@@ -1,0 +1,47 @@
+import { answerDialog, pressButton } from '../support/actions';
+import { createOwner, signInAsDemoOwner } from '../support/api-user';
+import { captureScreen } from '../support/capture';
+import { test } from '../support/fixtures';
+
+test('music', async ({ server, openDevice }) => {
+  const owner = await signInAsDemoOwner(server);
+  const eventId = await owner.findEventId('Martin wedding');
+  const page = await openDevice({ user: owner, path: `/events/${eventId}/music` });
+  await page.getByText('Get Lucky').waitFor();
+  await captureScreen(page, 'music-lists');
+
+  await pressButton(page, /Get Lucky/);
+  await captureScreen(page, 'music-menu');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Edit preferences');
+  await captureScreen(page, 'music-preferences');
+
+  await pressButton(page, 'Close');
+  await page.getByRole('searchbox').fill('dancing');
+  await page.getByText('Dancing in the Dark').waitFor();
+  await captureScreen(page, 'music-results');
+
+  await page.getByRole('searchbox').fill('macarena');
+  await pressButton(page, /Macarena/);
+  await captureScreen(page, 'music-offer-move');
+
+  await answerDialog(page, 'Cancel');
+  await page.getByRole('searchbox').fill('Xylophone polka');
+  await page.getByText('Not in the catalogue').waitFor();
+  await captureScreen(page, 'music-no-results');
+
+  await page.context().setOffline(true);
+  await captureScreen(page, 'music-offline');
+
+  await pressButton(page, 'Add manually');
+  await captureScreen(page, 'music-add-manually');
+});
+
+test('empty music lists', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const eventId = await owner.createEvent();
+  const page = await openDevice({ user: owner, path: `/events/${eventId}/music` });
+  await page.getByText('Wanted · 0').waitFor();
+  await captureScreen(page, 'music-empty');
+});

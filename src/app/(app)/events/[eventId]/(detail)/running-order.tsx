@@ -1,0 +1,1 @@
+export { RunningOrderScreen as default } from '@/features/running-order';

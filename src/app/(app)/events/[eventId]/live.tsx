@@ -1,0 +1,1 @@
+export { LiveModeScreen as default } from '@/features/live-mode';

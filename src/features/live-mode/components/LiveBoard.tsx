@@ -1,0 +1,69 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { NotesCard } from '@/components/records/NotesCard';
+import { CardSegment } from '@/components/ui/CardSegment';
+import { SearchField } from '@/components/ui/SearchField';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useMusicEntries } from '@/hooks/useMusicEntries';
+import { ListContent } from '@/layouts/ListContent';
+import type { EventRecord } from '@/services/api/generated';
+import { findRequestedEntries } from '../utils/guest-request';
+import { AvoidCard } from './AvoidCard';
+import { RequestVerdict } from './RequestVerdict';
+import { TimelineSection } from './TimelineSection';
+import { WantedRow } from './WantedRow';
+
+export function LiveBoard({ event, now }: { event: EventRecord; now: Date }) {
+  const entries = useMusicEntries(event.id);
+  const [request, setRequest] = useState('');
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasRequest = request.trim() !== '';
+
+  const shownEntries = useMemo(
+    () => (hasRequest ? findRequestedEntries(entries, request) : entries),
+    [entries, request, hasRequest],
+  );
+  const wantedEntries = shownEntries.filter((entry) => entry.list === 'wanted');
+  const unplayedEntries = wantedEntries.filter((entry) => !entry.played);
+  const rows = [...unplayedEntries, ...wantedEntries.filter((entry) => entry.played)];
+  const avoidedEntries = entries.filter((entry) => entry.list === 'avoid');
+
+  const header = (
+    <View className="gap-3 pb-3">
+      {/* Hiding the timeline keeps the field and its answer above the keyboard. */}
+      {!hasRequest && !isKeyboardVisible && <TimelineSection event={event} now={now} />}
+      <SearchField placeholder="A guest asks for…" value={request} onChangeText={setRequest} />
+      {hasRequest && (
+        <RequestVerdict request={request} entries={entries} requestedEntries={shownEntries} />
+      )}
+      {rows.length > 0 && (
+        <SectionHeader
+          title={hasRequest ? 'On the Wanted list' : `Still to play · ${unplayedEntries.length}`}
+        />
+      )}
+    </View>
+  );
+  const footer = (
+    <View className={`gap-3 ${rows.length > 0 ? 'pt-3' : ''}`}>
+      <AvoidCard entries={avoidedEntries} />
+      <NotesCard label="Preferences" icon="musical-notes-outline" text={event.musicNote} />
+    </View>
+  );
+
+  return (
+    <ListContent
+      data={rows}
+      keyExtractor={(entry) => entry.id}
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
+          <WantedRow entry={item} />
+        </CardSegment>
+      )}
+      ItemSeparatorComponent={null}
+      ListHeaderComponent={header}
+      ListFooterComponent={hasRequest ? null : footer}
+      contentContainerStyle={{ padding: 16 }}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { LiveModeScreen } from './screens/LiveModeScreen';

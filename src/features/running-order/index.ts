@@ -1,0 +1,1 @@
+export { RunningOrderScreen } from './screens/RunningOrderScreen';
