@@ -50,11 +50,18 @@ export const test = baseTest.extend({
     const contexts = [];
     const pageErrors = [];
     await provide(
-      async ({ user = undefined, path = '/', serverUrl = server.url, now = undefined } = {}) => {
+      async ({
+        user = undefined,
+        path = '/',
+        serverUrl = server.url,
+        now = undefined,
+        timeZone = undefined,
+      } = {}) => {
         const localStorage = [{ name: 'apiUrl', value: serverUrl }];
         if (user) localStorage.push({ name: 'session-v1', value: JSON.stringify(user.session) });
         const context = await browser.newContext({
           baseURL: previewUrl,
+          timezoneId: timeZone,
           storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
         });
         contexts.push(context);

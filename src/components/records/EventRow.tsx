@@ -9,19 +9,23 @@ import { UnsyncedIcon } from './UnsyncedBadge';
 interface EventRowProps {
   event: EventRecord;
   subtitle: string;
+  /** Defaults to the date. */
+  leading?: ReactNode;
   /** Defaults to the status badge. */
   trailing?: ReactNode;
   actions?: ReactNode;
 }
 
 /** A row for a `ListCard`. It opens the event. */
-export function EventRow({ event, subtitle, trailing, actions }: EventRowProps) {
+export function EventRow({ event, subtitle, leading, trailing, actions }: EventRowProps) {
   return (
     <ListRow
       title={event.title}
       subtitle={subtitle}
       leading={
-        <DateTile date={event.date} tone={event.status === 'cancelled' ? 'neutral' : 'info'} />
+        leading ?? (
+          <DateTile date={event.date} tone={event.status === 'cancelled' ? 'neutral' : 'info'} />
+        )
       }
       trailing={
         <>

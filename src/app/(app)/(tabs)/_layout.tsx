@@ -5,6 +5,7 @@ import { TabBar } from '@/layouts/TabBar';
 const TABS: { name: string; title: string; icon: IconName; activeIcon: IconName }[] = [
   { name: 'index', title: 'Home', icon: 'home-outline', activeIcon: 'home' },
   { name: 'events', title: 'Events', icon: 'musical-notes-outline', activeIcon: 'musical-notes' },
+  { name: 'calendar', title: 'Calendar', icon: 'calendar-outline', activeIcon: 'calendar' },
   { name: 'clients', title: 'Clients', icon: 'people-outline', activeIcon: 'people' },
 ];
 

@@ -1,0 +1,47 @@
+import { getVisibleText, pressButton } from '../support/actions';
+import { createOwner, signInAsDemoOwner } from '../support/api-user';
+import { captureScreen } from '../support/capture';
+import { test } from '../support/fixtures';
+
+test('calendar views', async ({ server, openDevice }) => {
+  const owner = await signInAsDemoOwner(server);
+  const events = await owner.listRecords('event');
+  const { date } = events.find((event) => event.title === 'Martin wedding');
+  const page = await openDevice({ user: owner, path: '/calendar', now: `${date}T16:20` });
+  await getVisibleText(page, 'Martin wedding').waitFor();
+  await captureScreen(page, 'calendar-month');
+
+  await page.getByRole('tab', { name: 'Week' }).click();
+  await captureScreen(page, 'calendar-week');
+
+  await pressButton(page, /^Saturday/);
+  await captureScreen(page, 'calendar-day-sheet');
+
+  await pressButton(page, 'Close');
+  await page.getByRole('tab', { name: 'Agenda' }).click();
+  await captureScreen(page, 'calendar-agenda');
+
+  await pressButton(page, 'Filters');
+  await captureScreen(page, 'calendar-filters');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, /Venue visit/);
+  await captureScreen(page, 'appointments-detail');
+
+  await pressButton(page, 'Edit appointment');
+  await captureScreen(page, 'appointments-editor');
+});
+
+test('empty calendar', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const page = await openDevice({ user: owner, path: '/calendar', now: '2027-09-09T12:00' });
+  await pressButton(page, /^Saturday 18/);
+  await captureScreen(page, 'calendar-empty-day');
+
+  await page.getByRole('tab', { name: 'Agenda' }).click();
+  await captureScreen(page, 'calendar-agenda-empty');
+
+  await pressButton(page, 'New appointment');
+  await pressButton(page, 'Save appointment');
+  await captureScreen(page, 'appointments-editor-required');
+});

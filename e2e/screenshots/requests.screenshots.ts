@@ -1,0 +1,62 @@
+import { fillField, getVisibleText, pressButton } from '../support/actions';
+import { createOwner, signInAsDemoOwner } from '../support/api-user';
+import { captureScreen } from '../support/capture';
+import { test } from '../support/fixtures';
+
+const REQUESTS_PATH = '/events?segment=requests';
+
+test('request list and detail', async ({ server, openDevice }) => {
+  const page = await openDevice({ user: await signInAsDemoOwner(server), path: REQUESTS_PATH });
+  await getVisibleText(page, 'Garden party').waitFor();
+  await captureScreen(page, 'requests-list');
+
+  await pressButton(page, /Garden party/);
+  await captureScreen(page, 'requests-detail');
+
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: /Converted/ }).click();
+  await pressButton(page, /Chloé Garcia/);
+  await captureScreen(page, 'requests-converted');
+
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: /In progress/ }).click();
+  await pressButton(page, /Alumni dinner/);
+  await pressButton(page, 'Convert to event');
+  await captureScreen(page, 'requests-convert');
+
+  await pressButton(page, /New client/);
+  await captureScreen(page, 'requests-convert-editor');
+});
+
+test('request editor and public form', async ({ server, openDevice }) => {
+  const page = await openDevice({ user: await createOwner(server), path: REQUESTS_PATH });
+  await page.getByText('No requests yet').waitFor();
+  await captureScreen(page, 'requests-empty');
+
+  await pressButton(page, 'New request');
+  await pressButton(page, 'Save request');
+  await captureScreen(page, 'requests-editor-required');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Request form');
+  await captureScreen(page, 'requests-form-off');
+
+  await pressButton(page, 'Turn on the form');
+  const formUrl = await page.getByText(/\/request\//).textContent();
+  await captureScreen(page, 'requests-form-on');
+
+  await page.context().setOffline(true);
+  await page.getByRole('switch', { name: 'Accept requests' }).click();
+  await captureScreen(page, 'requests-form-offline');
+
+  const visitorPage = await openDevice({ path: formUrl });
+  await captureScreen(visitorPage, 'request-page');
+
+  await fillField(visitorPage, 'Your name', 'Nora Blanc');
+  await pressButton(visitorPage, 'Send request');
+  await captureScreen(visitorPage, 'request-page-error');
+
+  await fillField(visitorPage, 'Phone', '06 39 98 52 36');
+  await pressButton(visitorPage, 'Send request');
+  await captureScreen(visitorPage, 'request-page-sent');
+});
