@@ -1,0 +1,3 @@
+import { requireDatabaseUrl } from './database-url.js';
+
+await requireDatabaseUrl();
