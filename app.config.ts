@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import palettes from './src/theme/colors.json';
 
+const { GOOGLE_MAPS_ANDROID_API_KEY, GOOGLE_MAPS_IOS_API_KEY } = process.env;
+
 const config: ExpoConfig = {
   name: 'Cuebook',
   slug: 'cuebook',
@@ -18,6 +20,12 @@ const config: ExpoConfig = {
       backgroundColor: palettes.light.primary,
     },
   },
+  extra: {
+    hasGoogleMapsKey: {
+      android: Boolean(GOOGLE_MAPS_ANDROID_API_KEY),
+      ios: Boolean(GOOGLE_MAPS_IOS_API_KEY),
+    },
+  },
   plugins: [
     'expo-router',
     'expo-font',
@@ -31,6 +39,30 @@ const config: ExpoConfig = {
         imageWidth: 112,
         backgroundColor: palettes.light.surface,
         dark: { backgroundColor: palettes.dark.background },
+      },
+    ],
+    [
+      'expo-contacts',
+      {
+        contactsPermission:
+          "Cuebook adds your clients to a group in your contacts, so you see who's calling.",
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Cuebook lists the towns nearest to you first when you search for a venue.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_API_KEY,
       },
     ],
     './plugins/with-async-storage-size.js',

@@ -7,9 +7,12 @@ import { FakeDialogs } from './services/fake-dialogs';
 import { fakeHaptics } from './services/fake-haptics';
 import { createFakeFileServices } from './services/fake-file-services';
 import { FakeLinks } from './services/fake-links';
+import { FakeLocation } from './services/fake-location';
+import { FakePhoneContacts } from './services/fake-phone-contacts';
 import { IRISH_REGION } from './services/fake-region';
 import { FakeScreenWakeLock } from './services/fake-screen-wake-lock';
 import { FakeDateTimePicker } from './services/FakeDateTimePicker';
+import { FakePinMap } from './services/FakePinMap';
 import { MemoryKeyValueStore, MemorySecureStore } from './services/memory-stores';
 
 /** A stand-in for every device service. Tests use them all; the preview replaces some. */
@@ -28,7 +31,10 @@ export function createFakeServices(api: ApiConnection) {
     haptics: fakeHaptics,
     keyValueStore: new MemoryKeyValueStore(),
     links: new FakeLinks(),
+    location: new FakeLocation(),
     network: new FakeNetwork(),
+    phoneContacts: new FakePhoneContacts(),
+    PinMap: FakePinMap,
     screenWakeLock: new FakeScreenWakeLock(),
     secureStore: new MemorySecureStore(),
     SheetTextInput: TextInput,

@@ -4,10 +4,15 @@ const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
 function readApiFiles() {
-  const clientPaths = readdirSync('src/services/api/generated', { recursive: true, withFileTypes: true })
+  const clientPaths = readdirSync('src/services/api/generated', {
+    recursive: true,
+    withFileTypes: true,
+  })
     .filter((entry) => entry.isFile())
     .map((entry) => path.join(entry.parentPath, entry.name));
-  return ['server/openapi.json', ...clientPaths.sort()].map((filePath) => readFileSync(filePath, 'utf8')).join();
+  return ['server/openapi.json', ...clientPaths.sort()]
+    .map((filePath) => readFileSync(filePath, 'utf8'))
+    .join();
 }
 
 function exitWithError(message) {
@@ -22,7 +27,10 @@ if (readApiFiles() !== apiFilesBefore) {
 }
 
 // drizzle-kit also exits with 0, and writes nothing, when a rename needs an answer.
-const migrationOutput = execSync('npm run --silent db:generate', { cwd: 'server', encoding: 'utf8' });
+const migrationOutput = execSync('npm run --silent db:generate', {
+  cwd: 'server',
+  encoding: 'utf8',
+});
 if (!migrationOutput.includes('No schema changes')) {
   exitWithError('The migrations do not match the tables. Run `npm run db:generate` in server/.');
 }

@@ -1,6 +1,7 @@
 import { accountRoutes } from './account-routes';
 import { activityRoutes } from './activity-routes';
 import { musicRoutes } from './music-routes';
+import { placeRoutes } from './place-routes';
 import { requestFormRoutes } from './request-form-routes';
 import { importExportRoutes } from './import-export-routes';
 import { organisationRoutes } from './organisation-routes';
@@ -14,5 +15,6 @@ export const ROUTES: Routes = {
   ...requestFormRoutes,
   ...importExportRoutes,
   ...organisationRoutes,
+  ...placeRoutes,
   ...syncRoutes,
 };

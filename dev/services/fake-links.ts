@@ -6,4 +6,8 @@ export class FakeLinks implements Links {
   async open(url: string): Promise<void> {
     this.openedUrls.push(url);
   }
+
+  openSettings(): Promise<void> {
+    return this.open('app-settings:');
+  }
 }

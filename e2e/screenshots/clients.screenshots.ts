@@ -22,4 +22,10 @@ test('no clients', async ({ server, openDevice }) => {
   const page = await openDevice({ user: await createOwner(server), path: '/clients' });
   await page.getByText('Add your first client').waitFor();
   await captureScreen(page, 'clients-empty');
+
+  await pressButton(page, 'New client');
+  await fillField(page, 'Name', 'Léa Martin');
+  await fillField(page, 'Phone', '06 39 98 12 34');
+  await pressButton(page, 'Save client');
+  await captureScreen(page, 'clients-contacts-offer');
 });

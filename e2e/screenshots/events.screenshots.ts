@@ -43,11 +43,35 @@ test('event editor', async ({ server, openDevice }) => {
   await captureScreen(page, 'events-new-client');
 
   await pressButton(page, 'Close');
+  await pressButton(page, /^Client: /);
+  await pressButton(page, /^Tom Fischer/);
   await pickValue(page, 'Date', wedding.date);
   await pickValue(page, 'Starts', '18:00');
   await pickValue(page, 'Ends', '03:00');
+  await captureScreen(page, 'events-editor-date-booked');
+
+  await pressButton(page, 'Find a venue');
+  await captureScreen(page, 'events-venue-earlier');
+
+  await page.getByRole('searchbox').fill('lyon');
+  await page
+    .getByText(/Lyon, .*France/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'events-venue-search');
+
+  await pressButton(page, /^The Orangery/);
+  await pressButton(page, 'Move the pin');
+  await captureScreen(page, 'events-venue-pin');
+
+  await pressButton(page, 'Use this spot');
+  await page.getByRole('checkbox', { name: 'Sam Okafor' }).click();
+  await page.getByText('is double-booked').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'events-editor-team');
+
   await fillField(page, 'Fee', '500');
   await fillField(page, 'Deposit', '600');
+  await page.getByText("The deposit can't").scrollIntoViewIfNeeded();
   await captureScreen(page, 'events-editor-deposit-error');
 });
 

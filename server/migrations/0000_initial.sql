@@ -150,6 +150,7 @@ CREATE TABLE "events" (
 	"deposit_amount" numeric(12, 2) NOT NULL,
 	"deposit_paid" boolean NOT NULL,
 	"balance_received_amount" numeric(12, 2) NOT NULL,
+	"assigned_user_ids" uuid[] NOT NULL,
 	"internal_notes" text NOT NULL,
 	"music_note" text NOT NULL,
 	"created_by" uuid NOT NULL,

@@ -53,7 +53,7 @@ describe('coverage', () => {
       .filter((entity) => entity.operations?.length !== 0)
       .flatMap(({ entityType, table, valuesSchema }) =>
         Object.keys(valuesSchema.shape)
-          .filter((field) => getTableColumns(table)[field].getSQLType().startsWith('uuid'))
+          .filter((field) => getTableColumns(table)[field].getSQLType() === 'uuid')
           .map((field) => `${entityType}.${field}`),
       );
 

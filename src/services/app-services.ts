@@ -15,7 +15,10 @@ import type { FileTransfer } from './device/file-transfer';
 import type { FileViewer } from './device/file-viewer';
 import type { KeyValueStore } from './device/key-value-store';
 import type { Links } from './device/links';
+import type { Location } from './device/location';
 import type { Network } from './device/network';
+import type { PhoneContacts } from './device/phone-contacts';
+import type { PinMapProps } from './device/pin-map';
 import type { ScreenWakeLock } from './device/screen-wake-lock';
 import type { SecureStore } from './device/secure-store';
 import type { ShareSheet } from './device/share-sheet';
@@ -38,7 +41,12 @@ export interface AppServices {
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   links: Links;
+  location: Location;
   network: Network;
+  /** Undefined in a build that cannot write contact groups. */
+  phoneContacts: PhoneContacts | undefined;
+  /** Undefined in a build without a map. */
+  PinMap: ComponentType<PinMapProps> | undefined;
   screenWakeLock: ScreenWakeLock;
   secureStore: SecureStore;
   shareSheet: ShareSheet;

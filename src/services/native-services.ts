@@ -14,7 +14,10 @@ import { nativeFileTransfer } from './device/native/file-transfer';
 import { nativeFileViewer } from './device/native/file-viewer';
 import { nativeKeyValueStore } from './device/native/key-value-store';
 import { nativeLinks } from './device/native/links';
+import { nativeLocation } from './device/native/location';
 import { createNativeNetwork } from './device/native/network';
+import { createNativePhoneContacts } from './device/native/phone-contacts';
+import { NativePinMap } from './device/native/PinMap';
 import { getNativeRegion } from './device/native/region';
 import { nativeScreenWakeLock } from './device/native/screen-wake-lock';
 import { nativeSecureStore } from './device/native/secure-store';
@@ -40,7 +43,10 @@ export const nativeServices: AppServices = {
   haptics: nativeHaptics,
   keyValueStore: nativeKeyValueStore,
   links: nativeLinks,
+  location: nativeLocation,
   network: createNativeNetwork(apiUrl),
+  phoneContacts: createNativePhoneContacts(),
+  PinMap: NativePinMap,
   screenWakeLock: nativeScreenWakeLock,
   secureStore: nativeSecureStore,
   shareSheet: nativeShareSheet,

@@ -5,6 +5,8 @@ import { z } from 'zod';
 export const deviceSettingsSchema = z.object({
   biometricsEnabled: z.boolean().default(false),
   biometricsOffered: z.boolean().default(false),
+  /** The offer to turn on contacts sync waits for the first saved client. */
+  contactsOffer: z.enum(['waiting', 'shown', 'answered']).default('waiting'),
   contactsSyncEnabled: z.boolean().default(false),
 });
 

@@ -6,6 +6,8 @@ export interface OutboxEntry {
   /** Orders the outbox, and names the entry's storage key. */
   sequence: number;
   mutation: Mutation;
+  /** Names the record under "Not saved", even after a colleague deletes it. */
+  recordLabel?: string;
   /** An acknowledged entry stays until a pull has brought its effect. */
   status: 'pending' | 'acknowledged' | 'refused';
   /** The server's reason, for the user. */

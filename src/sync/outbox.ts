@@ -3,6 +3,7 @@ import { outboxChanged, type OutboxEntry } from '@/store/outbox-slice';
 import type { AppStore } from '@/store/store';
 import { selectRefusedEntries } from '@/store/sync-selectors';
 import { isEmptyUpdate, type MutationDraft } from './mutation-drafts';
+import { findRecordLabel } from './record-label';
 import type { ScopedStorage } from './scoped-storage';
 
 interface OutboxDependencies {
@@ -109,6 +110,7 @@ export class Outbox {
       .map((draft): OutboxEntry => ({
         sequence: this.nextSequence++,
         mutation: { ...draft, id: generateId(), updatedAt },
+        recordLabel: findRecordLabel(store.getState(), draft),
         status: 'pending',
       }));
 

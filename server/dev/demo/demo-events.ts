@@ -27,7 +27,7 @@ const LE_DOCK = { venueName: 'Le Dock', venueAddress: '50 quai Perrache, Lyon' }
 
 export async function seedDemoEvents(context: DemoContext, clientIds: DemoClientIds) {
   const createEvent = (values: z.input<typeof eventValuesSchema>, author = context.owner) =>
-    createDemoRecord(context, 'event', values, author);
+    createDemoRecord(context, 'event', { assignedUserIds: [author.userId], ...values }, author);
   const completed = { status: 'completed', depositAmount: '200', depositPaid: true } as const;
 
   return {

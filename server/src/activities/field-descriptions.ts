@@ -56,6 +56,7 @@ const VALUE_DESCRIBERS: Record<string, (change: FieldChange, context: FormatCont
 
 /** The fields that users know by another name. Fields with the same name share one phrase. */
 const FIELD_NAMES: Record<string, string> = {
+  assignedUserIds: 'team',
   balanceReceivedAmount: 'amount received',
   depositPaid: 'deposit payment',
   email: 'e-mail address',

@@ -13,6 +13,7 @@ import { syncedFieldSchemas } from '../revisions/synced-columns.js';
 import { eventStatusEnum } from './events.table.js';
 
 const MAX_ADDRESS_LENGTH = 500;
+const MAX_ASSIGNED_USER_COUNT = 100;
 
 export const eventStatusSchema = z.enum(eventStatusEnum.enumValues, 'Choose a status.');
 
@@ -34,6 +35,11 @@ export const eventValuesSchema = z.strictObject({
   depositAmount: moneySchema.default('0.00'),
   depositPaid: z.boolean().default(false),
   balanceReceivedAmount: moneySchema.default('0.00'),
+  assignedUserIds: z
+    .array(idSchema)
+    .max(MAX_ASSIGNED_USER_COUNT)
+    .overwrite((ids) => [...new Set(ids)])
+    .default([]),
   internalNotes: notesSchema.default(''),
   musicNote: notesSchema.default(''),
 });

@@ -1,5 +1,8 @@
 import { Injectable } from '@nestjs/common';
+import { and, eq } from 'drizzle-orm';
+import { isOneOfIds } from '../database/conditions.js';
 import { ApiError } from '../http/api-error.js';
+import { memberships } from '../memberships/memberships.table.js';
 import type { RecordWrite, WritableEntity } from '../revisions/synced-entity.js';
 import type { WriteContext } from '../revisions/write-context.js';
 import { isStatusChangeAllowed } from './event-status.js';
@@ -33,6 +36,27 @@ function assertStatusChangeAllowed({
   });
 }
 
+async function assertAddedUsersAreMembers(
+  { transaction, orgId }: WriteContext,
+  { values, storedValues }: RecordWrite<EventValues>,
+): Promise<void> {
+  const addedUserIds = values.assignedUserIds.filter(
+    (userId) => !storedValues?.assignedUserIds.includes(userId),
+  );
+  if (addedUserIds.length === 0) return;
+  const memberCount = await transaction.$count(
+    memberships,
+    and(eq(memberships.orgId, orgId), isOneOfIds(memberships.userId, addedUserIds)),
+  );
+  if (memberCount === addedUserIds.length) return;
+  throw new ApiError({
+    statusCode: 404,
+    code: 'REFERENCE_NOT_FOUND',
+    message: "Someone you chose to work this event isn't in your team any more.",
+    details: `assignedUserIds ${addedUserIds.join(', ')} includes a user who is not a member`,
+  });
+}
+
 @Injectable()
 export class EventsService implements WritableEntity<EventValues> {
   readonly entityType = 'event';
@@ -53,8 +77,9 @@ export class EventsService implements WritableEntity<EventValues> {
     return { createdBy: userId };
   }
 
-  validateWrite(_context: WriteContext, write: RecordWrite<EventValues>): void {
+  async validateWrite(context: WriteContext, write: RecordWrite<EventValues>): Promise<void> {
     assertDepositWithinFee(write.values);
     assertStatusChangeAllowed(write);
+    await assertAddedUsersAreMembers(context, write);
   }
 }

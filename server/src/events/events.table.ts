@@ -45,6 +45,8 @@ export const events = pgTable(
     depositAmount: moneyColumn().notNull(),
     depositPaid: boolean().notNull(),
     balanceReceivedAmount: moneyColumn().notNull(),
+    /** Can hold a former member, whom devices ignore. */
+    assignedUserIds: uuid().array().notNull(),
     internalNotes: text().notNull(),
     musicNote: text().notNull(),
     /** No foreign key: the event is unchanged when its author deletes their account. */

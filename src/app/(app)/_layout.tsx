@@ -1,3 +1,4 @@
+import { ContactsSyncProvider } from '@/components/providers/ContactsSyncProvider';
 import { WorkspaceProvider } from '@/components/providers/WorkspaceProvider';
 import { AppLock } from '@/features/app-lock';
 import { AppStack } from '@/layouts/AppStack';
@@ -8,9 +9,11 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function WorkspaceLayout() {
   return (
     <WorkspaceProvider>
-      <AppLock>
-        <AppStack />
-      </AppLock>
+      <ContactsSyncProvider>
+        <AppLock>
+          <AppStack />
+        </AppLock>
+      </ContactsSyncProvider>
     </WorkspaceProvider>
   );
 }

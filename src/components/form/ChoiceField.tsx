@@ -1,6 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
-import { Text } from '@/components/ui/Text';
+import { View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
 import type { FormFieldProps } from './field-props';
 import { FieldFrame } from './FieldFrame';
 
@@ -20,22 +20,15 @@ export function ChoiceField<Values extends FieldValues>({
   return (
     <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
-        {options.map((option) => {
-          const isSelected = option.value === field.value;
-          return (
-            <Pressable
-              key={option.value}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => field.onChange(option.value)}
-              className={`min-h-11 justify-center rounded-full border px-4 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
-            >
-              <Text weight="medium" color={isSelected ? 'on-primary' : 'secondary'}>
-                {option.label}
-              </Text>
-            </Pressable>
-          );
-        })}
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            role="radio"
+            label={option.label}
+            isSelected={option.value === field.value}
+            onPress={() => field.onChange(option.value)}
+          />
+        ))}
       </View>
     </FieldFrame>
   );

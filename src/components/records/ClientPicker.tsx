@@ -19,14 +19,14 @@ function NewClientSheet({
   onSelect,
   onClose,
 }: ClientPickerProps & { initialName: string }) {
-  const { editor, form } = useClientForm({ initialName });
+  const { editor, form, saveClient } = useClientForm({ initialName });
   return (
     <FormSheet
       title="New client"
       form={form}
       submitLabel="Save client"
       onSubmit={async (values) => {
-        await editor.saveRecord(values);
+        await saveClient(values);
         onSelect(editor.recordId);
       }}
       onClose={onClose}

@@ -43,7 +43,7 @@ export function Text({
   const { size, weight: defaultWeight } = VARIANT_CLASSES[variant];
   return (
     <NativeText
-      className={`${size} ${WEIGHT_CLASSES[weight ?? defaultWeight]} ${COLOR_CLASSES[color]} ${className}`}
+      className={`min-w-0 ${size} ${WEIGHT_CLASSES[weight ?? defaultWeight]} ${COLOR_CLASSES[color]} ${className}`}
       {...props}
     />
   );

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createTestClient, createTestEvent } from '@test/factories';
-import { answerDialog, fillField, pressButton, renderApp } from '@test/render-app';
+import { answerDialog, fillField, pressButton, pressControl, renderApp } from '@test/render-app';
 
 describe('client list', () => {
   it('finds "Léa" when searching for "lea"', async () => {
@@ -108,5 +109,59 @@ describe('client detail', () => {
     await pressButton('Delete client');
 
     expect(screen.getByText('Léa Martin has 2 events')).toBeOnTheScreen();
+  });
+});
+
+describe('contacts sync', () => {
+  async function saveClient(name, phone) {
+    await fillField('Name', name);
+    await fillField('Phone', phone);
+    await pressButton('Save client');
+  }
+
+  async function renderAppWithSyncedClient() {
+    const app = await renderApp({ path: '/clients/new' });
+    await saveClient('Tom Fischer', '06 39 98 77 10');
+    await pressControl('switch', 'Sync to contacts');
+    return app;
+  }
+
+  it('Acceptance check 4: Contacts sync', async () => {
+    const { services } = await renderAppWithSyncedClient();
+    act(() => router.push('/clients/new'));
+
+    await saveClient('Léa Martin', '06 39 98 12 34');
+
+    expect([...services.phoneContacts.group.values()]).toContainEqual({
+      name: 'Léa Martin',
+      phone: '06 39 98 12 34',
+      company: null,
+      email: null,
+    });
+  });
+
+  it('stays off and offers the system settings when permission is denied', async () => {
+    const { services } = await renderApp({ path: '/clients/new' });
+    services.phoneContacts.isPermitted = false;
+    await saveClient('Léa Martin', '06 39 98 12 34');
+
+    await pressControl('switch', 'Sync to contacts');
+    await pressButton('Open settings');
+
+    expect(screen.getByRole('switch', { name: 'Sync to contacts' })).not.toBeChecked();
+    expect(services.links.openedUrls).toEqual(['app-settings:']);
+  });
+
+  it.each([
+    ['Delete both', 0],
+    ['Delete, keep contact', 1],
+  ])('follows the answer "%s" when a client is deleted', async (answer, expectedContactCount) => {
+    const { services } = await renderAppWithSyncedClient();
+
+    await pressButton('Client actions');
+    await pressButton('Delete client');
+    await answerDialog(answer);
+
+    expect(services.phoneContacts.group.size).toBe(expectedContactCount);
   });
 });

@@ -1,3 +1,4 @@
+import { ContactsSyncCard } from '@/components/records/ContactsSyncCard';
 import { BiometricsCard } from '@/features/app-lock';
 import { SettingsScreen } from '@/features/settings';
 
@@ -5,6 +6,7 @@ export default function SettingsRoute() {
   return (
     <SettingsScreen>
       <BiometricsCard />
+      <ContactsSyncCard />
     </SettingsScreen>
   );
 }

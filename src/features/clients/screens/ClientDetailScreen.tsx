@@ -9,6 +9,7 @@ import { MissingRecordLayout } from '@/layouts/MissingRecordLayout';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import { ClientEvents } from '../components/ClientEvents';
 import { ClientProfile } from '../components/ClientProfile';
+import { ContactsSyncOffer } from '../components/ContactsSyncOffer';
 import { useDeleteClient } from '../hooks/useDeleteClient';
 
 export function ClientDetailScreen() {
@@ -25,6 +26,7 @@ export function ClientDetailScreen() {
     >
       <ScrollContent>
         <ClientProfile client={client} />
+        <ContactsSyncOffer />
         <NotesCard label="Notes" text={client.notes} />
         <ClientEvents clientId={client.id} />
       </ScrollContent>

@@ -8,7 +8,7 @@ import { navigateBack } from '@/utils/navigation';
 
 export function ClientEditorScreen() {
   const params = useLocalSearchParams<{ clientId?: string; refusedMutationId?: string }>();
-  const { editor, form } = useClientForm(params);
+  const { editor, form, saveClient } = useClientForm(params);
   if (editor.isMissing) return <MissingRecordLayout recordName="client" />;
 
   return (
@@ -17,7 +17,7 @@ export function ClientEditorScreen() {
       form={form}
       submitLabel="Save client"
       onSubmit={async (values) => {
-        await editor.saveRecord(values);
+        await saveClient(values);
         if (editor.originalRecord) navigateBack();
         else router.replace(`/clients/${editor.recordId}`);
       }}

@@ -1,6 +1,7 @@
 import { Notice } from '@/components/ui/Notice';
 import { findOverlappingEvents, selectEventsByDate } from '@/domain/event-selectors';
 import { EVENT_STATUS_STYLES } from '@/domain/event-status';
+import { formatAvailability, selectIsTeam, selectMembers } from '@/domain/staffing';
 import type { EventSchedule } from '@/domain/time-range';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useAppSelector } from '@/hooks/useWorkspace';
@@ -14,6 +15,8 @@ interface BookedDateNoticeProps {
 /** Lists the other events that start on this date or overlap this time. */
 export function BookedDateNotice({ eventId, schedule }: BookedDateNoticeProps) {
   const eventsByDate = useAppSelector(selectEventsByDate);
+  const isTeam = useAppSelector(selectIsTeam);
+  const members = useAppSelector(selectMembers);
   const { formatTimeRange } = useFormatter();
   const sameDateEvents = eventsByDate.get(schedule.date) ?? [];
   const otherEvents = [
@@ -28,7 +31,10 @@ export function BookedDateNotice({ eventId, schedule }: BookedDateNoticeProps) {
     <Notice
       tone="warning"
       icon="calendar-outline"
-      title="This date is already booked"
+      title={joinDetails([
+        'This date is already booked',
+        isTeam && formatAvailability(members, otherEvents),
+      ])}
       message={lines.join('\n')}
     />
   );

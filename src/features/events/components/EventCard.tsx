@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
+import { AssignedAvatars } from '@/components/records/AssignedAvatars';
 import { DateTile } from '@/components/records/DateTile';
 import { EventStatusBadge } from '@/components/records/EventStatusBadge';
 import { UnsyncedBadge } from '@/components/records/UnsyncedBadge';
@@ -41,6 +42,9 @@ export function EventCard({ event }: { event: EventRecord }) {
               <Badge label="Deposit due" tone="warning" />
             )}
             <UnsyncedBadge recordId={event.id} />
+            <View className="ml-auto">
+              <AssignedAvatars event={event} />
+            </View>
           </View>
         </View>
       </Card>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import { MineToggle } from '@/components/records/MineToggle';
 import { Button } from '@/components/ui/Button';
 import { EmptyView, NoResultsView } from '@/components/ui/EmptyView';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
@@ -35,8 +36,17 @@ function EventListItem({ row }: { row: EventListRow }) {
 }
 
 export function EventList() {
-  const { rows, counts, hasEvents, query, setQuery, statusFilter, setStatusFilter } =
-    useEventList();
+  const {
+    rows,
+    counts,
+    hasEvents,
+    query,
+    setQuery,
+    statusFilter,
+    setStatusFilter,
+    isMineOnly,
+    setIsMineOnly,
+  } = useEventList();
 
   if (!hasEvents) {
     return (
@@ -53,12 +63,16 @@ export function EventList() {
   }
   return (
     <>
-      <View className="px-4 pb-2 pt-3">
-        <SearchField
-          placeholder="Search by title or client"
-          value={query}
-          onChangeText={setQuery}
-        />
+      <View className="flex-row items-center gap-2 px-4 pb-2 pt-3">
+        <View className="flex-1">
+          <SearchField
+            placeholder="Title or client"
+            aria-label="Search by title or client"
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+        <MineToggle isOn={isMineOnly} onChange={setIsMineOnly} />
       </View>
       <Pills
         options={STATUS_FILTERS.map((filter) => ({ ...filter, count: counts[filter.value] }))}

@@ -1,10 +1,10 @@
-import { useWatch } from 'react-hook-form';
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { TimeField } from '@/components/form/TimeField';
 import { Badge } from '@/components/ui/Badge';
 import { endsOnNextDay } from '@/domain/time-range';
 import type { EventForm } from '../hooks/useEventForm';
+import { useFormSchedule } from '../hooks/useFormSchedule';
 import { BookedDateNotice } from './BookedDateNotice';
 
 interface ScheduleFieldsProps {
@@ -12,9 +12,9 @@ interface ScheduleFieldsProps {
   eventId: string;
 }
 
-export function ScheduleFields({ form: { control }, eventId }: ScheduleFieldsProps) {
-  const [date, startTime, endTime] = useWatch({ control, name: ['date', 'startTime', 'endTime'] });
-  const schedule = { date, startTime: startTime || null, endTime: endTime || null };
+export function ScheduleFields({ form, eventId }: ScheduleFieldsProps) {
+  const { control } = form;
+  const schedule = useFormSchedule(form);
 
   return (
     <>
@@ -30,7 +30,7 @@ export function ScheduleFields({ form: { control }, eventId }: ScheduleFieldsPro
           badge={endsOnNextDay(schedule) && <Badge label="Next day" tone="info" />}
         />
       </FieldRow>
-      {date !== '' && <BookedDateNotice eventId={eventId} schedule={schedule} />}
+      {schedule.date !== '' && <BookedDateNotice eventId={eventId} schedule={schedule} />}
     </>
   );
 }

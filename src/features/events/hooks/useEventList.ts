@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { isAssignedTo, selectIsTeam } from '@/domain/staffing';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import { getMonth } from '@/utils/dates';
@@ -15,15 +16,22 @@ export function useEventList() {
   const currentMonth = getMonth(useToday());
   const [query, setQuery] = useState('');
   const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
+  const [isMineOnly, setIsMineOnly] = useState(false);
+  const requiredUserId = useAppSelector((state) =>
+    isMineOnly && selectIsTeam(state) ? state.identity.userId : undefined,
+  );
 
   const { rows, counts } = useMemo(() => {
-    const matches = filterByQuery(allItems, query, (item) => item.searchText);
+    const ownItems = requiredUserId
+      ? allItems.filter(({ event }) => isAssignedTo(event, requiredUserId))
+      : allItems;
+    const matches = filterByQuery(ownItems, query, (item) => item.searchText);
     const items =
       statusFilter === 'all'
         ? matches
         : matches.filter(({ event }) => event.status === statusFilter);
     return { rows: createEventListRows(items, currentMonth), counts: countEventsByStatus(matches) };
-  }, [allItems, query, statusFilter, currentMonth]);
+  }, [allItems, requiredUserId, query, statusFilter, currentMonth]);
 
   return {
     rows,
@@ -33,5 +41,7 @@ export function useEventList() {
     setQuery,
     statusFilter,
     setStatusFilter,
+    isMineOnly,
+    setIsMineOnly,
   };
 }

@@ -9,6 +9,7 @@ import { EVENT_STATUS_STYLES, EVENT_STATUSES, getNextStatuses } from '@/domain/e
 import { FormLayout } from '@/layouts/FormLayout';
 import { MissingRecordLayout } from '@/layouts/MissingRecordLayout';
 import { ScheduleFields } from '../components/ScheduleFields';
+import { TeamField } from '../components/TeamField';
 import { VenueFields } from '../components/VenueFields';
 import { useEventForm } from '../hooks/useEventForm';
 
@@ -49,6 +50,7 @@ export function EventEditorScreen() {
       <SwitchField control={control} name="depositPaid" label="Deposit paid" />
 
       <SectionHeader title="Booking" />
+      <TeamField form={form} eventId={editor.recordId} />
       <ChoiceField
         control={control}
         name="status"

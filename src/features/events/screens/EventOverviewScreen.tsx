@@ -3,6 +3,7 @@ import { NotesCard } from '@/components/records/NotesCard';
 import { useCurrentEvent } from '@/hooks/useCurrentEvent';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import { BalanceCard } from '../components/BalanceCard';
+import { DoubleBookingNotices } from '../components/DoubleBookingNotices';
 import { EventDetailsCard } from '../components/EventDetailsCard';
 import { EventStatusSection } from '../components/EventStatusSection';
 import { VenueCard } from '../components/VenueCard';
@@ -14,6 +15,7 @@ export function EventOverviewScreen() {
       <LiveModeBanner eventId={event.id} />
       <EventStatusSection event={event} />
       <BalanceCard event={event} />
+      <DoubleBookingNotices event={event} />
       <EventDetailsCard event={event} />
       <VenueCard event={event} />
       <NotesCard label="Internal notes" icon="lock-closed-outline" text={event.internalNotes} />

@@ -22,6 +22,7 @@ export const NEW_EVENT_VALUES: ValuesOf<'event'> = {
   depositAmount: '0.00',
   depositPaid: false,
   balanceReceivedAmount: '0.00',
+  assignedUserIds: [],
   internalNotes: '',
   musicNote: '',
 };
@@ -48,6 +49,7 @@ export function createEventFormSchema(region: Region) {
       fee: createAmountField(region),
       depositAmount: createAmountField(region),
       depositPaid: z.boolean(),
+      assignedUserIds: z.array(z.string()),
       internalNotes: createTextField(shape.internalNotes),
     })
     .refine(({ fee, depositAmount }) => convertToCents(depositAmount) <= convertToCents(fee), {
@@ -80,6 +82,7 @@ export function createEventFormInput(event: ValuesOf<'event'>, region: Region): 
     fee: formatAmountInput(event.fee, region),
     depositAmount: formatAmountInput(event.depositAmount, region),
     depositPaid: event.depositPaid,
+    assignedUserIds: event.assignedUserIds,
     internalNotes: event.internalNotes,
   };
 }

@@ -9,7 +9,7 @@ import { useRefusedMutation } from '../hooks/useRefusedMutation';
 
 export function RefusedMutationCard({ entry }: { entry: OutboxEntry }) {
   const { description, retryMutation, discardMutation } = useRefusedMutation(entry);
-  const { action, recordLabel, fields, editorHref } = description;
+  const { action, fields, editorHref } = description;
 
   return (
     <Card className="gap-3 p-4">
@@ -17,7 +17,7 @@ export function RefusedMutationCard({ entry }: { entry: OutboxEntry }) {
         <Text variant="caption" color="secondary">
           {action}
         </Text>
-        {recordLabel ? <Text variant="heading">{recordLabel}</Text> : null}
+        {entry.recordLabel ? <Text variant="heading">{entry.recordLabel}</Text> : null}
       </View>
       <Notice tone="danger" icon="alert-circle-outline" message={entry.refusalMessage} />
       {fields.map(({ label, text }) => (

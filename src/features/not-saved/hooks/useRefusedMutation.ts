@@ -38,7 +38,7 @@ export function useRefusedMutation(entry: OutboxEntry) {
   }
 
   return {
-    description: describeMutation(entry.mutation, record, formatter),
+    description: describeMutation(entry.mutation, record !== undefined, formatter),
     retryMutation: () => void outbox.retryMutation(entry).catch(showError),
     discardMutation,
   };

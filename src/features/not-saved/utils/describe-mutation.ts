@@ -1,11 +1,10 @@
 import { formatFieldValues, splitCamelCase, type FieldText } from '@/domain/field-text';
 import type { Mutation } from '@/services/api/generated';
-import type { EntityType, FieldValues } from '@/services/api/records';
+import type { EntityType } from '@/services/api/records';
 import type { Formatter } from '@/utils/formatter';
 
 export interface MutationDescription {
   action: string;
-  recordLabel: string | undefined;
   fields: FieldText[];
   editorHref: string | undefined;
 }
@@ -29,7 +28,6 @@ const EDITOR_PATHS: Partial<Record<EntityType, string>> = {
 };
 
 const OPERATION_WORDS = { create: 'New', update: 'Edit to', delete: 'Deleting' };
-const LABEL_FIELDS = ['title', 'name', 'label', 'contactName', 'description', 'fileName', 'artist'];
 const BLANK_VALUES: unknown[] = [null, '', false, '0.00'];
 
 function getEditorHref(mutation: Mutation, doesRecordExist: boolean): string | undefined {
@@ -41,23 +39,18 @@ function getEditorHref(mutation: Mutation, doesRecordExist: boolean): string | u
   return isEditable ? `${editorPath}/${mutation.entityId}/edit?${query}` : undefined;
 }
 
-/** `record` is the mutation's record as the phone has it now, if it exists. */
 export function describeMutation(
   mutation: Mutation,
-  record: FieldValues | undefined,
+  doesRecordExist: boolean,
   formatter: Formatter,
 ): MutationDescription {
   const { entityType, operation, values = {} } = mutation;
-  const knownValues = { ...record, ...values };
   const enteredFields = Object.entries(values).filter(
     ([, value]) => operation !== 'create' || !BLANK_VALUES.includes(value),
   );
   return {
     action: `${OPERATION_WORDS[operation]} ${ENTITY_NAMES[entityType] ?? splitCamelCase(entityType)}`,
-    recordLabel: LABEL_FIELDS.map((field) => knownValues[field]).find(
-      (value) => typeof value === 'string',
-    ),
     fields: formatFieldValues(Object.fromEntries(enteredFields), formatter),
-    editorHref: getEditorHref(mutation, record !== undefined),
+    editorHref: getEditorHref(mutation, doesRecordExist),
   };
 }

@@ -1,0 +1,55 @@
+import { createTestEvent, createTestState } from '@test/factories';
+import { createAddressInPlace, createDirectionsUrl, selectEarlierVenues } from './venues';
+
+describe('selectEarlierVenues', () => {
+  it('lists a venue once, with the pin of its latest event', () => {
+    const state = createTestState({
+      event: [
+        createTestEvent({
+          date: '2026-05-01',
+          venueName: 'The Orangery',
+          venueLat: 1,
+          venueLng: 1,
+        }),
+        createTestEvent({
+          date: '2027-05-01',
+          venueName: 'the orangery',
+          venueLat: 2,
+          venueLng: 2,
+        }),
+        createTestEvent({ date: '2027-06-01', venueName: '' }),
+      ],
+    });
+
+    expect(selectEarlierVenues(state)).toMatchObject([{ venue: { venueLat: 2 } }]);
+  });
+});
+
+describe('createAddressInPlace', () => {
+  it.each([
+    ['a town name', 'lyon', '', 'Lyon, France'],
+    ['a street address in the query', '14 rue du Parc, Lyon', '', '14 rue du Parc, Lyon'],
+    ['a street address in the form', 'lyo', '14 rue du Parc, Lyon', '14 rue du Parc, Lyon'],
+    ["another town's address in the form", 'lyon', '1 rue de Rivoli, Paris', 'Lyon, France'],
+  ])('handles %s', (_description, query, currentAddress, expected) => {
+    expect(
+      createAddressInPlace({ name: 'Lyon', address: 'Lyon, France' }, query, currentAddress),
+    ).toBe(expected);
+  });
+});
+
+describe('createDirectionsUrl', () => {
+  it('encodes the street address for Apple Maps', () => {
+    const venue = { venueName: 'Hall', venueAddress: '1 Dock & Quay #2' };
+
+    expect(createDirectionsUrl(venue, 'ios')).toBe(
+      'https://maps.apple.com/?daddr=1%20Dock%20%26%20Quay%20%232',
+    );
+  });
+
+  it("adds the venue's name to an address that is only a town", () => {
+    const venue = { venueName: 'Hall', venueAddress: 'Lyon' };
+
+    expect(createDirectionsUrl(venue, 'android')).toBe('geo:0,0?q=Hall%2C%20Lyon');
+  });
+});
