@@ -89,6 +89,12 @@ describe('column mapping', () => {
     expect(preview.columnMapping).toEqual({ Nom: 'name', Portable: 'phone', Source: null });
   });
 
+  it('does not take a percentage for an amount', async () => {
+    const preview = await previewFile(owner, 'event', 'Client,Date,Deposit (%)\nLéa,2027-06-19,30');
+
+    expect(preview.columnMapping['Deposit (%)']).toBeNull();
+  });
+
   it('asks for a required column that it cannot guess', async () => {
     const preview = await previewFile(owner, 'client', 'Who,Phone\nLéa Martin,06');
 
