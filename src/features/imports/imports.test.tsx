@@ -139,6 +139,23 @@ describe('playlist import', () => {
   });
 });
 
+describe('sharing the lists', () => {
+  it.each([
+    ['As text', { sharedTexts: [expect.stringContaining('1. ABBA - Waterloo')] }],
+    ['As a CSV file', { sharedFiles: [{ fileName: 'Martin wedding music.csv' }] }],
+  ])('opens the share sheet with "%s"', async (label, expectedShares) => {
+    const event = createTestEvent({ title: 'Martin wedding' });
+    const entry = createTestMusicEntry({ eventId: event.id, artist: 'ABBA', title: 'Waterloo' });
+    const records = { event: [event], musicEntry: [entry] };
+    const { services } = await renderApp({ path: `/events/${event.id}/music`, records });
+
+    await pressButton(/Share the lists/);
+    await pressButton(new RegExp(label));
+
+    expect(services.shareSheet).toMatchObject(expectedShares);
+  });
+});
+
 describe('export', () => {
   it('shares a workbook named after the date', async () => {
     const { services } = await renderApp({ path: '/import', now: '2027-06-09T12:00' });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { CardSegment } from '@/components/ui/CardSegment';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -71,15 +71,16 @@ export function ImportReview<Item>(props: ImportReviewProps<Item>) {
     <>
       <ListContent
         data={itemsByTab[tab]}
+        ItemSeparatorComponent={null}
         getItemType={() => tab}
-        renderItem={({ item }) => (
-          <Card className="px-4">
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === itemsByTab[tab].length - 1}>
             {'error' in item ? (
               <ValidationErrorRow error={item.error} />
             ) : (
               renderRecord(item.record)
             )}
-          </Card>
+          </CardSegment>
         )}
         ListHeaderComponent={
           <View className="gap-3 pb-3 pt-2">

@@ -1,19 +1,14 @@
 import { router } from 'expo-router';
 import { ActionSheet } from '@/components/sheets/ActionSheet';
 import { ListCard } from '@/components/ui/Card';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useCurrentEvent } from '@/hooks/useCurrentEvent';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useEventChildren } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
-import { getErrorMessage } from '@/services/error-message';
-import { showToast } from '@/utils/toast';
 import { formatMusicCsv, formatMusicText } from '../utils/format-music-lists';
-
-function showFailure(error: unknown): void {
-  showToast(getErrorMessage(error), 'error');
-}
 
 /** Imports into, and shares, the music lists of the event whose tab is showing. */
 export function PlaylistActions() {
@@ -55,13 +50,15 @@ export function PlaylistActions() {
               description: 'For a message or an e-mail',
               icon: 'chatbubble-outline',
               onPress: () =>
-                void shareSheet.shareText(formatMusicText(event.title, entries)).catch(showFailure),
+                void shareSheet
+                  .shareText(formatMusicText(event.title, entries))
+                  .catch(showErrorToast),
             },
             {
               label: 'As a CSV file',
               description: 'For a spreadsheet or a playlist tool',
               icon: 'grid-outline',
-              onPress: () => void shareCsv().catch(showFailure),
+              onPress: () => void shareCsv().catch(showErrorToast),
             },
           ]}
         />

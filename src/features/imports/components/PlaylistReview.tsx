@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { MusicEntryRow } from '@/components/records/MusicEntryRow';
 import { ListCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import {
+  findAvoidedArtist,
   getEntryName,
   MAX_MUSIC_ENTRIES_PER_EVENT,
   MUSIC_LIST_STYLES,
@@ -15,7 +17,6 @@ import { useImportSubmission } from '../hooks/useImportSubmission';
 import { usePlaylistReview } from '../hooks/usePlaylistReview';
 import type { Playlist } from '../utils/playlist-entry';
 import { ImportReview } from './ImportReview';
-import { PlaylistEntryRow } from './PlaylistEntryRow';
 
 const MAX_NAMED_CONFLICT_COUNT = 5;
 const LIST_OPTIONS = MUSIC_LISTS.map((list) => ({
@@ -83,7 +84,12 @@ export function PlaylistReview({
       header={header}
       records={review.additions}
       renderRecord={(entry) => (
-        <PlaylistEntryRow entry={entry} eventEntries={review.eventEntries} />
+        <MusicEntryRow
+          entry={entry}
+          isByAvoidedArtist={
+            entry.list === 'wanted' && !!findAvoidedArtist(review.eventEntries, entry)
+          }
+        />
       )}
       validationErrors={playlist.validationErrors}
       fileImport={fileImport}

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { MusicEntryRow } from '@/components/records/MusicEntryRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardSegment } from '@/components/ui/CardSegment';
@@ -9,7 +10,6 @@ import { findAvoidedArtist, MUSIC_LIST_STYLES, type MusicList } from '@/domain/m
 import { ListContent } from '@/layouts/ListContent';
 import type { MusicEntryRecord } from '@/services/api/generated';
 import { createMusicRows, type MusicRow } from '../utils/music-rows';
-import { EntryRow } from './EntryRow';
 
 const EMPTY_MESSAGES: Record<MusicList, string> = {
   wanted: 'Search above for the tracks that the client wants to hear.',
@@ -49,7 +49,7 @@ export function MusicLists({ entries, footer, onAddManually, onPressEntry }: Mus
         const isByAvoidedArtist = entry.list === 'wanted' && !!findAvoidedArtist(entries, entry);
         return (
           <CardSegment isFirst={isFirst} isLast={isLast}>
-            <EntryRow
+            <MusicEntryRow
               entry={entry}
               isByAvoidedArtist={isByAvoidedArtist}
               onPress={() => onPressEntry(entry)}

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SearchField } from '@/components/ui/SearchField';
 import type { MusicList } from '@/domain/music-entries';
@@ -19,7 +19,8 @@ type OpenSheet =
   | { name: 'menu' | 'edit'; entry: MusicEntryRecord }
   | { name: 'preferences' };
 
-export function MusicScreen() {
+/** `footer` goes under the preferences. */
+export function MusicScreen({ footer }: { footer: ReactNode }) {
   const event = useCurrentEvent();
   const entries = useMusicEntries(event.id);
   const editor = useMusicEditor(event.id, entries);
@@ -58,10 +59,13 @@ export function MusicScreen() {
         <MusicLists
           entries={entries}
           footer={
-            <PreferencesSection
-              musicNote={event.musicNote}
-              onEdit={() => setSheet({ name: 'preferences' })}
-            />
+            <View className="gap-4">
+              <PreferencesSection
+                musicNote={event.musicNote}
+                onEdit={() => setSheet({ name: 'preferences' })}
+              />
+              {footer}
+            </View>
           }
           onAddManually={(list) => setSheet({ name: 'add', list })}
           onPressEntry={(entry) => setSheet({ name: 'menu', entry })}

@@ -41,6 +41,12 @@ export function AccountSection() {
           leading={<IconTile icon="notifications-outline" tone="warning" />}
           onPress={() => router.navigate('/settings/notifications')}
         />
+        <ListRow
+          title="Calendar feed"
+          subtitle="See your bookings in another calendar"
+          leading={<IconTile icon="calendar-outline" tone="accent" />}
+          onPress={() => router.navigate('/settings/calendar-feed')}
+        />
       </ListCard>
       {profileSheet.isOpen && <ProfileSheet onClose={profileSheet.close} />}
       {passwordSheet.isOpen && <PasswordSheet onClose={passwordSheet.close} />}

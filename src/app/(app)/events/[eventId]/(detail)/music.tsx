@@ -1,1 +1,6 @@
-export { MusicScreen as default } from '@/features/music';
+import { PlaylistActions } from '@/features/imports';
+import { MusicScreen } from '@/features/music';
+
+export default function MusicRoute() {
+  return <MusicScreen footer={<PlaylistActions />} />;
+}

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { UnsyncedIcon } from '@/components/records/UnsyncedBadge';
 import { Badge } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -12,19 +11,24 @@ import {
   MUSIC_LIST_STYLES,
 } from '@/domain/music-entries';
 import type { MusicEntryRecord } from '@/services/api/generated';
+import { UnsyncedIcon } from './UnsyncedBadge';
 
-function getEntryIcon({ list, kind }: MusicEntryRecord): IconName {
+/** An entry in an import's preview has no `id` yet. */
+type ShownEntry = Pick<MusicEntryRecord, 'list' | 'kind' | 'title' | 'artist' | 'durationSec'> &
+  Partial<Pick<MusicEntryRecord, 'id' | 'played'>>;
+
+function getEntryIcon({ list, kind }: ShownEntry): IconName {
   if (list === 'avoid') return 'ban-outline';
   return kind === 'artist' ? 'person' : 'musical-note';
 }
 
-interface EntryRowProps {
-  entry: MusicEntryRecord;
+interface MusicEntryRowProps {
+  entry: ShownEntry;
   isByAvoidedArtist: boolean;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
-export function EntryRow({ entry, isByAvoidedArtist, onPress }: EntryRowProps) {
+export function MusicEntryRow({ entry, isByAvoidedArtist, onPress }: MusicEntryRowProps) {
   return (
     <ListRow
       title={getEntryName(entry)}
@@ -32,7 +36,7 @@ export function EntryRow({ entry, isByAvoidedArtist, onPress }: EntryRowProps) {
       leading={<IconTile icon={getEntryIcon(entry)} tone={MUSIC_LIST_STYLES[entry.list].tone} />}
       trailing={
         <>
-          <UnsyncedIcon recordId={entry.id} />
+          {entry.id !== undefined && <UnsyncedIcon recordId={entry.id} />}
           {entry.durationSec !== null && (
             <Text variant="caption" color="secondary">
               {formatDuration(entry.durationSec)}
