@@ -1,12 +1,9 @@
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
-import express from 'express';
 import { ApiServer } from './api-server';
-
-const PREVIEW_DIRECTORY = path.resolve(__dirname, '../../dev/dist');
+import { startPreviewServer } from './preview-server';
 
 export { expect };
 
@@ -34,13 +31,9 @@ export const test = baseTest.extend({
 
   previewUrl: [
     async ({}, provide) => {
-      const previewServer = express()
-        .use(express.static(PREVIEW_DIRECTORY))
-        .use((_request, response) => response.sendFile('index.html', { root: PREVIEW_DIRECTORY }))
-        .listen(0, '127.0.0.1');
-      await once(previewServer, 'listening');
-      await provide(`http://localhost:${previewServer.address().port}`);
-      previewServer.close();
+      const preview = await startPreviewServer();
+      await provide(preview.url);
+      preview.stop();
     },
     { scope: 'worker' },
   ],

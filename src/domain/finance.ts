@@ -16,11 +16,6 @@ export interface FeeTotal {
   eventCount: number;
 }
 
-export interface MonthRevenue extends FeeTotal {
-  /** `YYYY-MM` */
-  month: string;
-}
-
 export interface EventMargin {
   event: EventRecord;
   marginCents: number;
@@ -29,11 +24,11 @@ export interface EventMargin {
 
 const NO_EVENTS: EventRecord[] = [];
 
-const selectEventsByMonth = createSelector([selectEventsInDateOrder], (events) =>
+/** Months and their events, both in date order. */
+export const selectEventsByMonth = createSelector([selectEventsInDateOrder], (events) =>
   groupByKey(events, (event) => getMonth(event.date)),
 );
 
-/** The events dated in `month`, in date order. */
 export function selectMonthEvents(state: RootState, month: string): EventRecord[] {
   return selectEventsByMonth(state).get(month) ?? NO_EVENTS;
 }
@@ -61,10 +56,6 @@ export function calculateRevenue(events: EventRecord[]): FeeTotal {
 
 export function calculateOpenQuotes(events: EventRecord[]): FeeTotal {
   return sumFees(events.filter(isQuoted));
-}
-
-export function selectMonthRevenue(state: RootState, month: string): MonthRevenue {
-  return { month, ...calculateRevenue(selectMonthEvents(state, month)) };
 }
 
 /** Returns the whole percentage of change, or null if there is nothing to compare with. */

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { EventRecord } from '@/services/api/generated';
 import { selectEventsInDateOrder } from './event-selectors';
 import { isBooked } from './finance';
-import { calculateBalanceDueCents, convertToAmount, convertToCents } from './money';
+import { calculateBalanceDueCents, convertToAmount, convertToCents, isDepositDue } from './money';
 
 type PaymentValues = Pick<EventRecord, 'depositPaid' | 'balanceReceivedAmount'>;
 
@@ -33,6 +33,10 @@ export function applyPayment(event: EventRecord, paymentCents: number): PaymentV
     balanceReceivedAmount: convertToAmount(receivedCents - (settlesDeposit ? depositCents : 0)),
   };
 }
+
+export const selectEventsWithDepositDue = createSelector([selectEventsInDateOrder], (events) =>
+  events.filter(isDepositDue),
+);
 
 /** The booked events that are not paid in full, oldest first. */
 export const selectDebts = createSelector([selectEventsInDateOrder], (events): Debt[] =>

@@ -20,6 +20,13 @@ export function getMonth(date: string): string {
   return date.slice(0, 7);
 }
 
+/** Takes and returns `YYYY-MM`. */
+export function addMonths(month: string, monthCount: number): string {
+  const date = new Date(month);
+  date.setUTCMonth(date.getUTCMonth() + monthCount);
+  return getMonth(date.toISOString());
+}
+
 export function getMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }

@@ -14,10 +14,12 @@ interface EventRowProps {
   /** Defaults to the status badge. */
   trailing?: ReactNode;
   actions?: ReactNode;
+  /** Defaults to the event's Overview. */
+  href?: string;
 }
 
 /** A row for a `ListCard`. It opens the event. */
-export function EventRow({ event, subtitle, leading, trailing, actions }: EventRowProps) {
+export function EventRow({ event, subtitle, leading, trailing, actions, href }: EventRowProps) {
   return (
     <ListRow
       title={event.title}
@@ -34,7 +36,7 @@ export function EventRow({ event, subtitle, leading, trailing, actions }: EventR
         </>
       }
       actions={actions}
-      onPress={() => router.push(`/events/${event.id}`)}
+      onPress={() => router.push(href ?? `/events/${event.id}`)}
     />
   );
 }

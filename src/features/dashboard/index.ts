@@ -1,1 +1,2 @@
+export { DashboardEditorScreen } from './screens/DashboardEditorScreen';
 export { DashboardScreen } from './screens/DashboardScreen';

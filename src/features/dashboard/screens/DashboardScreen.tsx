@@ -1,67 +1,60 @@
 import { router } from 'expo-router';
-import { EventRow } from '@/components/records/EventRow';
+import { LiveModeBanner } from '@/components/records/LiveModeBanner';
 import { Button } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/Card';
 import { EmptyView } from '@/components/ui/EmptyView';
-import { ListRow } from '@/components/ui/ListRow';
-import { SectionHeader } from '@/components/ui/SectionHeader';
-import { findUpcomingEvents, selectEventsInDateOrder } from '@/domain/event-selectors';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import { TabLayout } from '@/layouts/TabLayout';
 import { getLocalDate } from '@/utils/dates';
-import { formatRelativeDate } from '@/utils/formatter';
-import { joinDetails } from '@/utils/text';
+import { Greeting } from '../components/Greeting';
+import { DASHBOARD_CARDS } from '../constants/dashboard-cards';
+import { useCardKeys } from '../hooks/useCardKeys';
+import { selectIsDashboardEmpty } from '../utils/card-selectors';
 
-const UPCOMING_EVENT_COUNT = 5;
+function FirstEventPrompt() {
+  return (
+    <EmptyView
+      icon="musical-notes"
+      title="Create your first event"
+      message="Keep the venue, the music, the equipment and the fee together."
+    >
+      <Button label="New event" icon="add" onPress={() => router.push('/events/new')} />
+      <Button
+        label="Import from a spreadsheet"
+        variant="plain"
+        onPress={() => router.push('/import/event')}
+      />
+    </EmptyView>
+  );
+}
+
+function DashboardCards() {
+  const { cardKeys } = useCardKeys();
+  const now = useNow();
+  const today = getLocalDate(now);
+  return (
+    <>
+      <Greeting now={now} />
+      <LiveModeBanner />
+      {cardKeys.map((key) => {
+        const { title, Content } = DASHBOARD_CARDS[key];
+        return <Content key={key} title={title} now={now} today={today} />;
+      })}
+      {cardKeys.length === 0 && (
+        <EmptyView icon="grid" title="No cards on Home" message="Choose what you want to see here.">
+          <Button label="Add cards" icon="add" onPress={() => router.push('/dashboard/edit')} />
+        </EmptyView>
+      )}
+    </>
+  );
+}
 
 export function DashboardScreen() {
-  const events = useAppSelector(selectEventsInDateOrder);
-  const now = useNow();
-  const { formatTimeRange } = useFormatter();
-  const upcomingEvents = findUpcomingEvents(events, now).slice(0, UPCOMING_EVENT_COUNT);
-
+  const isEmpty = useAppSelector(selectIsDashboardEmpty);
   return (
     <TabLayout title="Home">
-      <ScrollContent>
-        {events.length === 0 ? (
-          <EmptyView
-            icon="musical-notes"
-            title="Create your first event"
-            message="Keep the venue, the music, the equipment and the fee together."
-          >
-            <Button label="New event" icon="add" onPress={() => router.push('/events/new')} />
-          </EmptyView>
-        ) : (
-          <>
-            <SectionHeader
-              title="Upcoming events"
-              action={{ label: 'See all', onPress: () => router.navigate('/events') }}
-            />
-            <ListCard>
-              {upcomingEvents.map((event) => (
-                <EventRow
-                  key={event.id}
-                  event={event}
-                  subtitle={joinDetails([
-                    formatTimeRange(event.startTime, event.endTime),
-                    formatRelativeDate(event.date, getLocalDate(now)),
-                  ])}
-                />
-              ))}
-              {upcomingEvents.length === 0 && (
-                <ListRow
-                  title="Nothing coming up"
-                  subtitle="Add your next event."
-                  onPress={() => router.push('/events/new')}
-                />
-              )}
-            </ListCard>
-          </>
-        )}
-      </ScrollContent>
+      <ScrollContent>{isEmpty ? <FirstEventPrompt /> : <DashboardCards />}</ScrollContent>
     </TabLayout>
   );
 }

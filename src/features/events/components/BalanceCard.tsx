@@ -2,8 +2,10 @@ import { View } from 'react-native';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { calculateBalanceDueCents, convertToCents } from '@/domain/money';
+import { calculateRemainingCents } from '@/domain/payments';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { EventRecord } from '@/services/api/generated';
+import { BalancePayments } from './BalancePayments';
 
 export function BalanceCard({ event }: { event: EventRecord }) {
   const { formatAmount } = useFormatter();
@@ -24,7 +26,7 @@ export function BalanceCard({ event }: { event: EventRecord }) {
       <ProgressBar
         isOnPrimary
         label="Share of the fee paid"
-        fraction={feeCents === 0 ? 0 : 1 - balanceDueCents / feeCents}
+        fraction={feeCents === 0 ? 0 : 1 - calculateRemainingCents(event) / feeCents}
       />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="caption" color="on-primary">
@@ -36,6 +38,9 @@ export function BalanceCard({ event }: { event: EventRecord }) {
           Fee {formatAmount(feeCents)}
         </Text>
       </View>
+      {(feeCents > 0 || event.balanceReceivedAmount !== '0.00') && (
+        <BalancePayments event={event} />
+      )}
     </View>
   );
 }

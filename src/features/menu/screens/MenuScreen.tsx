@@ -27,6 +27,13 @@ interface MenuEntry {
 
 const MENU_ENTRIES: MenuEntry[] = [
   {
+    title: 'Finance',
+    subtitle: 'Revenue, margins and who owes what',
+    icon: 'bar-chart-outline',
+    tone: 'success',
+    href: '/finance',
+  },
+  {
     title: 'Import and export',
     subtitle: 'Spreadsheets in, one workbook out',
     icon: 'swap-vertical-outline',

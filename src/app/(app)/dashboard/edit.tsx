@@ -1,0 +1,1 @@
+export { DashboardEditorScreen as default } from '@/features/dashboard';

@@ -1,0 +1,1 @@
+export { FinanceMonthScreen as default } from '@/features/finance';

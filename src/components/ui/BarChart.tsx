@@ -1,0 +1,63 @@
+import { Pressable, View } from 'react-native';
+import { Text } from './Text';
+
+/** Keeps a bar of zero visible, so that its column does not look missing. */
+const MIN_BAR_HEIGHT = 3;
+
+export interface ChartColumn {
+  key: string;
+  label: string;
+  /** States the column's values for screen readers. */
+  accessibilityLabel: string;
+  /** Drawn side by side, from the left. */
+  bars: { value: number; isMuted: boolean }[];
+  onPress?: () => void;
+}
+
+interface BarChartProps {
+  columns: ChartColumn[];
+  height: number;
+  /** The value at full height. Defaults to the largest one. */
+  maxValue?: number;
+}
+
+export function findLargestValue(columns: ChartColumn[]): number {
+  return Math.max(...columns.flatMap((column) => column.bars.map((bar) => bar.value)));
+}
+
+export function BarChart({ columns, height, maxValue = findLargestValue(columns) }: BarChartProps) {
+  const scale = maxValue > 0 ? height / maxValue : 0;
+  return (
+    <View className="flex-row">
+      {columns.map(({ key, label, accessibilityLabel, bars, onPress }) => (
+        <Pressable
+          key={key}
+          role={onPress ? 'button' : 'img'}
+          aria-label={accessibilityLabel}
+          disabled={!onPress}
+          onPress={onPress}
+          className="flex-1 gap-1 px-[3px] active:opacity-60"
+        >
+          <View className="flex-row items-end gap-px" style={{ height }}>
+            {bars.map(({ value, isMuted }, index) => (
+              <View
+                key={index}
+                className={`flex-1 rounded ${isMuted ? 'bg-chart-muted' : 'bg-chart'}`}
+                style={{ height: Math.max(MIN_BAR_HEIGHT, value * scale) }}
+              />
+            ))}
+          </View>
+          <Text
+            variant="badge"
+            weight="regular"
+            color="secondary"
+            allowFontScaling={false}
+            className="text-center"
+          >
+            {label}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { useMemo, useState } from 'react';
+import { PaymentSheet } from '@/components/records/PaymentSheet';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { sumCents } from '@/domain/finance';
+import { selectDebts, type Debt } from '@/domain/payments';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useNow';
+import { useRecord } from '@/hooks/useRecords';
+import { useAppSelector } from '@/hooks/useWorkspace';
+import { ListContent } from '@/layouts/ListContent';
+import { ScrollContent } from '@/layouts/ScrollContent';
+import { DebtCard } from './DebtCard';
+
+type DebtListRow = Debt | { title: string; totalCents: number };
+
+function listRows(debts: Debt[], today: string): DebtListRow[] {
+  const isPast = ({ event }: Debt) => event.date < today || event.status === 'completed';
+  const listSection = (title: string, sectionDebts: Debt[]) => {
+    const totalCents = sumCents(sectionDebts, (debt) => debt.remainingCents);
+    return sectionDebts.length === 0 ? [] : [{ title, totalCents }, ...sectionDebts];
+  };
+  return [
+    ...listSection('Past events', debts.filter(isPast)),
+    ...listSection(
+      'Upcoming events',
+      debts.filter((debt) => !isPast(debt)),
+    ),
+  ];
+}
+
+export function DebtsTab() {
+  const debts = useAppSelector(selectDebts);
+  const today = useToday();
+  const { formatShortAmount } = useFormatter();
+  const [paymentEventId, setPaymentEventId] = useState<string>();
+  const paymentEvent = useRecord('event', paymentEventId);
+  const rows = useMemo(() => listRows(debts, today), [debts, today]);
+
+  function renderRow(row: DebtListRow) {
+    return 'event' in row ? (
+      <DebtCard debt={row} onRecordPayment={() => setPaymentEventId(row.event.id)} />
+    ) : (
+      <SectionHeader title={row.title} caption={`${formatShortAmount(row.totalCents)} owed`} />
+    );
+  }
+
+  return (
+    <>
+      {rows.length === 0 ? (
+        <ScrollContent>
+          <EmptyView
+            icon="checkmark-done"
+            title="Nobody owes you anything"
+            message="A confirmed or completed event stays here until it is paid in full."
+          />
+        </ScrollContent>
+      ) : (
+        <ListContent
+          data={rows}
+          keyExtractor={(row) => ('event' in row ? row.event.id : row.title)}
+          getItemType={(row) => ('event' in row ? 'debt' : 'header')}
+          renderItem={({ item }) => renderRow(item)}
+        />
+      )}
+      {paymentEvent && (
+        <PaymentSheet event={paymentEvent} onClose={() => setPaymentEventId(undefined)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { FinanceMonthScreen } from './screens/FinanceMonthScreen';
+export { FinanceScreen } from './screens/FinanceScreen';
