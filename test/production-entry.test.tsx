@@ -39,5 +39,7 @@ it('boots the production entry, signs in and caches the records on the phone', a
 
   expect(await screen.findByText('Martin wedding')).toBeOnTheScreen();
   expect(setItemAsync).toHaveBeenCalledWith('session-v1', expect.any(String), expect.anything());
-  expect(await AsyncStorage.getAllKeys()).toContainEqual(expect.stringContaining('cache-v1/event/'));
+  expect(await AsyncStorage.getAllKeys()).toContainEqual(
+    expect.stringContaining('cache-v1/event/'),
+  );
 });
