@@ -40,7 +40,7 @@ export function findDependentEntries(
   return dependentEntries;
 }
 
-/** The mutations that the cache does not contain yet. Each change reaches disk before the store. */
+/** The mutations that the cache does not contain yet. Each reaches disk before the store. */
 export class Outbox {
   private nextSequence = 1;
 
@@ -116,15 +116,15 @@ export class Outbox {
 
     try {
       await this.writeEntries(entries);
-      await this.removeFromDisk(removedEntries);
     } catch (error) {
       // A write of several keys is not atomic on iOS, and a failed save must not sync in part.
-      await this.removeFromDisk(entries);
+      await this.removeFromDisk(entries).catch(() => undefined);
       throw error;
     }
     const removedMutationIds = removedEntries.map((entry) => entry.mutation.id);
     store.dispatch(outboxChanged({ entries, removedMutationIds }));
     if (entries.length > 0) onEnqueued();
+    await this.removeFromDisk(removedEntries);
   }
 
   private writeEntries(entries: OutboxEntry[]): Promise<void> {
