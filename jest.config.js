@@ -46,7 +46,7 @@ module.exports = {
       ...nodeConfig,
       displayName: 'logic',
       testMatch: ['**/*.test.ts'],
-      testPathIgnorePatterns: ['<rootDir>/test/reliability/'],
+      testPathIgnorePatterns: ['<rootDir>/test/(recovery|reliability)/'],
     },
     {
       ...nodeConfig,
