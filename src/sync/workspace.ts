@@ -79,8 +79,9 @@ export class Workspace {
 
   /** Loads what is on disk, then starts syncing without waiting for the network. */
   async open(): Promise<void> {
-    const [cache, deviceSettings = '{}'] = await Promise.all([
-      readCache(this.storage.createScope(CACHE_SCOPE)),
+    // AsyncStorage merges concurrent reads, so an unreadable cache would fail the others too.
+    const cache = await readCache(this.storage.createScope(CACHE_SCOPE));
+    const [deviceSettings = '{}'] = await Promise.all([
       this.storage.readValue(DEVICE_SETTINGS_KEY),
       this.outbox.load(),
       this.activityFeed.load(),

@@ -57,7 +57,7 @@ export class ApiUser {
     return session;
   }
 
-  async uploadFile(eventId: string, id: string, content: string): Promise<Response> {
+  async uploadFile(eventId: string, id: string, content: string | Blob): Promise<Response> {
     const body = new FormData();
     body.append('id', id);
     body.append('fileName', 'Contract.pdf');
