@@ -1,17 +1,13 @@
-import { useTestDevices } from './test-device';
+import { signInOnDevice } from './test-device';
 import { createTestServer } from './test-server';
 
-/** Returns a function that starts an in-memory server, and syncs its Owner's device with it. */
-export function useSyncedDevice() {
-  const signInOnDevice = useTestDevices();
-
-  return async function createSyncedDevice(recordsByType = {}) {
-    const server = createTestServer(recordsByType);
-    const api = { baseUrl: 'http://localhost', adapter: server.adapter };
-    const device = await signInOnDevice(api, server.database.createSession(server.owner));
-    server.requestLog.length = 0;
-    return { server, device };
-  };
+/** Creates an in-memory server with `recordsByType`, and a device of its Owner that has synced. */
+export async function createSyncedDevice(recordsByType = {}) {
+  const server = createTestServer(recordsByType);
+  const api = { baseUrl: 'http://localhost', adapter: server.adapter };
+  const device = await signInOnDevice(api, server.database.createSession(server.owner));
+  server.requestLog.length = 0;
+  return { server, device };
 }
 
 /** Wraps the handler of `route`. `interceptor` receives the request and the original handler. */

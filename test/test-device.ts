@@ -99,17 +99,16 @@ export class TestDevice {
   }
 }
 
-/** Returns a function that signs in on a new device. The devices stop after each test. */
-export function useTestDevices() {
-  const devices: TestDevice[] = [];
-  afterEach(() => {
-    for (const device of devices.splice(0)) device.stop();
-  });
+const devices: TestDevice[] = [];
 
-  return async function signInOnDevice(api, session) {
-    const device = new TestDevice(api);
-    devices.push(device);
-    await device.signIn(session);
-    return device;
-  };
+afterEach(() => {
+  for (const device of devices.splice(0)) device.stop();
+});
+
+/** Signs in on a new device, which stops after the test. */
+export async function signInOnDevice(api, session) {
+  const device = new TestDevice(api);
+  devices.push(device);
+  await device.signIn(session);
+  return device;
 }

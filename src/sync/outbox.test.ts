@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createTestClient, createTestEvent, TEST_ORG_ID } from '@test/factories';
-import { interceptRouteOnce, recordPushes, useSyncedDevice } from '@test/sync-fixture';
+import { createSyncedDevice, interceptRouteOnce, recordPushes } from '@test/sync-fixture';
 import { StorageError } from '@/services/error-message';
 import { selectIsUnsynced, selectRefusedEntries } from '@/store/sync-selectors';
 import { draftCreate, draftDelete, draftUpdate } from './mutation-drafts';
 
-const createSyncedDevice = useSyncedDevice();
 const client = createTestClient({ name: 'Léa Martin' });
 const event = createTestEvent({ clientId: client.id });
 const draftRename = (name) => draftUpdate('client', client, { name });

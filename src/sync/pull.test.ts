@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createTestClient, createTestEvent, createTestRecord, TEST_ORG_ID } from '@test/factories';
-import { interceptRoute, useSyncedDevice } from '@test/sync-fixture';
+import { createSyncedDevice, interceptRoute } from '@test/sync-fixture';
 import { selectEventChildren } from '@/store/record-selectors';
 import { draftUpdate } from './mutation-drafts';
 
 const ANDROID_MAX_VALUE_BYTES = 2_000_000;
 
-const createSyncedDevice = useSyncedDevice();
 const lea = createTestClient({ id: `aa${randomUUID().slice(2)}`, name: 'Léa' });
 const zoe = createTestClient({ id: `bb${randomUUID().slice(2)}`, name: 'Zoé' });
 

@@ -1,9 +1,8 @@
 import { Refusal } from '@dev/api/route';
 import { createTestClient, TEST_ORG_ID } from '@test/factories';
-import { recordPushes, useSyncedDevice } from '@test/sync-fixture';
+import { createSyncedDevice, recordPushes } from '@test/sync-fixture';
 import { draftUpdate } from './mutation-drafts';
 
-const createSyncedDevice = useSyncedDevice();
 const client = createTestClient({ name: 'Léa Martin' });
 const draftRename = (name) => draftUpdate('client', client, { name });
 

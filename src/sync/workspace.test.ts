@@ -1,10 +1,9 @@
 import { Refusal } from '@dev/api/route';
 import { createTestClient, TEST_ORG_ID } from '@test/factories';
-import { interceptRoute, interceptRouteOnce, useSyncedDevice } from '@test/sync-fixture';
+import { createSyncedDevice, interceptRoute, interceptRouteOnce } from '@test/sync-fixture';
 import { selectIsOffline } from '@/store/sync-selectors';
 import { draftUpdate } from './mutation-drafts';
 
-const createSyncedDevice = useSyncedDevice();
 const client = createTestClient({ name: 'Léa Martin' });
 
 let server;

@@ -16,7 +16,7 @@ function getClusterOwner() {
 }
 
 /** Runs a private PostgreSQL cluster, on a free port, for the tests of one file. */
-export function usePostgresCluster() {
+export function setUpPostgresCluster() {
   const binaryDirectory = readOutput('pg_config', '--bindir');
   const owner = getClusterOwner();
   const cluster = {

@@ -2,16 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { createOwner } from '@test/real-server/api-user';
 import { runServerCommand } from '@test/real-server/server-process';
 import { expectNoLostWrite, runUnderLoad } from '@test/reliability/run-under-load';
-import { useRealServer } from '@test/reliability/use-real-server';
-import { useTestDevices } from '@test/test-device';
+import { setUpRealServer } from '@test/reliability/real-server-fixture';
+import { signInOnDevice } from '@test/test-device';
 import { selectRefusedEntries } from '@/store/sync-selectors';
 import { draftCreate, draftUpdate } from '@/sync/mutation-drafts';
-import { usePostgresCluster } from './postgres-cluster';
+import { setUpPostgresCluster } from './postgres-cluster';
 
-const cluster = usePostgresCluster();
+const cluster = setUpPostgresCluster();
 
 describe('a restart of PostgreSQL under load', () => {
-  const context = useRealServer(() => cluster.url);
+  const context = setUpRealServer(() => cluster.url);
 
   it.each(['fast', 'immediate'])('loses no acknowledged write in %s mode', async (mode) => {
     const loads = await runUnderLoad(context.server.url, () =>
@@ -23,8 +23,7 @@ describe('a restart of PostgreSQL under load', () => {
 });
 
 describe('a restore, with a phone that was ahead of the backup', () => {
-  const context = useRealServer(() => cluster.url);
-  const signInOnDevice = useTestDevices();
+  const context = setUpRealServer(() => cluster.url);
   let owner;
   let device;
 

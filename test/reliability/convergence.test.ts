@@ -4,7 +4,7 @@ import { classifyEdits } from './convergence/edit-outcomes';
 import { ENTITY_MODELS } from './convergence/entity-models';
 import { scenarioArbitrary } from './convergence/scenario';
 import { Simulation } from './convergence/simulation';
-import { useRealServer } from './use-real-server';
+import { setUpRealServer } from './real-server-fixture';
 
 const SCENARIO_COUNT = Number(process.env.SCENARIO_COUNT ?? 50);
 const SCENARIO_SEED = Number(process.env.SCENARIO_SEED ?? 1);
@@ -13,7 +13,7 @@ const SCENARIO_TIMEOUT_MS = 20_000;
 const ENTITY_TYPES = zChange.options.map((option) => option.shape.entityType.options[0]);
 const PULL_ONLY_TYPES = ['membership', 'organisation', 'requestForm', 'sharePage'];
 
-const context = useRealServer();
+const context = setUpRealServer();
 
 const indexById = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
 
@@ -63,11 +63,16 @@ describe('three devices with faults', () => {
       const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
         const outcomes = await runScenario(scenario);
         expect(outcomes.filter(({ outcome }) => outcome === 'lost')).toEqual([]);
-        for (const { outcome } of outcomes) outcomeCounts[outcome] = (outcomeCounts[outcome] ?? 0) + 1;
+        for (const { outcome } of outcomes)
+          outcomeCounts[outcome] = (outcomeCounts[outcome] ?? 0) + 1;
       });
 
       // Shrinking replays hundreds of scenarios, which would exceed the timeout.
-      await fc.assert(property, { numRuns: SCENARIO_COUNT, seed: SCENARIO_SEED, endOnFailure: true });
+      await fc.assert(property, {
+        numRuns: SCENARIO_COUNT,
+        seed: SCENARIO_SEED,
+        endOnFailure: true,
+      });
 
       console.info(`Outcomes of ${SCENARIO_COUNT} scenarios:`, outcomeCounts);
       expect(new Set(Object.keys(outcomeCounts))).toEqual(

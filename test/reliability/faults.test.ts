@@ -3,14 +3,13 @@ import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import path from 'node:path';
 import { createMutation, createOwner } from '@test/real-server/api-user';
-import { useTestDevices } from '@test/test-device';
+import { signInOnDevice } from '@test/test-device';
 import { draftCreate } from '@/sync/mutation-drafts';
 import { expectNoLostWrite, runUnderLoad } from './run-under-load';
-import { useRealServer } from './use-real-server';
+import { setUpRealServer } from './real-server-fixture';
 import { waitUntil } from './wait-until';
 
-const context = useRealServer();
-const signInOnDevice = useTestDevices();
+const context = setUpRealServer();
 let owner;
 
 beforeEach(async () => {

@@ -7,7 +7,9 @@ const USER_COUNT = 20;
 
 /** Runs `injectFault` until a sync fails. Returns the users' loads once each has synced again. */
 export async function runUnderLoad(serverUrl, injectFault) {
-  const owners = await Promise.all(Array.from({ length: USER_COUNT }, () => createOwner(serverUrl)));
+  const owners = await Promise.all(
+    Array.from({ length: USER_COUNT }, () => createOwner(serverUrl)),
+  );
   const loads = owners.map((owner) => new SyncLoad(owner));
   let isFaultOver = false;
 

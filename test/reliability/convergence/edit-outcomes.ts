@@ -37,7 +37,9 @@ function classifyValue({ device, draft }, field, { change, acceptedEdits, confli
 function wasDeletedByUser(entityId, context) {
   const { acceptedEdits, createdValuesById } = context;
   return (
-    acceptedEdits.some(({ draft }) => draft.operation === 'delete' && draft.entityId === entityId) ||
+    acceptedEdits.some(
+      ({ draft }) => draft.operation === 'delete' && draft.entityId === entityId,
+    ) ||
     Object.values(createdValuesById.get(entityId) ?? {}).some(
       (value) => createdValuesById.has(value) && wasDeletedByUser(value, context),
     )

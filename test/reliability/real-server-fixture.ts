@@ -1,7 +1,7 @@
 import { createDeployment } from '@test/real-server/deployment';
 
 /** Runs a server process on its own database for the tests of one file. */
-export function useRealServer(getPostgresUrl = () => undefined) {
+export function setUpRealServer(getPostgresUrl = () => undefined) {
   const context = {
     deployment: undefined,
     server: undefined,
