@@ -1,0 +1,1 @@
+export { EventEquipmentScreen as default } from '@/features/equipment';

@@ -1,0 +1,1 @@
+export { PackingListScreen as default } from '@/features/equipment';

@@ -1,0 +1,1 @@
+export { PackEditorScreen as default } from '@/features/equipment';

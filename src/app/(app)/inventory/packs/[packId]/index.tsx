@@ -1,0 +1,1 @@
+export { PackDetailScreen as default } from '@/features/equipment';

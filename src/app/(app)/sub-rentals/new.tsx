@@ -1,0 +1,1 @@
+export { SubRentalEditorScreen as default } from '@/features/equipment';

@@ -1,0 +1,18 @@
+import { convertToCents } from '@/domain/money';
+import { calculateMarginCents, type SubRentalPricing } from '@/domain/sub-rental-margin';
+import { useFormatter } from '@/hooks/useFormatter';
+import { Figures } from './Figures';
+
+export function PricingFigures({ pricing }: { pricing: SubRentalPricing }) {
+  const { formatAmount } = useFormatter();
+  const marginCents = calculateMarginCents(pricing);
+  return (
+    <Figures
+      figures={[
+        { label: 'Supplier cost', value: `${pricing.quantity} × ${formatAmount(convertToCents(pricing.supplierCost))}` },
+        { label: 'Client pays', value: formatAmount(convertToCents(pricing.clientPrice)) },
+        { label: 'Margin', value: formatAmount(marginCents), color: marginCents < 0 ? 'danger' : 'foreground' },
+      ]}
+    />
+  );
+}

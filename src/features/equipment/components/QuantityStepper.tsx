@@ -1,0 +1,67 @@
+import { use, useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { IsInSheetContext } from '@/components/ui/Input';
+import { useServices } from '@/hooks/useServices';
+import { COMPACT_FONT_SCALE_LIMIT, REGULAR_FONT_FAMILY } from '@/theme/fonts';
+import { useColors } from '@/theme/ThemeScope';
+import { MAX_QUANTITY } from '../utils/equipment-forms';
+
+interface QuantityStepperProps {
+  /** What is counted, for screen readers. */
+  name: string;
+  quantity: number;
+  onChange: (quantity: number) => void;
+}
+
+/** A row's quantity. At 0 it is only the add button. */
+export function QuantityStepper({ name, quantity, onChange }: QuantityStepperProps) {
+  const { SheetTextInput } = useServices();
+  const InputComponent = use(IsInSheetContext) ? SheetTextInput : TextInput;
+  const colors = useColors();
+  // Keeps the input mounted while the user clears it to type another number.
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View className="flex-row items-center">
+      {(quantity > 0 || isFocused) && (
+        <>
+          <IconButton
+            icon="remove"
+            tone="info"
+            label={`Remove one ${name}`}
+            isDisabled={quantity === 0}
+            onPress={() => onChange(quantity - 1)}
+          />
+          <InputComponent
+            aria-label={`Quantity of ${name}`}
+            value={quantity === 0 ? '' : String(quantity)}
+            keyboardType="number-pad"
+            maxLength={String(MAX_QUANTITY).length}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            selectTextOnFocus
+            onChangeText={(text) => /^\d*$/.test(text) && onChange(Number(text))}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={{
+              width: quantity > 99 ? 56 : 44,
+              height: 44,
+              padding: 0,
+              textAlign: 'center',
+              color: colors.foreground,
+              fontFamily: REGULAR_FONT_FAMILY,
+              fontSize: 17,
+            }}
+          />
+        </>
+      )}
+      <IconButton
+        icon="add"
+        tone="info"
+        label={`Add one ${name}`}
+        isDisabled={quantity >= MAX_QUANTITY}
+        onPress={() => onChange(quantity + 1)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { Controller } from 'react-hook-form';
+import { TextField } from '@/components/form/TextField';
+import { FormLayout } from '@/layouts/FormLayout';
+import { MissingRecordLayout } from '@/layouts/MissingRecordLayout';
+import { PackContentsField } from '../components/PackContentsField';
+import { usePackForm } from '../hooks/usePackForm';
+
+export function PackEditorScreen() {
+  const { editor, form, savePack } = usePackForm();
+  if (editor.isMissing) return <MissingRecordLayout recordName="pack" />;
+
+  return (
+    <FormLayout title={editor.originalRecord ? 'Edit pack' : 'New pack'} form={form} submitLabel="Save pack" onSubmit={savePack}>
+      <TextField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="Wedding sound, club set…"
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        onSubmitEditing={undefined}
+      />
+      <Controller
+        control={form.control}
+        name="quantities"
+        render={({ field }) => <PackContentsField quantities={field.value} onChange={field.onChange} />}
+      />
+    </FormLayout>
+  );
+}
