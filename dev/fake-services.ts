@@ -7,6 +7,7 @@ import { FakeDialogs } from './services/fake-dialogs';
 import { fakeHaptics } from './services/fake-haptics';
 import { createFakeFileServices } from './services/fake-file-services';
 import { FakeLinks } from './services/fake-links';
+import { FakePdfExporter } from './services/fake-pdf-exporter';
 import { FakeLocation } from './services/fake-location';
 import { FakePhoneContacts } from './services/fake-phone-contacts';
 import { IRISH_REGION } from './services/fake-region';
@@ -33,6 +34,7 @@ export function createFakeServices(api: ApiConnection) {
     links: new FakeLinks(),
     location: new FakeLocation(),
     network: new FakeNetwork(),
+    pdfExporter: new FakePdfExporter(),
     phoneContacts: new FakePhoneContacts(),
     PinMap: FakePinMap,
     screenWakeLock: new FakeScreenWakeLock(),

@@ -8,6 +8,7 @@ import {
   browserNetwork,
   browserSecureStore,
 } from './services/browser-services';
+import { browserPdfExporter } from './services/fake-pdf-exporter';
 
 // The end-to-end tests point each browser at their own server through localStorage.
 const apiUrl = localStorage.getItem('apiUrl') ?? 'http://localhost:3000';
@@ -19,6 +20,7 @@ export const previewServices = {
   keyValueStore: browserKeyValueStore,
   links: nativeLinks,
   network: browserNetwork,
+  pdfExporter: browserPdfExporter,
   secureStore: browserSecureStore,
 } satisfies AppServices;
 

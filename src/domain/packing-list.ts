@@ -29,6 +29,12 @@ export function isLineChecked(line: PackingLine, stage: PackingStage): boolean {
   return line.checks.some((check) => check.stage === stage);
 }
 
+/** Says where a sub-rented line comes from. Empty for an owned item. */
+export function describeLineSource({ kind, supplier }: PackingLine): string {
+  if (kind === 'item') return '';
+  return supplier ? `From ${supplier}` : 'Sub-rented';
+}
+
 /** A linked sub-rental has its own line, and reduces the line of the owned item. */
 function createPackingList(
   tables: EquipmentTables,

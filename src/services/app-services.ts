@@ -17,6 +17,7 @@ import type { KeyValueStore } from './device/key-value-store';
 import type { Links } from './device/links';
 import type { Location } from './device/location';
 import type { Network } from './device/network';
+import type { PdfExporter } from './device/pdf-exporter';
 import type { PhoneContacts } from './device/phone-contacts';
 import type { PinMapProps } from './device/pin-map';
 import type { ScreenWakeLock } from './device/screen-wake-lock';
@@ -43,6 +44,7 @@ export interface AppServices {
   links: Links;
   location: Location;
   network: Network;
+  pdfExporter: PdfExporter;
   /** Undefined in a build that cannot write contact groups. */
   phoneContacts: PhoneContacts | undefined;
   /** Undefined in a build without a map. */

@@ -16,6 +16,7 @@ import { nativeKeyValueStore } from './device/native/key-value-store';
 import { nativeLinks } from './device/native/links';
 import { nativeLocation } from './device/native/location';
 import { createNativeNetwork } from './device/native/network';
+import { nativePdfExporter } from './device/native/pdf-exporter';
 import { createNativePhoneContacts } from './device/native/phone-contacts';
 import { NativePinMap } from './device/native/PinMap';
 import { getNativeRegion } from './device/native/region';
@@ -45,6 +46,7 @@ export const nativeServices: AppServices = {
   links: nativeLinks,
   location: nativeLocation,
   network: createNativeNetwork(apiUrl),
+  pdfExporter: nativePdfExporter,
   phoneContacts: createNativePhoneContacts(),
   PinMap: NativePinMap,
   screenWakeLock: nativeScreenWakeLock,

@@ -16,13 +16,22 @@ interface ClashNoticesProps {
   onSubRent?: (clash: Clash) => void;
 }
 
-function describeClash({ item, quantity, reservations }: Clash, date: string, formatter: Formatter): string {
+function describeClash(
+  { item, quantity, reservations }: Clash,
+  date: string,
+  formatter: Formatter,
+): string {
   const otherEventLines = reservations.map(({ event, quantity: reservedQuantity }) => {
     const dateText = event.date === date ? '' : `${formatter.formatDayAndMonth(event.date)}, `;
-    const timeText = formatter.formatTimeRange(event.startTime, event.endTime).toLocaleLowerCase('en');
+    const timeText = formatter
+      .formatTimeRange(event.startTime, event.endTime)
+      .toLocaleLowerCase('en');
     return `${event.title} (${event.status}) needs ${reservedQuantity}, ${dateText}${timeText}.`;
   });
-  return [`You own ${item.quantityOwned} and this event needs ${quantity}.`, ...otherEventLines].join('\n');
+  return [
+    `You own ${item.quantityOwned} and this event needs ${quantity}.`,
+    ...otherEventLines,
+  ].join('\n');
 }
 
 export function ClashNotices({ event, onSubRent }: ClashNoticesProps) {

@@ -7,6 +7,7 @@ const TABS: { name: string; title: string; icon: IconName; activeIcon: IconName 
   { name: 'events', title: 'Events', icon: 'musical-notes-outline', activeIcon: 'musical-notes' },
   { name: 'calendar', title: 'Calendar', icon: 'calendar-outline', activeIcon: 'calendar' },
   { name: 'clients', title: 'Clients', icon: 'people-outline', activeIcon: 'people' },
+  { name: 'inventory', title: 'Inventory', icon: 'cube-outline', activeIcon: 'cube' },
 ];
 
 export default function TabsLayout() {

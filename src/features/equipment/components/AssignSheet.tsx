@@ -8,7 +8,12 @@ import { useFormSubmission } from '@/hooks/useFormSubmission';
 import type { EventRecord } from '@/services/api/generated';
 import { formatCount, joinDetails } from '@/utils/text';
 import { useAssignments } from '../hooks/useAssignments';
-import { countFreePacks, countFreeUnits, countShortUnits, describePackShortfall } from '../utils/availability';
+import {
+  countFreePacks,
+  countFreeUnits,
+  countShortUnits,
+  describePackShortfall,
+} from '../utils/availability';
 import { pickChangedQuantities } from '../utils/quantity-links';
 import { InventoryPicker } from './InventoryPicker';
 import { QuantityRow } from './QuantityRow';
@@ -22,7 +27,11 @@ interface AssignSheetProps {
 export function AssignSheet({ event, onClose }: AssignSheetProps) {
   const { formatWeekdayAndDate, formatTimeRange } = useFormatter();
   const confirmAction = useConfirm();
-  const { quantities: savedQuantities, calculateAvailability, saveQuantities } = useAssignments(event);
+  const {
+    quantities: savedQuantities,
+    calculateAvailability,
+    saveQuantities,
+  } = useAssignments(event);
   const [initialQuantities] = useState(savedQuantities);
   const form = useForm({ defaultValues: { quantities: initialQuantities } });
   const quantities = useWatch({ control: form.control, name: 'quantities' });
@@ -48,14 +57,19 @@ export function AssignSheet({ event, onClose }: AssignSheetProps) {
   return (
     <InventoryPicker
       title="Assign equipment"
-      caption={joinDetails([`Free on ${formatWeekdayAndDate(event.date)}`, formatTimeRange(event.startTime, event.endTime)])}
+      caption={joinDetails([
+        `Free on ${formatWeekdayAndDate(event.date)}`,
+        formatTimeRange(event.startTime, event.endTime),
+      ])}
       isDismissible={!hasChanges}
       onClose={() => void requestClose()}
       renderPack={(summary) => (
         <QuantityRow
           {...getRowProps(summary.pack)}
           subtitle={`${formatCount(summary.unitCount, 'item')} · ${countFreePacks(availability, summary)} free`}
-          warning={quantities[summary.pack.id] ? describePackShortfall(availability, summary) : undefined}
+          warning={
+            quantities[summary.pack.id] ? describePackShortfall(availability, summary) : undefined
+          }
         />
       )}
       renderItem={(item) => {

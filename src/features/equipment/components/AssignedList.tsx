@@ -28,7 +28,9 @@ export function AssignedList({ event }: { event: EventRecord }) {
       record: summary.pack,
       tileStyle: PACK_STYLE,
       subtitle: `Pack · ${formatCount(summary.unitCount, 'item')}`,
-      description: summary.contents.map(({ item, quantity }) => `${quantity} × ${item.name}`).join('\n'),
+      description: summary.contents
+        .map(({ item, quantity }) => `${quantity} × ${item.name}`)
+        .join('\n'),
       warning: describePackShortfall(availability, summary),
       shortfall: 0,
     }));
@@ -64,7 +66,12 @@ export function AssignedList({ event }: { event: EventRecord }) {
             key={record.id}
             title={record.name}
             subtitle={subtitle}
-            leading={<IconTile icon={tileStyle.icon} tone={warning || shortfall > 0 ? 'danger' : tileStyle.tone} />}
+            leading={
+              <IconTile
+                icon={tileStyle.icon}
+                tone={warning || shortfall > 0 ? 'danger' : tileStyle.tone}
+              />
+            }
             trailing={<QuantityText quantity={quantities[record.id] ?? 0} shortfall={shortfall} />}
             onPress={() => setEditedId(record.id)}
           >

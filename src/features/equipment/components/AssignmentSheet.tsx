@@ -2,9 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { Button } from '@/components/ui/Button';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { Text } from '@/components/ui/Text';
-import { getErrorMessage } from '@/services/error-message';
-import { showToast } from '@/utils/toast';
 import { assignmentFormSchema } from '../utils/equipment-forms';
 import { QuantityField } from './QuantityField';
 
@@ -18,14 +17,20 @@ interface AssignmentSheetProps {
   onClose: () => void;
 }
 
-export function AssignmentSheet({ name, description, quantity, onSave, onClose }: AssignmentSheetProps) {
+export function AssignmentSheet({
+  name,
+  description,
+  quantity,
+  onSave,
+  onClose,
+}: AssignmentSheetProps) {
   const form = useForm({
     resolver: zodResolver(assignmentFormSchema),
     defaultValues: { quantity: String(quantity) },
   });
 
   function removeAssignment() {
-    onSave(0).then(onClose, (error: unknown) => showToast(getErrorMessage(error), 'error'));
+    onSave(0).then(onClose, showErrorToast);
   }
 
   return (

@@ -21,7 +21,9 @@ function CategoryPicker({ onSelect, onClose }: CategoryPickerProps) {
   const usedNames = useAppSelector(selectItemGroups).map((group) => group.category);
   const [query, setQuery] = useState('');
   const knownNames = [...usedNames, ...SUGGESTED_CATEGORIES.map(({ name }) => name)];
-  const candidates = [...filterByQuery(knownNames, query, normaliseText), query.trim()].filter(Boolean);
+  const candidates = [...filterByQuery(knownNames, query, normaliseText), query.trim()].filter(
+    Boolean,
+  );
   const keys = candidates.map(normaliseText);
   const names = candidates.filter((name, index) => keys.indexOf(normaliseText(name)) === index);
 
@@ -29,7 +31,14 @@ function CategoryPicker({ onSelect, onClose }: CategoryPickerProps) {
     <ListSheet
       title="Choose a category"
       onClose={onClose}
-      header={<SearchField placeholder="Search, or name your own" autoCapitalize="sentences" value={query} onChangeText={setQuery} />}
+      header={
+        <SearchField
+          placeholder="Search, or name your own"
+          autoCapitalize="sentences"
+          value={query}
+          onChangeText={setQuery}
+        />
+      }
       items={names}
       getKey={(name) => name}
       renderItem={(name) => (
@@ -49,7 +58,11 @@ function CategoryPicker({ onSelect, onClose }: CategoryPickerProps) {
 }
 
 /** The value is the category's name, or empty. */
-export function CategoryField<Values extends FieldValues>({ control, name, label }: FormFieldProps<Values, string>) {
+export function CategoryField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+}: FormFieldProps<Values, string>) {
   const {
     field: { ref, value, onChange },
     fieldState: { error },

@@ -12,7 +12,13 @@ export function Figures({ figures }: { figures: Figure[] }) {
   return (
     <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2 border-t border-border pt-3">
       {figures.map(({ label, value, color }, index) => (
-        <View key={label} accessible className={index > 0 && index === figures.length - 1 ? 'max-w-full items-end' : 'max-w-full'}>
+        <View
+          key={label}
+          accessible
+          className={
+            index > 0 && index === figures.length - 1 ? 'max-w-full items-end' : 'max-w-full'
+          }
+        >
           <Text variant="caption" color="secondary">
             {label}
           </Text>

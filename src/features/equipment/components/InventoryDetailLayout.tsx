@@ -9,7 +9,11 @@ import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { DetailLayout } from '@/layouts/DetailLayout';
 import { ScrollContent } from '@/layouts/ScrollContent';
-import { useDeleteFromInventory, type InventoryEntityType, type InventoryRecord } from '../hooks/useDeleteFromInventory';
+import {
+  useDeleteFromInventory,
+  type InventoryEntityType,
+  type InventoryRecord,
+} from '../hooks/useDeleteFromInventory';
 
 const ENTITY_LABELS = {
   equipmentItem: { title: 'Item', noun: 'item', path: '/inventory/items' },
@@ -35,7 +39,9 @@ export function InventoryDetailLayout(props: InventoryDetailLayoutProps) {
   return (
     <DetailLayout
       title={title}
-      action={<IconButton icon="ellipsis-horizontal" label={`${title} actions`} onPress={menu.open} />}
+      action={
+        <IconButton icon="ellipsis-horizontal" label={`${title} actions`} onPress={menu.open} />
+      }
     >
       <ScrollContent>
         <Card className="gap-3 p-4">
@@ -56,8 +62,17 @@ export function InventoryDetailLayout(props: InventoryDetailLayoutProps) {
           title={record.name}
           onClose={menu.close}
           actions={[
-            { label: `Edit ${noun}`, icon: 'create-outline', onPress: () => router.push(`${path}/${record.id}/edit`) },
-            { label: `Delete ${noun}`, icon: 'trash-outline', isDestructive: true, onPress: () => void deleteRecord(record) },
+            {
+              label: `Edit ${noun}`,
+              icon: 'create-outline',
+              onPress: () => router.push(`${path}/${record.id}/edit`),
+            },
+            {
+              label: `Delete ${noun}`,
+              icon: 'trash-outline',
+              isDestructive: true,
+              onPress: () => void deleteRecord(record),
+            },
           ]}
         />
       )}

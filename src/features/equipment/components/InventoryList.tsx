@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardSegment } from '@/components/ui/CardSegment';
 import { EmptyView, NoResultsView } from '@/components/ui/EmptyView';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { SearchField } from '@/components/ui/SearchField';
@@ -11,7 +12,13 @@ import { useAppSelector } from '@/hooks/useWorkspace';
 import { ListContent } from '@/layouts/ListContent';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import { formatCount } from '@/utils/text';
-import { createItemRows, createPackRows, selectItemGroups, selectPackSummaries, type InventoryRow } from '../utils/inventory-selectors';
+import {
+  createItemRows,
+  createPackRows,
+  selectItemGroups,
+  selectPackSummaries,
+  type InventoryRow,
+} from '../utils/inventory-selectors';
 import { ItemRow, PackRow } from './InventoryRows';
 
 const SECTIONS = {
@@ -39,20 +46,30 @@ export type InventorySection = keyof typeof SECTIONS;
 
 function InventoryListItem({ row }: { row: InventoryRow }) {
   if (row.type === 'heading') {
-    return <SectionHeader title={row.title} caption={formatCount(row.count, 'item')} />;
+    return (
+      <View className="pb-2 pt-1">
+        <SectionHeader title={row.title} caption={formatCount(row.count, 'item')} />
+      </View>
+    );
   }
-  return (
-    <Card className="px-4">
-      {row.type === 'pack' ? (
+  if (row.type === 'pack') {
+    return (
+      <Card className="mb-3 px-4">
         <PackRow summary={row.summary} />
-      ) : (
+      </Card>
+    );
+  }
+  const { item, isFirst, isLast } = row;
+  return (
+    <View className={isLast ? 'pb-3' : ''}>
+      <CardSegment isFirst={isFirst} isLast={isLast}>
         <ItemRow
-          item={row.item}
-          subtitle={row.item.serial && `Serial ${row.item.serial}`}
-          quantity={row.item.quantityOwned}
+          item={item}
+          subtitle={item.serial && `Serial ${item.serial}`}
+          quantity={item.quantityOwned}
         />
-      )}
-    </Card>
+      </CardSegment>
+    </View>
   );
 }
 
@@ -61,7 +78,8 @@ export function InventoryList({ section }: { section: InventorySection }) {
   const packSummaries = useAppSelector(selectPackSummaries);
   const [query, setQuery] = useState('');
   const { searchLabel, addLabel, emptyView } = SECTIONS[section];
-  const rows = section === 'items' ? createItemRows(itemGroups, query) : createPackRows(packSummaries, query);
+  const rows =
+    section === 'items' ? createItemRows(itemGroups, query) : createPackRows(packSummaries, query);
   const openEditor = () => router.push(`/inventory/${section}/new`);
 
   if (rows.length === 0 && query === '') {
@@ -83,6 +101,7 @@ export function InventoryList({ section }: { section: InventorySection }) {
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={({ item }) => <InventoryListItem row={item} />}
+        ItemSeparatorComponent={null}
         ListEmptyComponent={<NoResultsView />}
       />
       <FloatingAddButton label={addLabel} onPress={openEditor} />

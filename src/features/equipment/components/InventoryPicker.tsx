@@ -8,7 +8,14 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import type { EquipmentItemRecord } from '@/services/api/generated';
-import { createItemRows, createPackRows, selectItemGroups, selectPackSummaries, type InventoryRow, type PackSummary } from '../utils/inventory-selectors';
+import {
+  createItemRows,
+  createPackRows,
+  selectItemGroups,
+  selectPackSummaries,
+  type InventoryRow,
+  type PackSummary,
+} from '../utils/inventory-selectors';
 
 interface InventoryPickerProps {
   title: string;
@@ -42,14 +49,27 @@ function EmptyInventory({ onClose }: { onClose: () => void }) {
 }
 
 /** A searchable sheet of the inventory by category. The caller renders the rows. */
-export function InventoryPicker({ caption, renderItem, renderPack, ...sheetProps }: InventoryPickerProps) {
+export function InventoryPicker({
+  caption,
+  renderItem,
+  renderPack,
+  ...sheetProps
+}: InventoryPickerProps) {
   const itemGroups = useAppSelector(selectItemGroups);
   const packSummaries = useAppSelector(selectPackSummaries);
   const [query, setQuery] = useState('');
 
   const packRows = renderPack ? createPackRows(packSummaries, query) : [];
-  const packHeading: InventoryRow = { type: 'heading', key: 'packs', title: 'Packs', count: packRows.length };
-  const rows = [...(packRows.length > 0 ? [packHeading, ...packRows] : []), ...createItemRows(itemGroups, query)];
+  const packHeading: InventoryRow = {
+    type: 'heading',
+    key: 'packs',
+    title: 'Packs',
+    count: packRows.length,
+  };
+  const rows = [
+    ...(packRows.length > 0 ? [packHeading, ...packRows] : []),
+    ...createItemRows(itemGroups, query),
+  ];
 
   function renderRow(row: InventoryRow): ReactElement {
     if (row.type === 'item') return renderItem(row.item);

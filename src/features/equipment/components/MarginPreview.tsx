@@ -5,7 +5,11 @@ import { createPricingSchema, type SubRentalFormInput } from '../utils/equipment
 import { PricingFigures } from './PricingFigures';
 
 /** Hidden while the quantity or an amount is invalid. */
-export function MarginPreview({ control }: { control: Control<SubRentalFormInput, unknown, FieldValues> }) {
+export function MarginPreview({
+  control,
+}: {
+  control: Control<SubRentalFormInput, unknown, FieldValues>;
+}) {
   const { region } = useFormatter();
   const { data: pricing } = createPricingSchema(region).safeParse(useWatch({ control }));
   return pricing ? (

@@ -30,7 +30,11 @@ export function PackingChecklist({ event }: { event: EventRecord }) {
   if (lineCount === 0) {
     return (
       <ScrollContent>
-        <EmptyView icon="checkbox" title="Nothing to pack" message="Assign equipment or add a sub-rental, and it's listed here.">
+        <EmptyView
+          icon="checkbox"
+          title="Nothing to pack"
+          message="Assign equipment or add a sub-rental, and it's listed here."
+        >
           <Button label="Go back" variant="secondary" onPress={navigateBack} />
         </EmptyView>
       </ScrollContent>
@@ -44,7 +48,9 @@ export function PackingChecklist({ event }: { event: EventRecord }) {
           {event.title}
         </Text>
         <Text aria-live="polite" variant="title" color="on-primary" className="mb-2">
-          {checkedCount === lineCount ? `Everything is ${stage}` : `${checkedCount} of ${lineCount} ${stage}`}
+          {checkedCount === lineCount
+            ? `Everything is ${stage}`
+            : `${checkedCount} of ${lineCount} ${stage}`}
         </Text>
         <ProgressBar label={`Lines ${stage}`} fraction={checkedCount / lineCount} isOnPrimary />
       </View>
@@ -57,14 +63,19 @@ export function PackingChecklist({ event }: { event: EventRecord }) {
         };
         return (
           <Fragment key={category}>
-            <SectionHeader title={category} action={uncheckedLines.length > 1 ? checkAllAction : undefined} />
+            <SectionHeader
+              title={category}
+              action={uncheckedLines.length > 1 ? checkAllAction : undefined}
+            />
             <ListCard>
               {entries.map((line) => (
                 <PackingLineRow
                   key={line.id}
                   line={line}
                   stage={stage}
-                  onChange={(isChecked) => (isChecked ? checkLines([line], stage) : uncheckLine(line, stage))}
+                  onChange={(isChecked) =>
+                    isChecked ? checkLines([line], stage) : uncheckLine(line, stage)
+                  }
                 />
               ))}
             </ListCard>

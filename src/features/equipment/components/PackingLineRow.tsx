@@ -1,7 +1,12 @@
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { isLineChecked, type PackingLine, type PackingStage } from '@/domain/packing-list';
+import {
+  describeLineSource,
+  isLineChecked,
+  type PackingLine,
+  type PackingStage,
+} from '@/domain/packing-list';
 import { joinDetails } from '@/utils/text';
 import { QuantityText } from './QuantityText';
 
@@ -14,7 +19,7 @@ interface PackingLineRowProps {
 export function PackingLineRow({ line, stage, onChange }: PackingLineRowProps) {
   const isChecked = isLineChecked(line, stage);
   const subtitle = joinDetails([
-    line.kind === 'subRental' && (line.supplier ? `From ${line.supplier}` : 'Sub-rented'),
+    describeLineSource(line),
     stage === 'returned' && !isLineChecked(line, 'loaded') && 'Not ticked as loaded',
   ]);
   return (
@@ -24,7 +29,11 @@ export function PackingLineRow({ line, stage, onChange }: PackingLineRowProps) {
       onPress={() => onChange(!isChecked)}
       className="min-h-14 flex-row items-center gap-3 py-3 active:opacity-60"
     >
-      <Icon name={isChecked ? 'checkmark-circle' : 'ellipse-outline'} size={28} color={isChecked ? 'success' : 'secondary'} />
+      <Icon
+        name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+        size={28}
+        color={isChecked ? 'success' : 'secondary'}
+      />
       <View className="flex-1">
         <Text variant="row" color={isChecked ? 'secondary' : 'foreground'}>
           {line.name}

@@ -9,9 +9,16 @@ export function PricingFigures({ pricing }: { pricing: SubRentalPricing }) {
   return (
     <Figures
       figures={[
-        { label: 'Supplier cost', value: `${pricing.quantity} × ${formatAmount(convertToCents(pricing.supplierCost))}` },
+        {
+          label: 'Supplier cost',
+          value: `${pricing.quantity} × ${formatAmount(convertToCents(pricing.supplierCost))}`,
+        },
         { label: 'Client pays', value: formatAmount(convertToCents(pricing.clientPrice)) },
-        { label: 'Margin', value: formatAmount(marginCents), color: marginCents < 0 ? 'danger' : 'foreground' },
+        {
+          label: 'Margin',
+          value: formatAmount(marginCents),
+          color: marginCents < 0 ? 'danger' : 'foreground',
+        },
       ]}
     />
   );

@@ -9,7 +9,8 @@ import { MAX_QUANTITY } from '../utils/equipment-forms';
 export function QuantityField<Values extends FieldValues>(props: FormFieldProps<Values, string>) {
   const { field } = useController({ control: props.control, name: props.name });
   const quantity = Math.trunc(Number(field.value)) || 0;
-  const setQuantity = (value: number) => field.onChange(String(Math.min(MAX_QUANTITY, Math.max(1, value))));
+  const setQuantity = (value: number) =>
+    field.onChange(String(Math.min(MAX_QUANTITY, Math.max(1, value))));
 
   return (
     <TextField
@@ -18,8 +19,19 @@ export function QuantityField<Values extends FieldValues>(props: FormFieldProps<
       selectTextOnFocus
       trailing={
         <View className="flex-row">
-          <IconButton icon="remove" label="One fewer" color="info" isDisabled={quantity <= 1} onPress={() => setQuantity(quantity - 1)} />
-          <IconButton icon="add" label="One more" color="info" onPress={() => setQuantity(quantity + 1)} />
+          <IconButton
+            icon="remove"
+            label="One fewer"
+            color="info"
+            isDisabled={quantity <= 1}
+            onPress={() => setQuantity(quantity - 1)}
+          />
+          <IconButton
+            icon="add"
+            label="One more"
+            color="info"
+            onPress={() => setQuantity(quantity + 1)}
+          />
         </View>
       }
     />

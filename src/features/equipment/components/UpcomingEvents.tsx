@@ -19,7 +19,9 @@ const PAGE_SIZE = 10;
 
 function UsageRow({ event, quantity, targetId }: EventUsage & { targetId: string }) {
   const { formatMonth } = useFormatter();
-  const clash = useAppSelector((state) => selectEventClashes(state, event)).find(({ item }) => item.id === targetId);
+  const clash = useAppSelector((state) => selectEventClashes(state, event)).find(
+    ({ item }) => item.id === targetId,
+  );
   return (
     <EventRow
       event={event}
@@ -42,7 +44,9 @@ export function UpcomingEvents({ targetId }: { targetId: string }) {
 
   return (
     <>
-      <SectionHeader title={joinDetails(['Upcoming events', usages.length > 0 && `${usages.length}`])} />
+      <SectionHeader
+        title={joinDetails(['Upcoming events', usages.length > 0 && `${usages.length}`])}
+      />
       {usages.length === 0 ? (
         <Card>
           <Text color="secondary">{"Not booked. Assign it from an event's Equipment tab."}</Text>
@@ -55,7 +59,11 @@ export function UpcomingEvents({ targetId }: { targetId: string }) {
         </ListCard>
       )}
       {usages.length > visibleCount && (
-        <Button label="Show later events" variant="plain" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+        <Button
+          label="Show later events"
+          variant="plain"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
       )}
     </>
   );

@@ -18,7 +18,12 @@ export function useAssignments(event: EventRecord) {
 
   function createAssignmentValues(targetId: string, quantity: number) {
     const isPack = tables.contentsByPackId.has(targetId);
-    return { eventId: event.id, itemId: isPack ? null : targetId, packId: isPack ? targetId : null, quantity };
+    return {
+      eventId: event.id,
+      itemId: isPack ? null : targetId,
+      packId: isPack ? targetId : null,
+      quantity,
+    };
   }
 
   /** The availability at the event's time if it were assigned `quantities`. */

@@ -14,7 +14,11 @@ import { draftLinkChanges, pickChangedQuantities, sumQuantities } from '../utils
 export function usePackForm() {
   const { packId } = useLocalSearchParams<{ packId?: string }>();
   const { generateId } = useServices();
-  const editor = useRecordEditor({ entityType: 'pack', recordId: packId, defaultValues: { name: '' } });
+  const editor = useRecordEditor({
+    entityType: 'pack',
+    recordId: packId,
+    defaultValues: { name: '' },
+  });
   const packItems = useRecords('packItem').filter((packItem) => packItem.packId === packId);
   const [initialQuantities] = useState(() => sumQuantities(packItems));
   const form = useForm({

@@ -1,11 +1,16 @@
-import { isLineChecked, selectPackingList, type PackingLine, type PackingStage } from '@/domain/packing-list';
+import {
+  isLineChecked,
+  selectPackingList,
+  type PackingLine,
+  type PackingStage,
+} from '@/domain/packing-list';
 import { useSaveMutations } from '@/hooks/useSaveMutations';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import { draftCreate, draftDelete } from '@/sync/mutation-drafts';
 
 export function usePackingList(eventId: string) {
-  const { generateId } = useServices();
+  const { generateId, haptics } = useServices();
   const saveMutations = useSaveMutations();
   const groups = useAppSelector((state) => selectPackingList(state, eventId));
   const allLines = groups.flatMap((group) => group.entries);
@@ -19,6 +24,7 @@ export function usePackingList(eventId: string) {
         stage,
       }),
     );
+    haptics.playSelection();
     void saveMutations(drafts);
   }
 

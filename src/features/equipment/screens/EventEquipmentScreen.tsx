@@ -34,16 +34,26 @@ export function EventEquipmentScreen() {
     <>
       <ScrollContent>
         {lineCount === 0 && !hasAssignments ? (
-          <EmptyView icon="cube" title="No equipment yet" message="Choose what goes in the van. Cuebook checks that it's free at that time.">
+          <EmptyView
+            icon="cube"
+            title="No equipment yet"
+            message="Choose what goes in the van. Cuebook checks that it's free at that time."
+          >
             <Button label="Assign" icon="add" onPress={assignSheet.open} />
             <Button label="Add sub-rental" variant="plain" onPress={addSubRental} />
           </EmptyView>
         ) : (
           <>
             <ClashNotices event={event} onSubRent={subRentShortfall} />
-            <SectionHeader title="Assigned" action={{ label: 'Assign', onPress: assignSheet.open }} />
+            <SectionHeader
+              title="Assigned"
+              action={{ label: 'Assign', onPress: assignSheet.open }}
+            />
             <AssignedList event={event} />
-            <SectionHeader title="Sub-rentals" action={{ label: 'Add sub-rental', onPress: addSubRental }} />
+            <SectionHeader
+              title="Sub-rentals"
+              action={{ label: 'Add sub-rental', onPress: addSubRental }}
+            />
             <SubRentalList eventId={event.id} />
             <SectionHeader title="On the day" />
             <ListCard>

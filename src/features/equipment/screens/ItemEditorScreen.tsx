@@ -12,7 +12,10 @@ import { QuantityField } from '../components/QuantityField';
 import { createItemFormInput, itemFormSchema, NEW_ITEM_VALUES } from '../utils/equipment-forms';
 
 export function ItemEditorScreen() {
-  const { itemId, refusedMutationId } = useLocalSearchParams<{ itemId?: string; refusedMutationId?: string }>();
+  const { itemId, refusedMutationId } = useLocalSearchParams<{
+    itemId?: string;
+    refusedMutationId?: string;
+  }>();
   const editor = useRecordEditor({
     entityType: 'equipmentItem',
     recordId: itemId,
@@ -37,7 +40,12 @@ export function ItemEditorScreen() {
         if (!editor.originalRecord) showToast('Added to your inventory');
       }}
     >
-      <TextField control={control} name="name" label="Name" placeholder="Speaker, mixer, uplight…" />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Speaker, mixer, uplight…"
+      />
       <CategoryField control={control} name="category" label="Category" />
       <QuantityField control={control} name="quantityOwned" label="Quantity owned" />
       <TextField

@@ -1,5 +1,5 @@
 import { Controller } from 'react-hook-form';
-import { TextField } from '@/components/form/TextField';
+import { LAST_FIELD_PROPS, TextField } from '@/components/form/TextField';
 import { FormLayout } from '@/layouts/FormLayout';
 import { MissingRecordLayout } from '@/layouts/MissingRecordLayout';
 import { PackContentsField } from '../components/PackContentsField';
@@ -10,20 +10,25 @@ export function PackEditorScreen() {
   if (editor.isMissing) return <MissingRecordLayout recordName="pack" />;
 
   return (
-    <FormLayout title={editor.originalRecord ? 'Edit pack' : 'New pack'} form={form} submitLabel="Save pack" onSubmit={savePack}>
+    <FormLayout
+      title={editor.originalRecord ? 'Edit pack' : 'New pack'}
+      form={form}
+      submitLabel="Save pack"
+      onSubmit={savePack}
+    >
       <TextField
         control={form.control}
         name="name"
         label="Name"
         placeholder="Wedding sound, club set…"
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-        onSubmitEditing={undefined}
+        {...LAST_FIELD_PROPS}
       />
       <Controller
         control={form.control}
         name="quantities"
-        render={({ field }) => <PackContentsField quantities={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <PackContentsField quantities={field.value} onChange={field.onChange} />
+        )}
       />
     </FormLayout>
   );

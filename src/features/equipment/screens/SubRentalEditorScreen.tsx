@@ -44,7 +44,12 @@ export function SubRentalEditorScreen() {
         navigateBack();
       }}
     >
-      <TextField control={control} name="description" label="Item" placeholder="Moving head, photo booth…" />
+      <TextField
+        control={control}
+        name="description"
+        label="Item"
+        placeholder="Moving head, photo booth…"
+      />
       <TextField control={control} name="supplier" label="Supplier" autoCapitalize="words" />
       <QuantityField control={control} name="quantity" label="Quantity" />
       <AmountField control={control} name="supplierCost" label="Supplier cost, per unit" />

@@ -26,11 +26,18 @@ export function countShortUnits(availability: Availability, item: EquipmentItemR
 /** The number of complete packs that the free units make up. */
 export function countFreePacks(availability: Availability, { contents }: PackSummary): number {
   if (contents.length === 0) return 0;
-  return Math.min(...contents.map(({ item, quantity }) => Math.floor(countFreeUnits(availability, item) / quantity)));
+  return Math.min(
+    ...contents.map(({ item, quantity }) =>
+      Math.floor(countFreeUnits(availability, item) / quantity),
+    ),
+  );
 }
 
 /** Names the pack's over-booked items, as in `Speaker: 1 short`. Empty if there are none. */
-export function describePackShortfall(availability: Availability, { contents }: PackSummary): string {
+export function describePackShortfall(
+  availability: Availability,
+  { contents }: PackSummary,
+): string {
   return contents
     .filter(({ item }) => countShortUnits(availability, item) > 0)
     .map(({ item }) => `${item.name}: ${countShortUnits(availability, item)} short`)

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { formatAmountInput } from '@/domain/amount-input';
 import { createAmountField, createTextField } from '@/domain/form-fields';
-import { zAssignmentRecord, zEquipmentItemRecord, zPackRecord, zSubRentalRecord } from '@/services/api/generated/zod.gen';
+import {
+  zAssignmentRecord,
+  zEquipmentItemRecord,
+  zPackRecord,
+  zSubRentalRecord,
+} from '@/services/api/generated/zod.gen';
 import type { ValuesOf } from '@/services/api/records';
 import type { Region } from '@/utils/formatter';
 
@@ -36,7 +41,9 @@ export const itemFormSchema = z.object({
   notes: createTextField(zEquipmentItemRecord.shape.notes),
 });
 
-export function createItemFormInput(item: ValuesOf<'equipmentItem'>): z.input<typeof itemFormSchema> {
+export function createItemFormInput(
+  item: ValuesOf<'equipmentItem'>,
+): z.input<typeof itemFormSchema> {
   const { name, category, quantityOwned, serial, notes } = item;
   return { name, category, quantityOwned: String(quantityOwned), serial: serial ?? '', notes };
 }
@@ -67,7 +74,10 @@ type SubRentalFormSchema = ReturnType<typeof createSubRentalFormSchema>;
 
 export type SubRentalFormInput = z.input<SubRentalFormSchema>;
 
-export function createSubRentalFormInput(subRental: ValuesOf<'subRental'>, region: Region): SubRentalFormInput {
+export function createSubRentalFormInput(
+  subRental: ValuesOf<'subRental'>,
+  region: Region,
+): SubRentalFormInput {
   return {
     description: subRental.description,
     supplier: subRental.supplier,

@@ -11,7 +11,11 @@ export interface EventUsage {
 }
 
 /** Finds the `events` to which the item or pack `targetId` is assigned, directly or in a pack. */
-export function findEventUsages(tables: EquipmentTables, events: EventRecord[], targetId: string): EventUsage[] {
+export function findEventUsages(
+  tables: EquipmentTables,
+  events: EventRecord[],
+  targetId: string,
+): EventUsage[] {
   const item = tables.itemsById.get(targetId);
   const countUnits = (assignedId: string) => {
     if (assignedId === targetId) return 1;
@@ -21,7 +25,8 @@ export function findEventUsages(tables: EquipmentTables, events: EventRecord[], 
     .map((event) => ({
       event,
       quantity: findEventChildren(tables.assignments, event.id).reduce(
-        (total, { itemId, packId, quantity }) => total + quantity * countUnits(itemId ?? packId ?? ''),
+        (total, { itemId, packId, quantity }) =>
+          total + quantity * countUnits(itemId ?? packId ?? ''),
         0,
       ),
     }))
@@ -40,5 +45,7 @@ export function describeRemovedLinks(packNames: string[], eventTitles: string[])
     packNames.length > 0 && describeNames(packNames, 'pack'),
     eventTitles.length > 0 && describeNames(eventTitles, 'event'),
   ].filter(Boolean);
-  return parts.length === 0 ? "It isn't used anywhere." : `It will be removed from ${parts.join(' and ')}.`;
+  return parts.length === 0
+    ? "It isn't used anywhere."
+    : `It will be removed from ${parts.join(' and ')}.`;
 }

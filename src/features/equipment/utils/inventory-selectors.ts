@@ -17,7 +17,7 @@ export interface PackSummary {
 
 export type InventoryRow =
   | { type: 'heading'; key: string; title: string; count: number }
-  | { type: 'item'; key: string; item: EquipmentItemRecord }
+  | { type: 'item'; key: string; item: EquipmentItemRecord; isFirst: boolean; isLast: boolean }
   | { type: 'pack'; key: string; summary: PackSummary };
 
 const getItemSearchText = memoiseByObject(({ name, category, serial }: EquipmentItemRecord) =>
@@ -56,13 +56,22 @@ export function findPacksContaining(summaries: PackSummary[], itemId: string): P
 }
 
 /** The items that match `query`, each category preceded by its heading. */
-export function createItemRows(groups: ReturnType<typeof selectItemGroups>, query: string): InventoryRow[] {
+export function createItemRows(
+  groups: ReturnType<typeof selectItemGroups>,
+  query: string,
+): InventoryRow[] {
   return groups.flatMap(({ category, entries }): InventoryRow[] => {
     const items = filterByQuery(entries, query, getItemSearchText);
     if (items.length === 0) return [];
     return [
       { type: 'heading', key: `category ${category}`, title: category, count: items.length },
-      ...items.map((item) => ({ type: 'item' as const, key: item.id, item })),
+      ...items.map((item, index) => ({
+        type: 'item' as const,
+        key: item.id,
+        item,
+        isFirst: index === 0,
+        isLast: index === items.length - 1,
+      })),
     ];
   });
 }

@@ -22,9 +22,14 @@ export function sumQuantities(links: QuantityLink[]): Quantities {
 }
 
 /** Returns the entries of `quantities` that differ from `initialQuantities`. */
-export function pickChangedQuantities(initialQuantities: Quantities, quantities: Quantities): Quantities {
+export function pickChangedQuantities(
+  initialQuantities: Quantities,
+  quantities: Quantities,
+): Quantities {
   return Object.fromEntries(
-    Object.entries(quantities).filter(([id, quantity]) => quantity !== (initialQuantities[id] ?? 0)),
+    Object.entries(quantities).filter(
+      ([id, quantity]) => quantity !== (initialQuantities[id] ?? 0),
+    ),
   );
 }
 
@@ -36,7 +41,12 @@ interface LinkChanges {
 }
 
 /** Leaves each changed target with one link, or none at quantity 0. Other links are untouched. */
-export function draftLinkChanges({ entityType, links, changedQuantities, draftLink }: LinkChanges): MutationDraft[] {
+export function draftLinkChanges({
+  entityType,
+  links,
+  changedQuantities,
+  draftLink,
+}: LinkChanges): MutationDraft[] {
   return Object.entries(changedQuantities).flatMap(([targetId, quantity]) => {
     const targetLinks = links.filter((link) => getTargetId(link) === targetId);
     const deletions = targetLinks.map((link) => draftDelete(entityType, link.id));

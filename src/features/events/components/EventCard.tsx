@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
 import { AssignedAvatars } from '@/components/records/AssignedAvatars';
+import { ClashBadge } from '@/components/records/ClashBadge';
 import { DateTile } from '@/components/records/DateTile';
 import { EventStatusBadge } from '@/components/records/EventStatusBadge';
 import { UnsyncedBadge } from '@/components/records/UnsyncedBadge';
@@ -38,6 +39,7 @@ export function EventCard({ event }: { event: EventRecord }) {
           </Text>
           <View className="mt-2 flex-row flex-wrap items-center gap-1.5">
             <EventStatusBadge status={event.status} />
+            <ClashBadge event={event} />
             {event.status === 'confirmed' && isDepositDue(event) && (
               <Badge label="Deposit due" tone="warning" />
             )}

@@ -21,6 +21,16 @@ export function EventMenu({ event, onClose }: EventMenuProps) {
       icon: 'copy-outline',
       onPress: () => router.push(`/events/${event.id}/duplicate`),
     },
+    {
+      label: 'Packing list',
+      icon: 'checkbox-outline',
+      onPress: () => router.push(`/events/${event.id}/packing`),
+    },
+    {
+      label: 'Event sheet',
+      icon: 'print-outline',
+      onPress: () => router.push(`/events/${event.id}/sheet`),
+    },
     event.status === 'cancelled'
       ? {
           label: 'Reopen event',

@@ -1,6 +1,8 @@
+import { useWatch } from 'react-hook-form';
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { TimeField } from '@/components/form/TimeField';
+import { ClashNotices } from '@/components/records/ClashNotices';
 import { Badge } from '@/components/ui/Badge';
 import { endsOnNextDay } from '@/domain/time-range';
 import type { EventForm } from '../hooks/useEventForm';
@@ -15,6 +17,7 @@ interface ScheduleFieldsProps {
 export function ScheduleFields({ form, eventId }: ScheduleFieldsProps) {
   const { control } = form;
   const schedule = useFormSchedule(form);
+  const status = useWatch({ control, name: 'status' });
 
   return (
     <>
@@ -31,6 +34,7 @@ export function ScheduleFields({ form, eventId }: ScheduleFieldsProps) {
         />
       </FieldRow>
       {schedule.date !== '' && <BookedDateNotice eventId={eventId} schedule={schedule} />}
+      {schedule.date !== '' && <ClashNotices event={{ ...schedule, id: eventId, status }} />}
     </>
   );
 }

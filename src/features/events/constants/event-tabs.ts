@@ -3,4 +3,5 @@ export const EVENT_TABS = [
   { segment: '', label: 'Overview' },
   { segment: 'running-order', label: 'Running order' },
   { segment: 'music', label: 'Music' },
+  { segment: 'equipment', label: 'Equipment' },
 ];

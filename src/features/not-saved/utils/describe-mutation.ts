@@ -23,8 +23,10 @@ const ENTITY_NAMES: Partial<Record<EntityType, string>> = {
 const EDITOR_PATHS: Partial<Record<EntityType, string>> = {
   appointment: '/appointments',
   client: '/clients',
+  equipmentItem: '/inventory/items',
   event: '/events',
   request: '/requests',
+  subRental: '/sub-rentals',
 };
 
 const OPERATION_WORDS = { create: 'New', update: 'Edit to', delete: 'Deleting' };

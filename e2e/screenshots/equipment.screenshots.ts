@@ -1,0 +1,97 @@
+import { answerDialog, fillField, getVisibleText, pressButton } from '../support/actions';
+import { createOwner, signInAsDemoOwner } from '../support/api-user';
+import { captureScreen } from '../support/capture';
+import { test } from '../support/fixtures';
+
+test('inventory', async ({ server, openDevice }) => {
+  const page = await openDevice({ user: await signInAsDemoOwner(server), path: '/inventory' });
+  await getVisibleText(page, 'Cable case').waitFor();
+  await captureScreen(page, 'inventory-items');
+
+  await page.getByRole('searchbox').fill('tuba');
+  await captureScreen(page, 'inventory-no-results');
+
+  await page.getByRole('searchbox').fill('subwoofer');
+  await pressButton(page, /subwoofer/);
+  await captureScreen(page, 'inventory-item');
+
+  await pressButton(page, 'Item actions');
+  await pressButton(page, 'Delete item');
+  await captureScreen(page, 'inventory-item-delete');
+
+  await answerDialog(page, 'Cancel');
+  await pressButton(page, 'Item actions');
+  await pressButton(page, 'Edit item');
+  await fillField(page, 'Quantity owned', '0');
+  await pressButton(page, 'Save item');
+  await captureScreen(page, 'inventory-item-editor');
+
+  await pressButton(page, /^Category: /);
+  await captureScreen(page, 'inventory-category-picker');
+});
+
+test('packs', async ({ server, openDevice }) => {
+  const page = await openDevice({ user: await signInAsDemoOwner(server), path: '/inventory' });
+  await page.getByRole('tab', { name: 'Packs' }).click();
+  await captureScreen(page, 'inventory-packs');
+
+  await pressButton(page, /Dance floor lights/);
+  await captureScreen(page, 'inventory-pack');
+
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'inventory-pack-editor');
+});
+
+test('equipment tab', async ({ server, openDevice }) => {
+  const owner = await signInAsDemoOwner(server);
+  const eventPath = `/events/${await owner.findEventId('Martin wedding')}`;
+  const page = await openDevice({ user: owner, path: `${eventPath}/equipment` });
+  await getVisibleText(page, 'Wedding sound pack').waitFor();
+  await captureScreen(page, 'equipment-tab');
+
+  await pressButton(page, /Wedding sound pack/);
+  await captureScreen(page, 'equipment-assignment');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Assign$/);
+  await pressButton(page, 'Add one Club set');
+  await captureScreen(page, 'equipment-picker');
+
+  await page.reload();
+  await pressButton(page, /^Sub-rent it/);
+  await fillField(page, 'Supplier cost, per unit', '60');
+  await captureScreen(page, 'equipment-sub-rental');
+
+  await page.goto(`${eventPath}/edit`);
+  await page.getByText(/1 short/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'equipment-editor-clash');
+
+  await page.goto(`${eventPath}/packing`);
+  await getVisibleText(page, /of \d+ loaded/).waitFor();
+  await captureScreen(page, 'equipment-packing');
+
+  await page.getByRole('tab', { name: 'Returning' }).click();
+  await captureScreen(page, 'equipment-packing-returning');
+});
+
+test('no equipment', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const eventPath = `/events/${await owner.createEvent()}`;
+  const page = await openDevice({ user: owner, path: '/inventory' });
+  await page.getByText('List your equipment').waitFor();
+  await captureScreen(page, 'inventory-empty');
+
+  await page.getByRole('tab', { name: 'Packs' }).click();
+  await captureScreen(page, 'inventory-packs-empty');
+
+  await page.goto(`${eventPath}/packing`);
+  await page.getByText('Nothing to pack').waitFor();
+  await captureScreen(page, 'equipment-packing-empty');
+
+  await page.goto(`${eventPath}/equipment`);
+  await page.getByText('No equipment yet').waitFor();
+  await captureScreen(page, 'equipment-empty');
+
+  await pressButton(page, 'Assign');
+  await captureScreen(page, 'equipment-picker-empty');
+});

@@ -1,0 +1,1 @@
+export { EventSheetScreen as default } from '@/features/event-sheet';

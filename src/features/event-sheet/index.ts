@@ -1,0 +1,1 @@
+export { EventSheetScreen } from './screens/EventSheetScreen';
