@@ -9,13 +9,14 @@ import {
 } from './support/test-organisation.js';
 import { useTestServer } from './support/test-server.js';
 
-/** Each writable field that holds a record's id, with the entity type that it refers to. */
+/** Each writable field that holds ids, with what it refers to. */
 const REFERENCE_FIELDS = [
   ['appointment', 'clientId', 'client'],
   ['assignment', 'eventId', 'event'],
   ['assignment', 'itemId', 'equipmentItem'],
   ['assignment', 'packId', 'pack'],
   ['attachment', 'eventId', 'event'],
+  ['event', 'assignedUserIds', 'user'],
   ['event', 'clientId', 'client'],
   ['event', 'requestId', 'request'],
   ['musicEntry', 'eventId', 'event'],
@@ -42,6 +43,10 @@ beforeAll(async () => {
   otherState = await readOrganisationState(other);
   entities = server.application.get(EntityRegistry).writableEntities;
 });
+
+function getOtherReference(referencedType) {
+  return referencedType === 'user' ? [other.member.id] : other.ids[referencedType];
+}
 
 describe('coverage', () => {
   it('has a record of every entity type', () => {
@@ -106,7 +111,10 @@ describe("another organisation's records", () => {
   it.each(REFERENCE_FIELDS.filter(([entityType]) => entityType in CREATE_VALUES))(
     'cannot be referred to by creating %s.%s',
     async (entityType, field, referencedType) => {
-      const values = { ...CREATE_VALUES[entityType](own.ids), [field]: other.ids[referencedType] };
+      const values = {
+        ...CREATE_VALUES[entityType](own.ids),
+        [field]: getOtherReference(referencedType),
+      };
 
       const result = await own.owner.pushMutation({ entityType, operation: 'create', values });
 
@@ -117,7 +125,7 @@ describe("another organisation's records", () => {
   it.each(REFERENCE_FIELDS)(
     'cannot be referred to by updating %s.%s',
     async (entityType, field, referencedType) => {
-      const values = { [field]: other.ids[referencedType] };
+      const values = { [field]: getOtherReference(referencedType) };
 
       const result = await own.owner.updateRecord(entityType, own.ids[entityType], values);
 

@@ -1,10 +1,9 @@
 import { FakePhoneContacts } from '@dev/services/fake-phone-contacts';
 import { createTestClient, TEST_ORG_ID } from '@test/factories';
-import { useSyncedDevice } from '@test/sync-fixture';
+import { createSyncedDevice } from '@test/sync-fixture';
 import { ContactsSync } from './contacts-sync';
 import { draftUpdate } from './mutation-drafts';
 
-const createSyncedDevice = useSyncedDevice();
 const client = createTestClient({ name: 'Léa Martin', phone: '06 39 98 12 34', notes: 'Private' });
 
 async function enableContactsSync(clients, contacts = new FakePhoneContacts()) {
