@@ -58,7 +58,7 @@ describe('coverage', () => {
       .filter((entity) => entity.operations?.length !== 0)
       .flatMap(({ entityType, table, valuesSchema }) =>
         Object.keys(valuesSchema.shape)
-          .filter((field) => getTableColumns(table)[field].getSQLType() === 'uuid')
+          .filter((field) => getTableColumns(table)[field].getSQLType().startsWith('uuid'))
           .map((field) => `${entityType}.${field}`),
       );
 
