@@ -2,19 +2,36 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { EventRecord } from '@/services/api/generated';
 import { selectRecords } from '@/store/record-selectors';
 import type { RootState } from '@/store/store';
-import { groupByKey, sortByKey } from '@/utils/collections';
+import { compareStrings, concatenateLists, groupByKey } from '@/utils/collections';
 import { addDays, getLocalDate } from '@/utils/dates';
 import { hasEventEnded } from './event-status';
 import { doRangesOverlap, getEventTimeRange, type EventSchedule } from './time-range';
 
-export const selectEventsInDateOrder = createSelector(
+function compareStartTimes(first: EventRecord, second: EventRecord): number {
+  return (
+    compareStrings(first.startTime ?? '', second.startTime ?? '') ||
+    compareStrings(first.id, second.id)
+  );
+}
+
+/**
+ * Events by start date: the dates in order, and each list in time order. Grouping before sorting
+ * needs far fewer comparator calls, which dominate the cost without a JIT compiler.
+ */
+export const selectEventsByDate = createSelector(
   [(state: RootState) => selectRecords(state, 'event')],
-  (events) => sortByKey(events, (event) => `${event.date} ${event.startTime ?? ''} ${event.id}`),
+  (events) => {
+    const groups = groupByKey(events, (event) => event.date);
+    const eventsByDate = new Map<string, EventRecord[]>();
+    for (const date of [...groups.keys()].sort()) {
+      eventsByDate.set(date, groups.get(date)?.sort(compareStartTimes) ?? []);
+    }
+    return eventsByDate;
+  },
 );
 
-/** Events by start date, each list in time order. */
-export const selectEventsByDate = createSelector([selectEventsInDateOrder], (events) =>
-  groupByKey(events, (event) => event.date),
+export const selectEventsInDateOrder = createSelector([selectEventsByDate], (eventsByDate) =>
+  concatenateLists([...eventsByDate.values()]),
 );
 
 export const selectEventsByClientId = createSelector([selectEventsInDateOrder], (events) =>

@@ -2,7 +2,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { Mutation } from '@/services/api/generated';
 import type { EntityType, RecordOf } from '@/services/api/records';
-import { groupByKey, memoiseByObject } from '@/utils/collections';
+import { concatenateLists, groupByKey, memoiseByObject } from '@/utils/collections';
 import type { OutboxEntry } from './outbox-slice';
 import {
   EMPTY_TABLE,
@@ -82,8 +82,10 @@ export function selectRecord<Type extends EntityType>(
   return id ? findRecord(entityType, selectTable(state, entityType), id) : undefined;
 }
 
+const listShardRecords = memoiseByObject((shard: Shard) => Object.values(shard));
+
 const listRecords = memoiseByObject((table: RecordTable): StoredRecord[] =>
-  Object.values(table).flatMap((shard) => Object.values(shard)),
+  concatenateLists(Object.values(table).map(listShardRecords)),
 );
 
 /** All records of a type, in no particular order. */

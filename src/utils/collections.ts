@@ -11,6 +11,11 @@ export function sortByKey<Item>(items: readonly Item[], getKey: (item: Item) => 
     .map(({ item }) => item);
 }
 
+/** Several times faster than `flat` without a JIT compiler. For up to some 10,000 lists. */
+export function concatenateLists<Item>(lists: Item[][]): Item[] {
+  return ([] as Item[]).concat(...lists);
+}
+
 /** Groups in order of first appearance. Hermes has no `Map.groupBy`. */
 export function groupByKey<Item, Key>(
   items: readonly Item[],
