@@ -3,9 +3,9 @@ import type { EventRecord, SubRentalRecord } from '@/services/api/generated';
 import { findEventChildren } from '@/store/record-selectors';
 import type { RecordTable } from '@/store/record-tables';
 import type { RootState } from '@/store/store';
-import { groupByKey } from '@/utils/collections';
+import { memoiseByObject } from '@/utils/collections';
 import { getMonth } from '@/utils/dates';
-import { selectEventsInDateOrder } from './event-selectors';
+import { selectEventsByDate } from './event-selectors';
 import { convertToCents } from './money';
 import { calculateTotalMarginCents } from './sub-rental-margin';
 
@@ -19,15 +19,21 @@ export interface FeeTotal {
 export interface EventMargin {
   event: EventRecord;
   marginCents: number;
-  subRentalCount: number;
 }
 
 const NO_EVENTS: EventRecord[] = [];
 
 /** Months and their events, both in date order. */
-export const selectEventsByMonth = createSelector([selectEventsInDateOrder], (events) =>
-  groupByKey(events, (event) => getMonth(event.date)),
-);
+export const selectEventsByMonth = createSelector([selectEventsByDate], (eventsByDate) => {
+  const eventsByMonth = new Map<string, EventRecord[]>();
+  eventsByDate.forEach((events, date) => {
+    const month = getMonth(date);
+    const monthEvents = eventsByMonth.get(month);
+    if (monthEvents) monthEvents.push(...events);
+    else eventsByMonth.set(month, [...events]);
+  });
+  return eventsByMonth;
+});
 
 export function selectMonthEvents(state: RootState, month: string): EventRecord[] {
   return selectEventsByMonth(state).get(month) ?? NO_EVENTS;
@@ -63,6 +69,8 @@ export function calculateChangePercent(cents: number, previousCents: number): nu
   return previousCents === 0 ? null : Math.round(((cents - previousCents) / previousCents) * 100);
 }
 
+const getTotalMarginCents = memoiseByObject(calculateTotalMarginCents);
+
 /** Returns the margin of each event that has sub-rentals and is not cancelled. */
 export function listEventMargins(
   events: EventRecord[],
@@ -73,8 +81,7 @@ export function listEventMargins(
     if (event.status === 'cancelled') continue;
     const subRentals = findEventChildren(subRentalTable, event.id);
     if (subRentals.length === 0) continue;
-    const marginCents = calculateTotalMarginCents(subRentals);
-    margins.push({ event, marginCents, subRentalCount: subRentals.length });
+    margins.push({ event, marginCents: getTotalMarginCents(subRentals) });
   }
   return margins;
 }

@@ -80,7 +80,9 @@ export function ConflictSheet({ entry, onClose }: ConflictSheetProps) {
       ) : (
         <Button label="Restore my version" onPress={() => void restoreValues(restoration)} />
       )}
-      {href ? <Button label="Open" variant="plain" onPress={() => openRecord(href)} /> : null}
+      {href ? (
+        <Button label="See details" variant="plain" onPress={() => openRecord(href)} />
+      ) : null}
     </Sheet>
   );
 }

@@ -4,13 +4,18 @@ import { Text } from './Text';
 /** Keeps a bar of zero visible, so that its column does not look missing. */
 const MIN_BAR_HEIGHT = 3;
 
+interface Bar {
+  value: number;
+  isMuted: boolean;
+}
+
 export interface ChartColumn {
   key: string;
   label: string;
   /** States the column's values for screen readers. */
   accessibilityLabel: string;
   /** Drawn side by side, from the left. */
-  bars: { value: number; isMuted: boolean }[];
+  bars: Bar[];
   onPress?: () => void;
 }
 
@@ -19,6 +24,11 @@ interface BarChartProps {
   height: number;
   /** The value at full height. Defaults to the largest one. */
   maxValue?: number;
+}
+
+function getFillClass({ value, isMuted }: Bar): string {
+  if (value === 0) return 'bg-border';
+  return isMuted ? 'bg-chart-muted' : 'bg-chart';
 }
 
 export function findLargestValue(columns: ChartColumn[]): number {
@@ -39,11 +49,11 @@ export function BarChart({ columns, height, maxValue = findLargestValue(columns)
           className="flex-1 gap-1 px-[3px] active:opacity-60"
         >
           <View className="flex-row items-end gap-px" style={{ height }}>
-            {bars.map(({ value, isMuted }, index) => (
+            {bars.map((bar, index) => (
               <View
                 key={index}
-                className={`flex-1 rounded ${isMuted ? 'bg-chart-muted' : 'bg-chart'}`}
-                style={{ height: Math.max(MIN_BAR_HEIGHT, value * scale) }}
+                className={`flex-1 rounded ${getFillClass(bar)}`}
+                style={{ height: Math.max(MIN_BAR_HEIGHT, bar.value * scale) }}
               />
             ))}
           </View>

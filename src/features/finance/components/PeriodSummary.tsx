@@ -1,21 +1,25 @@
+import dayjs from 'dayjs';
 import { View } from 'react-native';
 import { AmountText } from '@/components/records/AmountText';
 import { RevenueChangeBadge } from '@/components/records/RevenueChangeBadge';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useNow';
+import { getMonth } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
-import type { FinancePeriod } from '../utils/period-selectors';
+import { compareWithPreviousYear, type FinancePeriod } from '../utils/period-selectors';
 
 interface PeriodSummaryProps {
   period: FinancePeriod;
-  /** Names the same period of the year before. */
-  previousLabel: string;
+  year: number;
 }
 
 /** Booked revenue, against the year before and against the open quotes. */
-export function PeriodSummary({ period, previousLabel }: PeriodSummaryProps) {
-  const { revenue, previousRevenueCents, openQuotes } = period;
+export function PeriodSummary({ period, year }: PeriodSummaryProps) {
+  const { months, revenue, openQuotes } = period;
+  const { lastMonth, ...comparison } = compareWithPreviousYear(months, getMonth(useToday()));
+  const cutOffLabel = lastMonth ? ` to end ${dayjs(lastMonth).format('MMM')}` : '';
   const { formatShortAmount } = useFormatter();
   const possibleCents = revenue.cents + openQuotes.cents;
   return (
@@ -26,11 +30,7 @@ export function PeriodSummary({ period, previousLabel }: PeriodSummaryProps) {
         </Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <AmountText cents={revenue.cents} variant="display" color="on-primary" />
-          <RevenueChangeBadge
-            cents={revenue.cents}
-            previousCents={previousRevenueCents}
-            previousLabel={previousLabel}
-          />
+          <RevenueChangeBadge {...comparison} previousLabel={`${year - 1}${cutOffLabel}`} />
         </View>
       </View>
       <ProgressBar
@@ -43,8 +43,9 @@ export function PeriodSummary({ period, previousLabel }: PeriodSummaryProps) {
           {formatCount(revenue.eventCount, 'event')} booked
         </Text>
         <Text variant="caption" color="on-primary">
-          {formatShortAmount(openQuotes.cents)} in{' '}
-          {formatCount(openQuotes.eventCount, 'open quote')}
+          {openQuotes.eventCount === 0
+            ? 'No open quotes'
+            : `${formatShortAmount(openQuotes.cents)} in ${formatCount(openQuotes.eventCount, 'open quote')}`}
         </Text>
       </View>
     </View>

@@ -73,7 +73,7 @@ export function RevenueTab() {
         </Text>
         <IconButton icon="chevron-forward" label="Next year" onPress={() => setYear(year + 1)} />
       </View>
-      <PeriodSummary period={period} previousLabel={`${year - 1}`} />
+      <PeriodSummary period={period} year={year} />
       <RevenueChart year={year} months={period.months} />
       <PeriodTiles period={period} />
       <SectionHeader title="Months" />

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { useLocalSearchParams } from 'expo-router';
 import { AmountText } from '@/components/records/AmountText';
 import { EventRow } from '@/components/records/EventRow';
@@ -45,7 +46,7 @@ function MonthDetails({ month }: { month: string }) {
   return (
     <DetailLayout title={formatMonth(month)}>
       <ScrollContent>
-        <PeriodSummary period={period} previousLabel={`${Number(month.slice(0, 4)) - 1}`} />
+        <PeriodSummary period={period} year={dayjs(month).year()} />
         <SectionHeader title="Booked" />
         <ListCard>
           {bookedEvents.map((event) => (

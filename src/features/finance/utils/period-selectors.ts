@@ -29,8 +29,6 @@ export interface FinancePeriod {
   events: EventRecord[];
   months: MonthComparison[];
   revenue: FeeTotal;
-  /** The revenue of the same period in the year before. */
-  previousRevenueCents: number;
   openQuotes: FeeTotal;
   receivedCents: number;
   owedCents: number;
@@ -67,7 +65,6 @@ export const selectFinancePeriod = createSelector(
       events,
       months,
       revenue,
-      previousRevenueCents: sumCents(months, (month) => month.previousRevenue.cents),
       openQuotes: calculateOpenQuotes(events),
       receivedCents: revenue.cents - sumCents(remainders, (cents) => cents),
       // One client's overpayment does not reduce what the others owe.
@@ -77,3 +74,18 @@ export const selectFinancePeriod = createSelector(
     };
   },
 );
+
+/**
+ * Sums a period's revenue and that of the year before. A year in progress is compared up to
+ * `currentMonth` only, which `lastMonth` then names, since its later months are still filling.
+ */
+export function compareWithPreviousYear(months: MonthComparison[], currentMonth: string) {
+  const startedMonths = months.filter(({ month }) => month <= currentMonth);
+  const isInProgress = startedMonths.length > 0 && startedMonths.length < months.length;
+  const comparedMonths = isInProgress ? startedMonths : months;
+  return {
+    cents: sumCents(comparedMonths, (month) => month.revenue.cents),
+    previousCents: sumCents(comparedMonths, (month) => month.previousRevenue.cents),
+    lastMonth: isInProgress ? currentMonth : undefined,
+  };
+}
