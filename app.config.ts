@@ -28,7 +28,17 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    'expo-background-task',
     'expo-font',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Cuebook uses the camera to add a photo of a document to an event.',
+        microphonePermission: false,
+        photosPermission: 'Cuebook uses the photo that you choose as a file of an event.',
+      },
+    ],
+    ['expo-notifications', { color: palettes.light.primary }],
     'expo-localization',
     'expo-secure-store',
     '@react-native-community/datetimepicker',

@@ -1,8 +1,10 @@
 import type { AppServices } from '@/services/app-services';
 import { nativeAppLifecycle } from '@/services/device/native/app-lifecycle';
 import { nativeLinks } from '@/services/device/native/links';
+import { nativeLiveSocket } from '@/services/device/native/live-socket';
 import { createFakeServices } from './fake-services';
 import { browserFileServices } from './services/browser-file-services';
+import { BrowserNotifications } from './services/browser-notifications';
 import {
   browserKeyValueStore,
   browserNetwork,
@@ -19,8 +21,10 @@ export const previewServices = {
   appLifecycle: nativeAppLifecycle,
   keyValueStore: browserKeyValueStore,
   links: nativeLinks,
+  liveSocket: nativeLiveSocket,
   network: browserNetwork,
   pdfExporter: browserPdfExporter,
+  notifications: new BrowserNotifications(),
   secureStore: browserSecureStore,
 } satisfies AppServices;
 

@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { FakeAppLifecycle, FakeNetwork } from '@dev/services/fake-device-state';
+import { createFakeWorkspaceServices } from '@dev/services/fake-workspace-services';
 import { MemoryKeyValueStore, MemorySecureStore } from '@dev/services/memory-stores';
 import { selectRecord, selectRecords } from '@/store/record-selectors';
 import { SessionManager } from '@/sync/session-manager';
@@ -39,11 +38,9 @@ export class TestDevice {
 
   constructor(api) {
     this.services = {
+      ...createFakeWorkspaceServices(api.adapter),
       api,
-      appLifecycle: new FakeAppLifecycle(),
-      generateId: randomUUID,
       keyValueStore: this.storage,
-      network: new FakeNetwork(),
       secureStore: new MemorySecureStore(),
     };
     this.sessionManager = new SessionManager(this.services);

@@ -5,6 +5,8 @@ import { placeRoutes } from './place-routes';
 import { requestFormRoutes } from './request-form-routes';
 import { importExportRoutes } from './import-export-routes';
 import { organisationRoutes } from './organisation-routes';
+import { fileRoutes } from './file-routes';
+import { notificationRoutes } from './notification-routes';
 import type { Routes } from './route';
 import { syncRoutes } from './sync-routes';
 
@@ -16,5 +18,7 @@ export const ROUTES: Routes = {
   ...importExportRoutes,
   ...organisationRoutes,
   ...placeRoutes,
+  ...fileRoutes,
+  ...notificationRoutes,
   ...syncRoutes,
 };

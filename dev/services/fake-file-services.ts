@@ -29,10 +29,13 @@ export class FakeFilePicker implements FilePicker {
     return this.stagedFiles.splice(0);
   }
 
-  async takePhoto(): ReturnType<FilePicker['takePhoto']> {
-    if (this.isCameraDenied) return 'denied';
+  async pickPhoto(): ReturnType<FilePicker['pickPhoto']> {
     const [photo] = await this.pickDocuments();
     return photo ?? 'cancelled';
+  }
+
+  async takePhoto(): ReturnType<FilePicker['takePhoto']> {
+    return this.isCameraDenied ? 'denied' : this.pickPhoto();
   }
 }
 

@@ -1,3 +1,4 @@
+import { selectUploads } from '@/store/files-slice';
 import { selectPendingEntries, selectRefusedEntries } from '@/store/sync-selectors';
 import { showErrorToast } from '@/components/ui/error-toast';
 import { formatCount } from '@/utils/text';
@@ -30,7 +31,10 @@ export function useSignOut(): () => void {
 
   async function signOut() {
     const state = store.getState();
-    const unsentCount = selectPendingEntries(state).length + selectRefusedEntries(state).length;
+    const unsentCount =
+      selectPendingEntries(state).length +
+      selectRefusedEntries(state).length +
+      selectUploads(state).length;
     if (await confirmAction(createConfirmation(unsentCount))) await sessionManager.signOut();
   }
 

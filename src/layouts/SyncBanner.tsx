@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector, useWorkspace } from '@/hooks/useWorkspace';
-import { selectIsOffline, selectRefusedEntries } from '@/store/sync-selectors';
+import { selectIsOffline, selectNotSavedCount } from '@/store/sync-selectors';
 import { TONE_FILL_CLASSES, type Tone } from '@/theme/colors';
 import { formatCount } from '@/utils/text';
 
@@ -39,7 +39,7 @@ export function SyncBanner() {
   const workspace = useWorkspace();
   const isOffline = useAppSelector(selectIsOffline);
   const failure = useAppSelector((state) => state.syncStatus.failure);
-  const refusedCount = useAppSelector((state) => selectRefusedEntries(state).length);
+  const refusedCount = useAppSelector(selectNotSavedCount);
   const isOnNotSavedScreen = usePathname() === '/not-saved';
 
   return (

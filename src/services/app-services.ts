@@ -20,6 +20,8 @@ import type { Network } from './device/network';
 import type { PdfExporter } from './device/pdf-exporter';
 import type { PhoneContacts } from './device/phone-contacts';
 import type { PinMapProps } from './device/pin-map';
+import type { LiveSocket } from './device/live-socket';
+import type { Notifications } from './device/notifications';
 import type { ScreenWakeLock } from './device/screen-wake-lock';
 import type { SecureStore } from './device/secure-store';
 import type { ShareSheet } from './device/share-sheet';
@@ -49,6 +51,8 @@ export interface AppServices {
   phoneContacts: PhoneContacts | undefined;
   /** Undefined in a build without a map. */
   PinMap: ComponentType<PinMapProps> | undefined;
+  liveSocket: LiveSocket;
+  notifications: Notifications;
   screenWakeLock: ScreenWakeLock;
   secureStore: SecureStore;
   shareSheet: ShareSheet;

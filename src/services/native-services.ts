@@ -19,6 +19,8 @@ import { createNativeNetwork } from './device/native/network';
 import { nativePdfExporter } from './device/native/pdf-exporter';
 import { createNativePhoneContacts } from './device/native/phone-contacts';
 import { NativePinMap } from './device/native/PinMap';
+import { nativeLiveSocket } from './device/native/live-socket';
+import { createNativeNotifications } from './device/native/notifications';
 import { getNativeRegion } from './device/native/region';
 import { nativeScreenWakeLock } from './device/native/screen-wake-lock';
 import { nativeSecureStore } from './device/native/secure-store';
@@ -49,6 +51,8 @@ export const nativeServices: AppServices = {
   pdfExporter: nativePdfExporter,
   phoneContacts: createNativePhoneContacts(),
   PinMap: NativePinMap,
+  liveSocket: nativeLiveSocket,
+  notifications: createNativeNotifications(),
   screenWakeLock: nativeScreenWakeLock,
   secureStore: nativeSecureStore,
   shareSheet: nativeShareSheet,

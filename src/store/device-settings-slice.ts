@@ -8,6 +8,7 @@ export const deviceSettingsSchema = z.object({
   /** The offer to turn on contacts sync waits for the first saved client. */
   contactsOffer: z.enum(['waiting', 'shown', 'answered']).default('waiting'),
   contactsSyncEnabled: z.boolean().default(false),
+  hasAskedForNotifications: z.boolean().default(false),
 });
 
 export type DeviceSettings = z.output<typeof deviceSettingsSchema>;

@@ -84,6 +84,18 @@ export function selectRecord<Type extends EntityType>(
 
 const listShardRecords = memoiseByObject((shard: Shard) => Object.values(shard));
 
+/** The server's version of a record, without the outbox. */
+export function selectCachedRecord(
+  state: RootState,
+  entityType: EntityType,
+  id: string,
+): StoredRecord | undefined {
+  const table = (state.cache.tables[entityType] ?? EMPTY_TABLE) as RecordTable<
+    RecordOf<EntityType>
+  >;
+  return findRecord(entityType, table, id);
+}
+
 const listRecords = memoiseByObject((table: RecordTable): StoredRecord[] =>
   concatenateLists(Object.values(table).map(listShardRecords)),
 );

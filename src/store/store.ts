@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { activityFeedSlice } from './activity-feed-slice';
 import { reduceCache } from './cache-slice';
 import { deviceSettingsSlice } from './device-settings-slice';
+import { filesSlice } from './files-slice';
 import { reduceOutbox } from './outbox-slice';
 import { syncStatusSlice } from './sync-status-slice';
 
@@ -16,6 +17,7 @@ export function createStore(identity: Identity) {
       activityFeed: activityFeedSlice.reducer,
       cache: reduceCache,
       deviceSettings: deviceSettingsSlice.reducer,
+      files: filesSlice.reducer,
       identity: () => identity,
       outbox: reduceOutbox,
       syncStatus: syncStatusSlice.reducer,

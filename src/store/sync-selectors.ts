@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { selectActiveUploads, selectFailedUploads } from './files-slice';
 import type { RootState } from './store';
 
 const selectOutbox = (state: RootState) => state.outbox;
@@ -10,6 +11,16 @@ export const selectRefusedEntries = createSelector([selectOutbox], (outbox) =>
 export const selectPendingEntries = createSelector([selectOutbox], (outbox) =>
   outbox.filter((entry) => entry.status === 'pending'),
 );
+
+/** Counts the edits and files that are sent as soon as there is signal. */
+export function selectWaitingCount(state: RootState): number {
+  return selectPendingEntries(state).length + selectActiveUploads(state).length;
+}
+
+/** Counts the edits and files under "Not saved". */
+export function selectNotSavedCount(state: RootState): number {
+  return selectRefusedEntries(state).length + selectFailedUploads(state).length;
+}
 
 const selectUnsyncedRecordIds = createSelector(
   [selectPendingEntries],

@@ -10,9 +10,7 @@ export class RetryingTask {
   constructor(
     private readonly task: () => Promise<void>,
     private readonly signal: AbortSignal,
-  ) {
-    signal.addEventListener('abort', () => clearTimeout(this.retryTimer));
-  }
+  ) {}
 
   /** A request during a run causes one more. Resolves when they have ended, and never rejects. */
   requestRun(): Promise<void> {
@@ -21,8 +19,13 @@ export class RetryingTask {
     return this.activeRun;
   }
 
-  private async runWhileRequested(): Promise<void> {
+  private readonly cancelRetry = (): void => {
     clearTimeout(this.retryTimer);
+    this.signal.removeEventListener('abort', this.cancelRetry);
+  };
+
+  private async runWhileRequested(): Promise<void> {
+    this.cancelRetry();
     while (this.isRunRequested && !this.signal.aborted) {
       this.isRunRequested = false;
       this.failureCount = await this.task().then(
@@ -32,6 +35,7 @@ export class RetryingTask {
     }
     this.activeRun = undefined;
     if (this.failureCount > 0 && !this.signal.aborted) {
+      this.signal.addEventListener('abort', this.cancelRetry);
       this.retryTimer = setTimeout(
         () => void this.requestRun(),
         calculateRetryDelayMs(this.failureCount),

@@ -4,7 +4,7 @@ import type { SecureStore } from '@/services/device/secure-store';
 import { ObservableValue } from '@/utils/observable-value';
 import { ScopedStorage } from './scoped-storage';
 import { readStoredSession, removeStoredSession, writeStoredSession } from './stored-session';
-import { createWorkspaceStorage, Workspace, type WorkspaceServices } from './workspace';
+import { clearWorkspaceData, Workspace, type WorkspaceServices } from './workspace';
 
 export interface SessionServices extends WorkspaceServices {
   api: ApiConnection;
@@ -121,8 +121,7 @@ export class SessionManager {
   ): Promise<void> {
     this.stop();
     try {
-      if (orgId)
-        await createWorkspaceStorage(this.services.keyValueStore, { userId, orgId }).clear();
+      if (orgId) await clearWorkspaceData(this.services, { userId, orgId });
     } finally {
       await this.endSession(notice);
     }
@@ -132,6 +131,9 @@ export class SessionManager {
   private async removeFormerOrganisationData({ id: userId, orgId }: User): Promise<void> {
     const storage = new ScopedStorage(this.services.keyValueStore, `${userId}/`);
     const keys = await storage.listKeys();
-    await storage.remove(keys.filter((key) => !key.startsWith(`${orgId}/`)));
+    for (const storedOrgId of new Set(keys.map((key) => key.slice(0, key.indexOf('/'))))) {
+      if (storedOrgId === orgId) continue;
+      await clearWorkspaceData(this.services, { userId, orgId: storedOrgId });
+    }
   }
 }

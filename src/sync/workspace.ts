@@ -2,6 +2,7 @@ import type { ApiClient } from '@/services/api/api-client';
 import { isConnectionError } from '@/services/api/api-errors';
 import type { AppLifecycle } from '@/services/device/app-lifecycle';
 import type { KeyValueStore } from '@/services/device/key-value-store';
+import type { LiveSocket } from '@/services/device/live-socket';
 import type { Network } from '@/services/device/network';
 import { getErrorMessage } from '@/services/error-message';
 import { cacheLoaded } from '@/store/cache-slice';
@@ -14,6 +15,11 @@ import { createStore, type AppStore, type Identity } from '@/store/store';
 import { networkChanged, syncCycleEnded } from '@/store/sync-status-slice';
 import { ActivityFeed } from './activity-feed';
 import { readCache } from './cache-storage';
+import { AttachmentCache } from './files/attachment-cache';
+import { getWorkspaceDirectory, type FileServices } from './files/file-dependencies';
+import { UploadQueue } from './files/upload-queue';
+import { LiveConnection } from './live/live-connection';
+import { Notifier, type NotifierServices } from './live/notifier';
 import { Outbox } from './outbox';
 import { Puller } from './pull';
 import { pushPendingMutations } from './push';
@@ -23,12 +29,14 @@ import { ScopedStorage } from './scoped-storage';
 // The format versions are part of the keys. A new version needs a migration from the old keys.
 export const CACHE_SCOPE = 'cache-v1';
 const OUTBOX_SCOPE = 'outbox-v1';
+const UPLOADS_SCOPE = 'uploads-v1';
 const DEVICE_SETTINGS_KEY = 'device-settings-v1';
 
-export interface WorkspaceServices {
+export interface WorkspaceServices extends FileServices, NotifierServices {
   appLifecycle: AppLifecycle;
   generateId: () => string;
   keyValueStore: KeyValueStore;
+  liveSocket: LiveSocket;
   network: Network;
 }
 
@@ -41,12 +49,29 @@ export function createWorkspaceStorage(
   return new ScopedStorage(keyValueStore, `${userId}/${orgId}/`, signal);
 }
 
+/** Removes a user's records, files and notifications from this phone. */
+export async function clearWorkspaceData(
+  { fileStore, keyValueStore, notifications }: WorkspaceServices,
+  identity: Identity,
+): Promise<void> {
+  await Promise.all([
+    createWorkspaceStorage(keyValueStore, identity).clear(),
+    fileStore.removeDirectory(getWorkspaceDirectory(identity)),
+    fileStore.clearTemporaryFiles(),
+    notifications.dismissAll(),
+  ]);
+}
+
 /** A signed-in member's records and their sync. It stops when `signal` is aborted. */
 export class Workspace {
   readonly store: AppStore;
   readonly storage: ScopedStorage;
   readonly outbox: Outbox;
   readonly activityFeed: ActivityFeed;
+  readonly attachmentCache: AttachmentCache;
+  readonly uploadQueue: UploadQueue;
+  readonly notifier: Notifier;
+  private readonly liveConnection: LiveConnection;
   private readonly puller: Puller;
   private readonly syncTask: RetryingTask;
 
@@ -74,6 +99,26 @@ export class Workspace {
       requestSync,
     });
     this.activityFeed = new ActivityFeed({ client, store, storage: this.storage, signal });
+    this.attachmentCache = new AttachmentCache({ services, client, store, signal });
+    this.uploadQueue = new UploadQueue({
+      services,
+      client,
+      store,
+      signal,
+      storage: this.storage.createScope(UPLOADS_SCOPE),
+      attachmentCache: this.attachmentCache,
+      sync: () => this.sync(),
+    });
+    this.notifier = new Notifier({ services, client, storage: this.storage, signal });
+    this.liveConnection = new LiveConnection({
+      liveSocket: services.liveSocket,
+      client,
+      signal,
+      requestSync,
+      // The feed holds the same entry, so a notification that cannot be shown loses nothing.
+      onNotification: (payload) =>
+        void this.notifier.showNotification(payload).catch(() => undefined),
+    });
     this.syncTask = new RetryingTask(() => this.runSyncCycle(), signal);
   }
 
@@ -85,6 +130,7 @@ export class Workspace {
       this.storage.readValue(DEVICE_SETTINGS_KEY),
       this.outbox.load(),
       this.activityFeed.load(),
+      this.uploadQueue.load(),
     ]);
     if (this.signal.aborted) return;
     this.store.dispatch(cacheLoaded(cache));
@@ -92,7 +138,9 @@ export class Workspace {
       deviceSettingsChanged(deviceSettingsSchema.parse(JSON.parse(deviceSettings))),
     );
     this.subscribeToSyncTriggers();
-    void this.sync();
+    this.connect();
+    this.attachmentCache.start();
+    this.uploadQueue.start();
   }
 
   /** Runs a sync cycle. Never rejects: a failure shows in `syncStatus` and is retried. */
@@ -106,14 +154,20 @@ export class Workspace {
     this.store.dispatch(deviceSettingsChanged(changes));
   }
 
+  private connect(): void {
+    void this.sync();
+    void this.notifier.registerDevice();
+    this.liveConnection.connect();
+  }
+
   private subscribeToSyncTriggers(): void {
     const unsubscribeFromNetwork = this.services.network.subscribe((isOnline) => {
       const hasReconnected = isOnline && !this.store.getState().syncStatus.isOnline;
       this.store.dispatch(networkChanged(isOnline));
-      if (hasReconnected) void this.sync();
+      if (hasReconnected) this.connect();
     });
     const unsubscribeFromLifecycle = this.services.appLifecycle.subscribe((isInForeground) => {
-      if (isInForeground) void this.sync();
+      if (isInForeground) this.connect();
     });
     this.signal.addEventListener('abort', unsubscribeFromNetwork);
     this.signal.addEventListener('abort', unsubscribeFromLifecycle);

@@ -1,6 +1,7 @@
 import { ContactsSyncProvider } from '@/components/providers/ContactsSyncProvider';
 import { WorkspaceProvider } from '@/components/providers/WorkspaceProvider';
 import { AppLock } from '@/features/app-lock';
+import { PushNotificationHandler } from '@/features/push';
 import { AppStack } from '@/layouts/AppStack';
 
 /** Puts the tabs beneath a screen that a link opens. */
@@ -14,6 +15,7 @@ export default function WorkspaceLayout() {
           <AppStack />
         </AppLock>
       </ContactsSyncProvider>
+      <PushNotificationHandler />
     </WorkspaceProvider>
   );
 }

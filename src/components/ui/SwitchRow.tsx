@@ -5,6 +5,8 @@ import { Text } from './Text';
 
 export interface SwitchRowProps {
   label: string;
+  /** For screen readers, where `label` alone is ambiguous. */
+  accessibilityLabel?: string;
   description?: string;
   leading?: ReactNode;
   value: boolean;
@@ -15,6 +17,7 @@ export interface SwitchRowProps {
 /** The whole row is the switch's touch target. */
 export function SwitchRow({
   label,
+  accessibilityLabel,
   description,
   leading,
   value,
@@ -25,7 +28,7 @@ export function SwitchRow({
   return (
     <Pressable
       role="switch"
-      aria-label={label}
+      aria-label={accessibilityLabel ?? label}
       aria-checked={value}
       accessibilityHint={description}
       disabled={isDisabled}

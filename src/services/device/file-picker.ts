@@ -8,5 +8,6 @@ export interface PickedFile {
 export interface FilePicker {
   /** Resolves with no files if the user cancels. */
   pickDocuments(options?: { allowsMultiple?: boolean }): Promise<PickedFile[]>;
+  pickPhoto(): Promise<PickedFile | 'cancelled'>;
   takePhoto(): Promise<PickedFile | 'cancelled' | 'denied'>;
 }

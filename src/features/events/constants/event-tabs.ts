@@ -4,4 +4,6 @@ export const EVENT_TABS = [
   { segment: 'running-order', label: 'Running order' },
   { segment: 'music', label: 'Music' },
   { segment: 'equipment', label: 'Equipment' },
+  { segment: 'files', label: 'Files' },
+  { segment: 'share', label: 'Share' },
 ];

@@ -3,12 +3,12 @@ import { ListCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAppSelector } from '@/hooks/useWorkspace';
-import { selectPendingEntries, selectRefusedEntries } from '@/store/sync-selectors';
+import { selectNotSavedCount, selectWaitingCount } from '@/store/sync-selectors';
 import { formatCount } from '@/utils/text';
 
 export function SyncStatusCard() {
-  const pendingCount = useAppSelector((state) => selectPendingEntries(state).length);
-  const refusedCount = useAppSelector((state) => selectRefusedEntries(state).length);
+  const pendingCount = useAppSelector(selectWaitingCount);
+  const refusedCount = useAppSelector(selectNotSavedCount);
 
   return (
     <ListCard>

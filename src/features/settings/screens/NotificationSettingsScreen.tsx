@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { NotificationPermissionNotice } from '@/components/records/NotificationPermissionNotice';
 import { ListCard } from '@/components/ui/Card';
 import { showErrorToast } from '@/components/ui/error-toast';
 import { IconTile } from '@/components/ui/IconTile';
@@ -29,6 +30,7 @@ export function NotificationSettingsScreen() {
   return (
     <DetailLayout title="Notifications">
       <ScrollContent>
+        <NotificationPermissionNotice />
         <Text color="secondary">
           Choose which of your team's changes alert you. They all still appear under the bell.
         </Text>

@@ -1,10 +1,21 @@
 import dayjs from 'dayjs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import type { FilePicker } from '../file-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+import type { FilePicker, PickedFile } from '../file-picker';
 
-const PHOTO_QUALITY = 0.7;
+const PHOTO_OPTIONS = { mediaTypes: 'images', quality: 0.7 } as const;
+
+function convertPhoto({ assets }: ImagePickerResult): PickedFile | 'cancelled' {
+  if (!assets?.[0]) return 'cancelled';
+  const { uri, extension, size } = new File(assets[0].uri);
+  return { uri, name: `Photo ${dayjs().format('YYYY-MM-DD HH.mm')}${extension}`, sizeBytes: size };
+}
 
 export const nativeFilePicker: FilePicker = {
   async pickDocuments({ allowsMultiple = false } = {}) {
@@ -16,13 +27,10 @@ export const nativeFilePicker: FilePicker = {
     }));
   },
 
+  pickPhoto: async () => convertPhoto(await launchImageLibraryAsync(PHOTO_OPTIONS)),
+
   async takePhoto() {
     const { granted } = await requestCameraPermissionsAsync();
-    if (!granted) return 'denied';
-    const { assets } = await launchCameraAsync({ mediaTypes: 'images', quality: PHOTO_QUALITY });
-    if (!assets?.[0]) return 'cancelled';
-    const { uri, extension, size } = new File(assets[0].uri);
-    const name = `Photo ${dayjs().format('YYYY-MM-DD HH.mm')}${extension}`;
-    return { uri, name, sizeBytes: size };
+    return granted ? convertPhoto(await launchCameraAsync(PHOTO_OPTIONS)) : 'denied';
   },
 };

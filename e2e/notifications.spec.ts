@@ -1,0 +1,44 @@
+import { fillField, getVisibleText, pressButton } from './support/actions';
+import { ApiServer } from './support/api-server';
+import { createMember, createOwner } from './support/api-user';
+import { expect, test } from './support/fixtures';
+
+/** Resolves once the phone can receive notifications: it is registered and its socket is open. */
+async function waitUntilListening(phone) {
+  await Promise.all([
+    phone.waitForResponse((response) => response.url().endsWith('/device-tokens')),
+    phone.waitForEvent('websocket').then((socket) => socket.waitForEvent('framereceived')),
+    phone.reload(),
+  ]);
+}
+
+let secondServer;
+
+test.afterEach(() => secondServer?.stop());
+
+test('Acceptance check 11: Member notification', async ({ server, openDevice }) => {
+  secondServer = new ApiServer(server.environment);
+  await secondServer.start();
+  const memberA = await createOwner(server);
+  const eventId = await memberA.createEvent({ title: 'Martin wedding' });
+  const memberB = await createMember(server, memberA);
+  const phoneA = await openDevice({ user: memberA, path: `/events/${eventId}/edit` });
+  const phoneB = await openDevice({
+    user: memberB,
+    path: '/notifications',
+    serverUrl: secondServer.url,
+  });
+  await waitUntilListening(phoneB);
+
+  await fillField(phoneA, 'Fee', '1300');
+  await pressButton(phoneA, 'Save event');
+
+  const notification = phoneB.getByTestId('system-notification');
+  await expect(notification).toHaveAttribute('title', /^Martin wedding\nAlex Moreau .*fee/);
+  await expect(phoneA.getByTestId('system-notification')).toHaveCount(0);
+  await notification.click();
+  await expect(phoneB).toHaveURL(`/events/${eventId}`);
+  await expect(getVisibleText(phoneB, '€1,300.00')).toBeVisible();
+  await pressButton(phoneB, 'Back');
+  await expect(phoneB.getByRole('button', { name: /Alex Moreau .*fee/ })).toBeVisible();
+});

@@ -1,0 +1,98 @@
+import { answerDialog, pressButton } from '../support/actions';
+import { createOwner, signInAsDemoOwner } from '../support/api-user';
+import { captureScreen } from '../support/capture';
+import { createSharePage, pickFile, submitPin, submitWrongPins } from '../support/files';
+import { test } from '../support/fixtures';
+
+test('files', async ({ server, openDevice }) => {
+  const owner = await signInAsDemoOwner(server);
+  const eventId = await owner.findEventId('Martin wedding');
+  const page = await openDevice({ user: owner, path: `/events/${eventId}/files` });
+  await page.getByText('Contract.pdf').waitFor();
+  await captureScreen(page, 'files-list');
+
+  await pressButton(page, 'Actions for Contract.pdf');
+  await captureScreen(page, 'files-actions');
+});
+
+test('uploads', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const eventId = await owner.createEvent();
+  const page = await openDevice({ user: owner, path: `/events/${eventId}/files` });
+  await page.getByText('Keep the paperwork here').waitFor();
+  await captureScreen(page, 'files-empty');
+
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 200_000,
+  });
+  await pickFile(page, 'Signed contract with both annexes.pdf', Buffer.alloc(3_000_000));
+  await captureScreen(page, 'files-new');
+  await pressButton(page, 'Upload');
+  await page.getByText(/Uploading [1-9]\d%/).waitFor();
+  await captureScreen(page, 'files-uploading');
+
+  await pressButton(page, /^Cancel the upload/);
+  await page.context().setOffline(true);
+  await pickFile(page, 'Stage.jpg');
+  await pressButton(page, 'Upload');
+  await page.getByText('Waiting for signal').waitFor();
+  await captureScreen(page, 'files-offline-and-cancelled');
+
+  await owner.pushMutation({ entityType: 'event', entityId: eventId, operation: 'delete' });
+  await page.context().setOffline(false);
+  await pressButton(page, /not saved/);
+  await captureScreen(page, 'files-not-saved');
+});
+
+test('share tab and share page', async ({ server, openDevice, page: clientPage }) => {
+  const owner = await signInAsDemoOwner(server);
+  const eventId = await owner.findEventId('Martin wedding');
+  const phone = await openDevice({ user: owner, path: `/events/${eventId}/share` });
+  await phone.getByText('Show your client the plan').waitFor();
+  await captureScreen(phone, 'share-tab-new');
+
+  await pressButton(phone, 'Create share page');
+  const url = await phone.getByText(/\/share\//).innerText();
+  const pin = await phone.getByText(/^\d{6}$/).innerText();
+  await captureScreen(phone, 'share-tab-created');
+
+  await clientPage.goto(url);
+  await captureScreen(clientPage, 'share-page-pin');
+  await submitWrongPins(clientPage, pin, 1);
+  await captureScreen(clientPage, 'share-page-wrong-pin');
+  await submitPin(clientPage, pin);
+  await captureScreen(clientPage, 'share-page');
+  await clientPage.setViewportSize({ width: 1200, height: 800 });
+  await clientPage.screenshot({ path: 'screenshots/share-page.desktop.png', fullPage: true });
+  await clientPage.pdf({ path: 'screenshots/share-page.print.pdf' });
+
+  await clientPage.context().clearCookies();
+  await clientPage.goto(url);
+  await submitWrongPins(clientPage, pin, 5);
+  await captureScreen(clientPage, 'share-page-locked');
+  await phone.reload();
+  await phone.getByText('Locked until').waitFor();
+  await captureScreen(phone, 'share-tab-locked');
+
+  await pressButton(phone, 'Revoke');
+  await answerDialog(phone, 'Revoke');
+  await phone.getByText('Show your client the plan').waitFor();
+  await clientPage.goto(url);
+  await captureScreen(clientPage, 'share-page-unavailable');
+
+  await phone.context().setOffline(true);
+  await phone.getByText('Share page revoked').waitFor({ state: 'hidden' });
+  await captureScreen(phone, 'share-tab-offline');
+});
+
+test('empty share page', async ({ server, page }) => {
+  const owner = await createOwner(server);
+  const { url, pin } = await createSharePage(owner, await owner.createEvent());
+  await page.goto(url);
+  await submitPin(page, pin);
+  await captureScreen(page, 'share-page-empty');
+});

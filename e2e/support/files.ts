@@ -1,0 +1,35 @@
+import { pressButton } from './actions';
+
+/** Picks a file on the Files tab, which opens the "New file" sheet. */
+export async function pickFile(page, name, content = 'Signed by both parties') {
+  await pressButton(page, 'Add a file');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, /^Choose a file/);
+  const mimeType = 'application/octet-stream';
+  await (await fileChooser).setFiles({ name, mimeType, buffer: Buffer.from(content) });
+}
+
+export async function uploadSharedFile(user, eventId, fileName, content) {
+  const body = new FormData();
+  body.set('id', crypto.randomUUID());
+  body.set('fileName', fileName);
+  body.set('sharedWithClient', 'true');
+  body.set('file', new Blob([content]));
+  const headers = { Authorization: `Bearer ${user.session.token}` };
+  await fetch(`${user.serverUrl}/events/${eventId}/attachments`, { method: 'POST', headers, body });
+}
+
+export function createSharePage(user, eventId) {
+  return user.sendRequest('POST', `/events/${eventId}/share-page`);
+}
+
+export async function submitPin(page, pin) {
+  await page.getByLabel('6-digit PIN').fill(pin);
+  await Promise.all([page.waitForEvent('load'), pressButton(page, 'Open my event')]);
+}
+
+export async function submitWrongPins(page, correctPin, attemptCount) {
+  for (let attempt = 0; attempt < attemptCount; attempt++) {
+    await submitPin(page, correctPin === '000000' ? '111111' : '000000');
+  }
+}

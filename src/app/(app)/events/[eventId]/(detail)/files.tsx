@@ -1,0 +1,1 @@
+export { EventFilesScreen as default } from '@/features/files';

@@ -1,0 +1,1 @@
+export { EventShareScreen as default } from '@/features/share-page';

@@ -1,0 +1,1 @@
+export { EventFilesScreen } from './screens/EventFilesScreen';

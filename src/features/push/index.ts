@@ -1,0 +1,1 @@
+export { PushNotificationHandler } from './components/PushNotificationHandler';

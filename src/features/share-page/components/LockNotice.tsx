@@ -1,0 +1,18 @@
+import { Notice } from '@/components/ui/Notice';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useNow } from '@/hooks/useNow';
+import { getLocalTime } from '@/utils/dates';
+
+export function LockNotice({ lockedUntil }: { lockedUntil: string }) {
+  const { formatTime } = useFormatter();
+  const lockEnd = new Date(lockedUntil);
+  if (lockEnd <= useNow()) return null;
+  return (
+    <Notice
+      tone="danger"
+      icon="lock-closed-outline"
+      title={`Locked until ${formatTime(getLocalTime(lockEnd))}`}
+      message="A wrong PIN was entered 5 times. Regenerate the PIN to unlock the page now."
+    />
+  );
+}

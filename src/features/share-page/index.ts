@@ -1,0 +1,1 @@
+export { EventShareScreen } from './screens/EventShareScreen';
