@@ -12,7 +12,6 @@ test('a request from the public form becomes a confirmed event on the calendar',
   await pressButton(page, 'Request form');
   await pressButton(page, 'Turn on the form');
   const formUrl = await page.getByText(/\/request\//).textContent();
-  await pressButton(page, 'Back');
 
   const visitorPage = await openDevice({ path: formUrl });
   await fillField(visitorPage, 'Your name', 'Nora Blanc');
@@ -22,6 +21,7 @@ test('a request from the public form becomes a confirmed event on the calendar',
   await pressButton(visitorPage, 'Send request');
   await expect(visitorPage.getByRole('heading')).toHaveText('Request sent');
 
+  await page.goto('/events?segment=requests');
   await pressButton(page, /Garden party.*Date is free/);
   await pressButton(page, 'Convert to event');
   await pressButton(page, 'New client: Nora Blanc');

@@ -14,6 +14,9 @@ test('calendar views', async ({ server, openDevice }) => {
   await page.getByRole('tab', { name: 'Week' }).click();
   await captureScreen(page, 'calendar-week');
 
+  await page.getByText('00:00').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'calendar-week-after-midnight');
+
   await pressButton(page, /^Saturday/);
   await captureScreen(page, 'calendar-day-sheet');
 
@@ -22,6 +25,7 @@ test('calendar views', async ({ server, openDevice }) => {
   await captureScreen(page, 'calendar-agenda');
 
   await pressButton(page, 'Filters');
+  await page.getByRole('switch', { name: 'Mine' }).click();
   await captureScreen(page, 'calendar-filters');
 
   await pressButton(page, 'Close');

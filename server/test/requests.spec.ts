@@ -67,6 +67,15 @@ describe('requests', () => {
     expect(await owner.findRecord('event', eventId)).toMatchObject({ requestId: null });
   });
 
+  it('accepts an event converted offline from a request that was deleted meanwhile', async () => {
+    const requestId = await owner.createRecord('request', { contactName: 'Nora Blanc' });
+    await owner.deleteRecord('request', requestId);
+
+    const eventId = await owner.createEvent({ requestId });
+
+    expect(await owner.findRecord('event', eventId)).toMatchObject({ requestId: null });
+  });
+
   it('keeps the request when its event is deleted', async () => {
     const { requestId, eventId } = await createConvertedRequest(owner);
 

@@ -2,9 +2,10 @@ import { createTestEvent, createTestState } from '@test/factories';
 import { getDateAvailability } from './date-availability';
 import { selectEventsByDate } from './event-selectors';
 
-function getLabel(date, events = []) {
+function getLabel(date, events = [], userIds = ['alex']) {
   const eventsByDate = selectEventsByDate(createTestState({ event: events }));
-  return getDateAvailability(eventsByDate, date, '2027-06-09').label;
+  const members = userIds.map((userId) => ({ userId }));
+  return getDateAvailability({ eventsByDate, members }, date, '2027-06-09').label;
 }
 
 describe('getDateAvailability', () => {
@@ -17,6 +18,12 @@ describe('getDateAvailability', () => {
     const event = createTestEvent({ date: '2027-06-12', status });
 
     expect(getLabel('2027-06-12', [event])).toBe(expectedLabel);
+  });
+
+  it('counts the free members of a team', () => {
+    const event = createTestEvent({ date: '2027-06-12', assignedUserIds: ['sam'] });
+
+    expect(getLabel('2027-06-12', [event], ['alex', 'sam', 'kim'])).toBe('2 of 3 free');
   });
 
   it('keeps the date after an overnight event free', () => {

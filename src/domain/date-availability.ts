@@ -1,5 +1,9 @@
-import type { EventRecord } from '@/services/api/generated';
+import type { EventRecord, MembershipRecord } from '@/services/api/generated';
 import type { Tone } from '@/theme/colors';
+import type { Formatter } from '@/utils/formatter';
+import { joinDetails } from '@/utils/text';
+import { EVENT_STATUS_STYLES } from './event-status';
+import { countFreeMembers, formatAvailability } from './staffing';
 
 export interface DateAvailability {
   label: string;
@@ -8,9 +12,14 @@ export interface DateAvailability {
   events: EventRecord[];
 }
 
+interface Bookings {
+  eventsByDate: Map<string, EventRecord[]>;
+  members: MembershipRecord[];
+}
+
 /** Answers "are you free that day?". The previous night's event does not occupy a date. */
 export function getDateAvailability(
-  eventsByDate: Map<string, EventRecord[]>,
+  { eventsByDate, members }: Bookings,
   date: string | null,
   today: string,
 ): DateAvailability {
@@ -19,7 +28,20 @@ export function getDateAvailability(
 
   const events = (eventsByDate.get(date) ?? []).filter((event) => event.status !== 'cancelled');
   if (events.length === 0) return { label: 'Date is free', tone: 'success', events };
-  return events.some(({ status }) => status === 'confirmed' || status === 'completed')
-    ? { label: 'Already booked', tone: 'danger', events }
-    : { label: 'Pencilled in', tone: 'warning', events };
+  if (countFreeMembers(members, events) > 0) {
+    return { label: formatAvailability(members, events), tone: 'info', events };
+  }
+  const firmEvents = events.filter(({ status }) => status !== 'inquiry' && status !== 'quoted');
+  return countFreeMembers(members, firmEvents) > 0
+    ? { label: 'Pencilled in', tone: 'warning', events }
+    : { label: 'Already booked', tone: 'danger', events };
+}
+
+/** One line per event: `Martin wedding · 18:00–03:00 · Confirmed`. */
+export function describeBookings({ formatTimeRange }: Formatter, events: EventRecord[]): string {
+  return events
+    .map(({ title, startTime, endTime, status }) =>
+      joinDetails([title, formatTimeRange(startTime, endTime), EVENT_STATUS_STYLES[status].label]),
+    )
+    .join('\n');
 }

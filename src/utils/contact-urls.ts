@@ -10,3 +10,8 @@ export function createEmailUrl(email: string, message?: { subject: string; body:
   if (!message) return url;
   return `${url}?subject=${encodeURIComponent(message.subject)}&body=${encodeURIComponent(message.body)}`;
 }
+
+export function createMapsUrl(destination: string, platform: string): string {
+  const query = encodeURIComponent(destination);
+  return platform === 'android' ? `geo:0,0?q=${query}` : `https://maps.apple.com/?daddr=${query}`;
+}

@@ -104,7 +104,8 @@ export class MutationService {
   private async createRecord(write: Write): Promise<void> {
     const { context, entity, mutation, editedAt } = write;
     const id = mutation.entityId;
-    const values = parseInput(entity.valuesSchema, mutation.values ?? {});
+    const parsedValues = parseInput(entity.valuesSchema, mutation.values ?? {});
+    const values = await this.clearDeletedReferences(write, parsedValues);
     await this.assertReferencesExist(write, values);
     await entity.validateWrite?.(context, { id, values });
 
@@ -188,6 +189,21 @@ export class MutationService {
       mutation.entityId,
     ]);
     return pickFields(getSingleRow(records), Object.keys(entity.valuesSchema.shape));
+  }
+
+  /** Gives a new record the `set null` that it would have had if it had arrived before the delete. */
+  private async clearDeletedReferences(
+    { context, entity }: Write,
+    values: FieldValues,
+  ): Promise<FieldValues> {
+    const clearedValues = { ...values };
+    for (const { field, entityType, onDelete } of entity.references ?? []) {
+      const referencedId = values[field];
+      if (onDelete !== 'set null' || typeof referencedId !== 'string') continue;
+      const [revision] = await this.revisions.findRevisions(context, entityType, [referencedId]);
+      if (revision?.deleted && isAccessible(context, revision)) clearedValues[field] = null;
+    }
+    return clearedValues;
   }
 
   private async assertReferencesExist(

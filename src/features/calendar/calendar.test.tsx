@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createTestAppointment } from '@test/calendar-factories';
-import { createTestClient, createTestEvent } from '@test/factories';
+import { createTestClient, createTestEvent, TEST_ORG_ID } from '@test/factories';
 import {
   answerDialog,
   fillField,
@@ -9,6 +9,7 @@ import {
   pressControl,
   renderApp,
 } from '@test/render-app';
+import { createTestServer } from '@test/test-server';
 
 function renderCalendar(records = {}, now = '2027-06-09T12:00') {
   return renderApp({ path: '/calendar', records, now });
@@ -33,6 +34,38 @@ describe('calendar', () => {
     await pressControl('switch', 'Show cancelled');
 
     expect(screen.getByText('Gala')).toBeOnTheScreen();
+  });
+
+  it('hides the events of colleagues with "Mine"', async () => {
+    const server = createTestServer();
+    const colleague = server.database.createAccount({
+      email: 'sam@example.com',
+      password: '',
+      displayName: 'Sam',
+    });
+    server.database.addMember(colleague, TEST_ORG_ID, 'member');
+    for (const [title, userId] of [
+      ['Wedding', server.owner.id],
+      ['Gala', colleague.id],
+    ]) {
+      const event = createTestEvent({ title, date: '2027-06-09', assignedUserIds: [userId] });
+      server.database.setRecord(TEST_ORG_ID, 'event', event.id, event);
+    }
+    await renderApp({ path: '/calendar', server });
+
+    await pressButton('Filters');
+    await pressControl('switch', 'Mine');
+
+    expect(screen.getByText('Wedding')).toBeOnTheScreen();
+    expect(screen.queryByText('Gala')).not.toBeOnTheScreen();
+  });
+
+  it('has no "Mine" filter in a one-person organisation', async () => {
+    await renderCalendar();
+
+    await pressButton('Filters');
+
+    expect(screen.queryByText('Mine')).not.toBeOnTheScreen();
   });
 
   it('returns from another month with Today', async () => {

@@ -129,7 +129,7 @@ describe('request conversion', () => {
     const { server } = await renderRequest(request, { client: [client] });
 
     await pressButton('Convert to event');
-    await pressButton(/Same phone or e-mail/);
+    await pressButton(/Same contact details/);
     await pressButton('Save event');
 
     expect(server.listRecords('event')).toMatchObject([{ clientId: client.id }]);

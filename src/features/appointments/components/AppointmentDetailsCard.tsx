@@ -1,19 +1,24 @@
 import { router } from 'expo-router';
+import { Platform } from 'react-native';
 import { ContactButtons } from '@/components/records/ContactButtons';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { TextButton } from '@/components/ui/TextButton';
 import { getAppointmentSchedule } from '@/domain/appointments';
 import { endsOnNextDay } from '@/domain/time-range';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { useRecord } from '@/hooks/useRecords';
 import type { AppointmentRecord } from '@/services/api/generated';
+import { createMapsUrl } from '@/utils/contact-urls';
 
 export function AppointmentDetailsCard({ appointment }: { appointment: AppointmentRecord }) {
   const { clientId, contactName, location } = appointment;
   const client = useRecord('client', clientId);
   const { formatFullDate, formatTimeRange } = useFormatter();
+  const openLink = useOpenLink();
   const schedule = getAppointmentSchedule(appointment);
   const timeText = formatTimeRange(schedule.startTime, schedule.endTime);
 
@@ -41,6 +46,12 @@ export function AppointmentDetailsCard({ appointment }: { appointment: Appointme
           title={location}
           subtitle="Location"
           leading={<IconTile icon="location-outline" />}
+          actions={
+            <TextButton
+              label="Directions"
+              onPress={() => openLink(createMapsUrl(location, Platform.OS))}
+            />
+          }
         />
       ) : null}
     </ListCard>

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useRecordEditor } from '@/hooks/useRecordEditor';
-import { convertMinutesToTime, getMinuteOfDay } from '@/utils/dates';
+import { addMinutes, getMinuteOfDay } from '@/utils/dates';
 import {
   appointmentFormSchema,
   createAppointmentFormInput,
@@ -31,7 +31,7 @@ function preserveDuration(form: AppointmentForm): () => void {
       const shiftMinutes = getMinuteOfDay(startTime) - getMinuteOfDay(previousStartTime);
       if (shiftMinutes === 0) return;
       previousStartTime = startTime;
-      form.setValue('endTime', convertMinutesToTime(getMinuteOfDay(endTime) + shiftMinutes));
+      form.setValue('endTime', addMinutes(endTime, shiftMinutes));
     },
   });
 }

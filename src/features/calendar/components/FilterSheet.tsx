@@ -2,6 +2,8 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { ListCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { selectIsTeam } from '@/domain/staffing';
+import { useAppSelector } from '@/hooks/useWorkspace';
 import { ENTRY_STYLES } from '../constants/entry-styles';
 import type { CalendarFilters } from '../hooks/useCalendarRecords';
 
@@ -12,13 +14,23 @@ interface FilterSheetProps {
 }
 
 export function FilterSheet({ filters, onChange, onClose }: FilterSheetProps) {
+  const isTeam = useAppSelector(selectIsTeam);
   const { icon, tone } = ENTRY_STYLES.cancelled;
   return (
     <Sheet title="Filters" onClose={onClose}>
       <ListCard>
+        {isTeam && (
+          <SwitchRow
+            label="Mine"
+            description="Only the events you work."
+            leading={<IconTile icon="person-outline" />}
+            value={filters.isMineOnly}
+            onValueChange={(isMineOnly) => onChange({ ...filters, isMineOnly })}
+          />
+        )}
         <SwitchRow
           label="Show cancelled"
-          description="Include the events that were called off."
+          description="Events that were called off."
           leading={<IconTile icon={icon} tone={tone} />}
           value={filters.isCancelledShown}
           onValueChange={(isCancelledShown) => onChange({ ...filters, isCancelledShown })}

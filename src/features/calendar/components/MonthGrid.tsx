@@ -5,15 +5,12 @@ import { Calendar, type DateData } from 'react-native-calendars';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
-import { useColors } from '@/theme/ThemeScope';
 import { getMonth } from '@/utils/dates';
-import { ENTRY_STYLES } from '../constants/entry-styles';
 import type { EntriesByDate } from '../utils/calendar-entries';
 import { describeDay } from '../utils/entry-labels';
 import { getWeekStart, listWeekDates } from '../utils/periods';
-import { DayNumber } from './DayNumber';
+import { DayMarker } from './DayMarker';
 
-const MAX_DOT_COUNT = 4;
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 interface MonthGridProps {
@@ -43,14 +40,11 @@ function WeekdayHeader() {
 function MonthDay({ date: dateData }: { date?: DateData }) {
   const grid = useRequiredContext(MonthGridContext, 'MonthGrid');
   const formatter = useFormatter();
-  const colors = useColors();
   if (!dateData) return null;
 
   const date = dateData.dateString;
   const isSelected = date === grid.selectedDate;
   const entries = grid.entriesByDate.get(date) ?? [];
-  const categories = entries.map((entry) => entry.category);
-  const dots = categories.length > MAX_DOT_COUNT ? [...new Set(categories)] : categories;
 
   return (
     <Pressable
@@ -58,18 +52,14 @@ function MonthDay({ date: dateData }: { date?: DateData }) {
       aria-label={describeDay(formatter, date, entries)}
       aria-selected={isSelected}
       onPress={() => grid.onSelectDate(date)}
-      className="h-11 items-center gap-0.5 self-stretch active:opacity-60"
+      className="self-stretch active:opacity-60"
     >
-      <DayNumber date={date} isToday={date === grid.today} isSelected={isSelected} />
-      <View className="flex-row gap-0.5">
-        {dots.map((category, index) => (
-          <View
-            key={index}
-            className="h-1.5 w-1.5 rounded-full"
-            style={{ backgroundColor: colors[ENTRY_STYLES[category].tone] }}
-          />
-        ))}
-      </View>
+      <DayMarker
+        date={date}
+        entries={entries}
+        isToday={date === grid.today}
+        isSelected={isSelected}
+      />
     </Pressable>
   );
 }

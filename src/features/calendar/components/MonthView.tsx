@@ -2,15 +2,14 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormatter } from '@/hooks/useFormatter';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import { ENTRY_STYLES } from '../constants/entry-styles';
 import { groupEntriesByDate } from '../utils/calendar-entries';
-import { formatDayHeading } from '../utils/entry-labels';
 import { getMonthRange, getMonthStart } from '../utils/periods';
 import type { CalendarViewProps } from './calendar-view-props';
+import { DayHeading } from './DayHeading';
 import { DaySheet } from './DaySheet';
 import { EmptyDayCard } from './EmptyDayCard';
 import { EntryList } from './EntryList';
@@ -70,10 +69,7 @@ export function MonthView({ navigation, records }: CalendarViewProps) {
         </SwipeArea>
         <Legend />
       </Card>
-      <SectionHeader
-        title={formatDayHeading(formatter, date, today)}
-        action={entries && { label: 'Add', onPress: daySheet.open }}
-      />
+      <DayHeading date={date} today={today} onAdd={entries && daySheet.open} />
       {entries ? <EntryList entries={entries} /> : <EmptyDayCard date={date} />}
       {daySheet.isOpen && <DaySheet date={date} entries={entries} onClose={daySheet.close} />}
     </ScrollContent>

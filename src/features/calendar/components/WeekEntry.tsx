@@ -2,7 +2,6 @@ import { Pressable, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import { TONE_FILL_CLASSES } from '@/theme/colors';
 import { useColors } from '@/theme/ThemeScope';
 import { ENTRY_STYLES } from '../constants/entry-styles';
 import { SMALL_TEXT_STYLE } from '../constants/week-metrics';
@@ -10,9 +9,11 @@ import type { CalendarEntry } from '../utils/calendar-entries';
 import { describeEntry } from '../utils/entry-labels';
 import { openEntry } from '../utils/entry-navigation';
 
-const ICON_SIZE = 12;
-/** The height of the border, the padding and the icon above the title. */
-const TITLE_OFFSET = 18;
+const ICON_SIZE = 11;
+/** The height of the padding and the icon above the title. */
+const TITLE_OFFSET = 16;
+/** Extends a one-hour block's touch target to 44 points. */
+const HIT_SLOP = { top: 4, bottom: 4 };
 
 interface WeekEntryProps {
   entry: CalendarEntry;
@@ -33,22 +34,22 @@ export function WeekEntry({ entry, height, isNarrow = false, position }: WeekEnt
     <Pressable
       role="button"
       aria-label={describeEntry(formatter, entry)}
+      hitSlop={HIT_SLOP}
       onPress={() => openEntry(entry)}
       style={[{ height }, position]}
-      className="pr-px active:opacity-60"
+      className="pb-px pr-px active:opacity-60"
     >
       <View
-        style={{ borderColor: colors[tone] }}
-        className={`flex-1 overflow-hidden rounded-md border-t-2 px-0.5 pt-0.5 ${TONE_FILL_CLASSES[tone]} ${isNarrow ? 'items-center' : ''}`}
+        style={{ backgroundColor: colors[tone] }}
+        className={`flex-1 overflow-hidden rounded-md px-0.5 pt-[3px] ${isNarrow ? 'items-center' : ''}`}
       >
-        <Icon name={icon} size={ICON_SIZE} color={tone} />
+        <Icon name={icon} size={ICON_SIZE} color="surface" />
         <View className={`flex-1 ${isNarrow ? 'items-center justify-center' : ''}`}>
           <Text
             weight="medium"
-            color={tone}
             allowFontScaling={false}
             numberOfLines={isNarrow ? 1 : Math.floor(titleHeight / SMALL_TEXT_STYLE.lineHeight)}
-            style={[SMALL_TEXT_STYLE, isNarrow && rotatedStyle]}
+            style={[SMALL_TEXT_STYLE, { color: colors.surface }, isNarrow && rotatedStyle]}
           >
             {entry.title}
           </Text>

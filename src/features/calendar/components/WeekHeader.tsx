@@ -6,7 +6,7 @@ import { GUTTER_WIDTH, HOUR_HEIGHT, SMALL_TEXT_STYLE } from '../constants/week-m
 import type { EntriesByDate } from '../utils/calendar-entries';
 import { isAllDay } from '../utils/day-layout';
 import { describeDay } from '../utils/entry-labels';
-import { DayNumber } from './DayNumber';
+import { DayMarker } from './DayMarker';
 import { WeekEntry } from './WeekEntry';
 
 export interface WeekProps {
@@ -20,7 +20,7 @@ export interface WeekProps {
 export function WeekHeader({ dates, today, entriesByDate, onOpenDate }: WeekProps) {
   const formatter = useFormatter();
   return (
-    <View className="flex-row border-b border-border pb-1" style={{ paddingLeft: GUTTER_WIDTH }}>
+    <View className="flex-row border-b border-border" style={{ paddingLeft: GUTTER_WIDTH }}>
       {dates.map((date) => {
         const entries = entriesByDate.get(date) ?? [];
         const [allDayEntry, ...hiddenEntries] = entries.filter(isAllDay);
@@ -30,12 +30,17 @@ export function WeekHeader({ dates, today, entriesByDate, onOpenDate }: WeekProp
               role="button"
               aria-label={describeDay(formatter, date, entries)}
               onPress={() => onOpenDate(date)}
-              className="items-center pb-1 active:opacity-60"
+              className="items-center active:opacity-60"
             >
               <Text variant="badge" weight="regular" color="secondary" allowFontScaling={false}>
                 {dayjs(date).format('ddd')}
               </Text>
-              <DayNumber date={date} isToday={date === today} isSelected={date === today} />
+              <DayMarker
+                date={date}
+                entries={entries}
+                isToday={date === today}
+                isSelected={date === today}
+              />
             </Pressable>
             {allDayEntry && <WeekEntry entry={allDayEntry} height={HOUR_HEIGHT} />}
             {hiddenEntries.length > 0 && (

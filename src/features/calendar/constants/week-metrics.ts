@@ -1,4 +1,4 @@
-export const HOUR_HEIGHT = 44;
+export const HOUR_HEIGHT = 36;
 
 /** The width of the hour labels at the left of the week. */
 export const GUTTER_WIDTH = 40;

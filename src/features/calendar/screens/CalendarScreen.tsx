@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { TabLayout } from '@/layouts/TabLayout';
 import { AgendaView } from '../components/AgendaView';
@@ -21,7 +23,10 @@ const VIEW_OPTIONS = [
 
 export function CalendarScreen() {
   const [viewName, setViewName] = useState<keyof typeof VIEWS>('month');
-  const [filters, setFilters] = useState<CalendarFilters>({ isCancelledShown: false });
+  const [filters, setFilters] = useState<CalendarFilters>({
+    isCancelledShown: false,
+    isMineOnly: false,
+  });
   const filterSheet = useDisclosure();
   const navigation = useCalendarNavigation();
   const records = useCalendarRecords(filters);
@@ -45,6 +50,17 @@ export function CalendarScreen() {
           onPress={filterSheet.open}
         />
       </View>
+      {filters.isMineOnly && (
+        <View className="flex-row items-center gap-3 px-4 pt-3">
+          <Text variant="caption" color="secondary" className="flex-1">
+            Showing only the events you work.
+          </Text>
+          <TextButton
+            label="Show all"
+            onPress={() => setFilters({ ...filters, isMineOnly: false })}
+          />
+        </View>
+      )}
       <CalendarView navigation={navigation} records={records} />
       {filterSheet.isOpen && (
         <FilterSheet filters={filters} onChange={setFilters} onClose={filterSheet.close} />

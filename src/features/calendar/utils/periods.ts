@@ -1,4 +1,4 @@
-import { addDays, getMonth } from '@/utils/dates';
+import { addDays, addMonths, getMonth } from '@/utils/dates';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -10,9 +10,7 @@ export interface DateRange {
 
 /** Returns the first date of the month that is `monthCount` months from that of `date`. */
 export function getMonthStart(date: string, monthCount = 0): string {
-  const monthStart = new Date(`${getMonth(date)}-01`);
-  monthStart.setUTCMonth(monthStart.getUTCMonth() + monthCount);
-  return monthStart.toISOString().slice(0, 10);
+  return `${addMonths(getMonth(date), monthCount)}-01`;
 }
 
 export function getMonthRange(date: string): DateRange {

@@ -1,6 +1,6 @@
 import { Notice } from '@/components/ui/Notice';
+import { describeBookings } from '@/domain/date-availability';
 import { findOverlappingEvents, selectEventsByDate } from '@/domain/event-selectors';
-import { EVENT_STATUS_STYLES } from '@/domain/event-status';
 import { formatAvailability, selectIsTeam, selectMembers } from '@/domain/staffing';
 import type { EventSchedule } from '@/domain/time-range';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -17,16 +17,13 @@ export function BookedDateNotice({ eventId, schedule }: BookedDateNoticeProps) {
   const eventsByDate = useAppSelector(selectEventsByDate);
   const isTeam = useAppSelector(selectIsTeam);
   const members = useAppSelector(selectMembers);
-  const { formatTimeRange } = useFormatter();
+  const formatter = useFormatter();
   const sameDateEvents = eventsByDate.get(schedule.date) ?? [];
   const otherEvents = [
     ...new Set([...findOverlappingEvents(eventsByDate, schedule), ...sameDateEvents]),
   ].filter((event) => event.id !== eventId && event.status !== 'cancelled');
   if (otherEvents.length === 0) return null;
 
-  const lines = otherEvents.map(({ title, startTime, endTime, status }) =>
-    joinDetails([title, formatTimeRange(startTime, endTime), EVENT_STATUS_STYLES[status].label]),
-  );
   return (
     <Notice
       tone="warning"
@@ -35,7 +32,7 @@ export function BookedDateNotice({ eventId, schedule }: BookedDateNoticeProps) {
         'This date is already booked',
         isTeam && formatAvailability(members, otherEvents),
       ])}
-      message={lines.join('\n')}
+      message={describeBookings(formatter, otherEvents)}
     />
   );
 }

@@ -1,15 +1,15 @@
 import type { EventStatus } from '@/domain/event-status';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useDeleteRecord } from '@/hooks/useDeleteRecord';
 import { useSaveMutations } from '@/hooks/useSaveMutations';
 import type { EventRecord } from '@/services/api/generated';
-import { draftDelete, draftUpdate } from '@/sync/mutation-drafts';
-import { navigateBack } from '@/utils/navigation';
-import { showToast } from '@/utils/toast';
+import { draftUpdate } from '@/sync/mutation-drafts';
 import { STATUS_CONFIRMATIONS } from '../constants/status-confirmations';
 
 export function useEventActions(event: EventRecord) {
   const confirmAction = useConfirm();
   const saveMutations = useSaveMutations();
+  const deleteRecord = useDeleteRecord();
 
   async function changeStatus(status: EventStatus) {
     if (await confirmAction(STATUS_CONFIRMATIONS[status])) {
@@ -17,18 +17,15 @@ export function useEventActions(event: EventRecord) {
     }
   }
 
-  async function deleteEvent() {
-    const isConfirmed = await confirmAction({
+  function deleteEvent() {
+    return deleteRecord({
+      entityType: 'event',
+      recordId: event.id,
       title: `Delete ${event.title}?`,
       message:
         'Its running order, music, equipment list, files and share page are deleted too, for your whole team.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
+      successMessage: 'Event deleted',
     });
-    if (isConfirmed && (await saveMutations([draftDelete('event', event.id)]))) {
-      navigateBack();
-      showToast('Event deleted');
-    }
   }
 
   return { changeStatus, deleteEvent };

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectEventsInDateOrder } from '@/domain/event-selectors';
 import type { EventRecord, Place } from '@/services/api/generated';
 import type { Coordinates } from '@/services/device/location';
+import { createMapsUrl } from '@/utils/contact-urls';
 import { createSearchText, normaliseText } from '@/utils/search';
 
 export type Venue = Pick<EventRecord, 'venueName' | 'venueAddress' | 'venueLat' | 'venueLng'>;
@@ -53,6 +54,5 @@ export function createDirectionsUrl({ venueName, venueAddress }: Venue, platform
   const destination = hasStreetNumber
     ? venueAddress
     : [venueName, venueAddress].filter(Boolean).join(', ');
-  const query = encodeURIComponent(destination);
-  return platform === 'android' ? `geo:0,0?q=${query}` : `https://maps.apple.com/?daddr=${query}`;
+  return createMapsUrl(destination, platform);
 }

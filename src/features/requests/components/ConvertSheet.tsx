@@ -33,7 +33,7 @@ export function ConvertSheet({ request, onClose }: ConvertSheetProps) {
           <ClientRow
             key={client.id}
             client={client}
-            detail="Same phone or e-mail"
+            detail="Same contact details"
             onPress={() => openEventEditor(client.id)}
           />
         ))}

@@ -7,7 +7,7 @@ const { shape } = zRequestRecord;
 
 export const requestInputSchema = z
   .object({
-    contactName: createTextField(shape.contactName, { required: 'Enter the name of who asked.' }),
+    contactName: createTextField(shape.contactName, { required: 'Enter their name.' }),
     phone: createTextField(shape.phone),
     email: createTextField(shape.email, EMAIL_MESSAGES),
     wishedDate: createTextField(shape.wishedDate),
