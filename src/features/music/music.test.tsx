@@ -82,6 +82,15 @@ describe('music search', () => {
     ]);
   });
 
+  it("offers the artist when the query is an artist's name", async () => {
+    const { server } = await renderMusic();
+
+    await typeQuery('abba');
+    await pressButton(/Anything by this artist/);
+
+    expect(server.listRecords('musicEntry')).toMatchObject([{ kind: 'artist', artist: 'ABBA' }]);
+  });
+
   it('adds a result once on a double tap', async () => {
     const { server } = await renderMusic();
     await typeQuery('get l');
@@ -118,7 +127,7 @@ describe('music lists', () => {
     const { server } = await renderMusic();
 
     await pressButton('Add manually to Avoid');
-    await pressControl('radio', 'Anything by an artist');
+    await pressControl('radio', 'An artist');
     await fillField('Artist', 'Pitbull');
     await pressButton('Save');
 

@@ -1,11 +1,10 @@
-import { View } from 'react-native';
 import { useCatalogueSearch } from '@/hooks/useCatalogueSearch';
 import type { MusicEntryRecord } from '@/services/api/generated';
 import { findAvoidedTracks, formatEntry } from '../utils/guest-request';
 import { AvoidCard } from './AvoidCard';
 import { VerdictCard } from './VerdictCard';
 
-const MAX_LINE_COUNT = 5;
+const MAX_CATALOGUE_MATCH_COUNT = 5;
 
 interface RequestVerdictProps {
   request: string;
@@ -14,32 +13,37 @@ interface RequestVerdictProps {
   requestedEntries: MusicEntryRecord[];
 }
 
-/** Answers from the event's lists at once. With signal, the catalogue adds each title's artist. */
+/** Answers from the event's lists at once. While online, the catalogue adds each title's artist. */
 export function RequestVerdict({ request, entries, requestedEntries }: RequestVerdictProps) {
   const search = useCatalogueSearch(request);
   const tracks = search.status === 'loaded' ? search.results : [];
+
   const avoidedEntries = requestedEntries.filter((entry) => entry.list === 'avoid');
-  const avoidedTracks = findAvoidedTracks(entries, tracks).slice(0, MAX_LINE_COUNT);
-  const matches = avoidedEntries.length > 0 ? avoidedEntries : avoidedTracks;
+  if (avoidedEntries.length > 0) return <AvoidCard entries={avoidedEntries} />;
+
+  const avoidedTracks = findAvoidedTracks(entries, tracks).slice(0, MAX_CATALOGUE_MATCH_COUNT);
+  if (avoidedTracks.length > 0) return <AvoidCard entries={avoidedTracks} />;
+
   const avoidedArtists = entries.filter(({ list, kind }) => list === 'avoid' && kind === 'artist');
   const isArtistUnknown = tracks.length === 0 && requestedEntries.length === 0;
+  if (isArtistUnknown && avoidedArtists.length > 0) {
+    const names = avoidedArtists.map((entry) => entry.artist).join(' or ');
+    return (
+      <VerdictCard
+        tone="warning"
+        icon="help-circle-outline"
+        title="Not on the Avoid list"
+        lines={[`Unless it's by ${names}.`]}
+      />
+    );
+  }
 
   return (
-    <View aria-live="polite">
-      {matches.length > 0 ? (
-        <AvoidCard entries={matches} />
-      ) : (
-        <VerdictCard
-          tone="success"
-          icon="checkmark-circle-outline"
-          title="Not on the Avoid list"
-          lines={
-            isArtistUnknown && avoidedArtists.length > 0
-              ? [`Unless it's by ${avoidedArtists.map((entry) => entry.artist).join(', ')}.`]
-              : tracks.slice(0, 1).map((track) => formatEntry({ ...track, kind: 'track' }))
-          }
-        />
-      )}
-    </View>
+    <VerdictCard
+      tone="success"
+      icon="checkmark-circle-outline"
+      title="Not on the Avoid list"
+      lines={tracks.slice(0, 1).map((track) => formatEntry({ ...track, kind: 'track' }))}
+    />
   );
 }

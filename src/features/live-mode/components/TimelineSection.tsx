@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -22,6 +23,10 @@ export function TimelineSection({ event, now }: { event: EventRecord; now: Date 
         icon="time-outline"
         title="No steps with a time"
         message="Give the running order's steps a time to see what's on now and what's next."
+        action={{
+          label: 'Open Running order',
+          onPress: () => router.replace(`/events/${event.id}/running-order`),
+        }}
       />
     );
   }

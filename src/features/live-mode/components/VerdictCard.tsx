@@ -13,7 +13,11 @@ interface VerdictCardProps {
 /** A notice in type that can be read at arm's length. */
 export function VerdictCard({ tone, icon, title, lines }: VerdictCardProps) {
   return (
-    <View accessible className={`flex-row gap-3 rounded-card p-4 ${TONE_FILL_CLASSES[tone]}`}>
+    <View
+      accessible
+      aria-live="polite"
+      className={`flex-row gap-3 rounded-card p-4 ${TONE_FILL_CLASSES[tone]}`}
+    >
       <Icon name={icon} size={28} color={tone} />
       <View className="flex-1 gap-0.5">
         <Text variant="title" color={tone}>

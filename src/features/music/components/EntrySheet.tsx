@@ -1,18 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { ChoiceField } from '@/components/form/ChoiceField';
-import { TextField } from '@/components/form/TextField';
+import { LAST_FIELD_PROPS, TextField } from '@/components/form/TextField';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import type { InputProps } from '@/components/ui/Input';
 import { MUSIC_LIST_STYLES, MUSIC_LISTS } from '@/domain/music-entries';
 import { createEntryFormInput, entryFormSchema, type ListedIdentity } from '../utils/entry-form';
 
 const KIND_OPTIONS = [
-  { value: 'track', label: 'One track' },
-  { value: 'artist', label: 'Anything by an artist' },
+  { value: 'track', label: 'A track' },
+  { value: 'artist', label: 'An artist' },
 ];
 const LIST_OPTIONS = MUSIC_LISTS.map((value) => ({ value, label: MUSIC_LIST_STYLES[value].label }));
-const NAME_INPUT_PROPS: InputProps = { autoCapitalize: 'words', autoCorrect: false };
+const MUSIC_INPUT_PROPS: InputProps = { autoCapitalize: 'words', autoCorrect: false };
 
 interface EntrySheetProps {
   title: string;
@@ -37,7 +37,8 @@ export function EntrySheet({ title, initialValues, onSubmit, onClose }: EntryShe
         control={control}
         name="name"
         label={isTrack ? 'Title' : 'Artist'}
-        {...NAME_INPUT_PROPS}
+        {...MUSIC_INPUT_PROPS}
+        {...(isTrack ? {} : LAST_FIELD_PROPS)}
       />
       {isTrack && (
         <TextField
@@ -45,7 +46,8 @@ export function EntrySheet({ title, initialValues, onSubmit, onClose }: EntryShe
           name="artist"
           label="Artist"
           placeholder="Optional"
-          {...NAME_INPUT_PROPS}
+          {...MUSIC_INPUT_PROPS}
+          {...LAST_FIELD_PROPS}
         />
       )}
       <ChoiceField control={control} name="list" label="List" options={LIST_OPTIONS} />

@@ -13,6 +13,7 @@ import {
 import type { ServerSearch } from '@/hooks/useServerSearch';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import type { CatalogueTrack, MusicEntryRecord } from '@/services/api/generated';
+import { listCandidates, type Candidate } from '../utils/search-candidates';
 import { SearchResultRow } from './SearchResultRow';
 
 const LIST_OPTIONS = MUSIC_LISTS.map((value) => ({
@@ -21,16 +22,18 @@ const LIST_OPTIONS = MUSIC_LISTS.map((value) => ({
 }));
 
 interface SearchResultsProps {
+  query: string;
   search: ServerSearch<CatalogueTrack>;
   entries: MusicEntryRecord[];
   selectedList: MusicList;
   onSelectList: (list: MusicList) => void;
-  onAddTrack: (track: CatalogueTrack) => void;
+  onAddCandidate: (candidate: Candidate) => void;
   onAddManually: () => void;
 }
 
 export function SearchResults(props: SearchResultsProps) {
-  const { search, entries, selectedList, onSelectList, onAddTrack, onAddManually } = props;
+  const { query, search, entries, selectedList, onSelectList, onAddCandidate, onAddManually } =
+    props;
   const { status, results, retry } = search;
   const isOnline = useAppSelector((state) => state.syncStatus.isOnline);
 
@@ -65,13 +68,13 @@ export function SearchResults(props: SearchResultsProps) {
       {status === 'loading' && results.length === 0 && <Skeleton rowCount={2} />}
       {results.length > 0 && (
         <ListCard>
-          {results.map((track) => (
+          {listCandidates(results, query).map((candidate) => (
             <SearchResultRow
-              key={track.id}
-              track={track}
-              currentList={findMatchingEntry(entries, { ...track, kind: 'track' })?.list}
+              key={candidate.catalogueId ?? candidate.artist}
+              candidate={candidate}
+              currentList={findMatchingEntry(entries, candidate)?.list}
               selectedList={selectedList}
-              onPress={() => onAddTrack(track)}
+              onPress={() => onAddCandidate(candidate)}
             />
           ))}
         </ListCard>

@@ -13,9 +13,9 @@ import type { MusicEntryRecord } from '@/services/api/generated';
 import { draftCreate, draftDelete, draftUpdate, type MutationDraft } from '@/sync/mutation-drafts';
 import { showToast } from '@/utils/toast';
 import type { ListedIdentity } from '../utils/entry-form';
+import type { Candidate } from '../utils/search-candidates';
 
-export type NewEntry = ListedIdentity &
-  Partial<Pick<MusicEntryRecord, 'catalogueId' | 'durationSec'>>;
+export type NewEntry = Candidate & { list: MusicList };
 
 const NO_CATALOGUE_VALUES = { catalogueId: null, durationSec: null };
 

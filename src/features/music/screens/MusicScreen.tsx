@@ -5,7 +5,7 @@ import type { MusicList } from '@/domain/music-entries';
 import { useCatalogueSearch } from '@/hooks/useCatalogueSearch';
 import { useCurrentEvent } from '@/hooks/useCurrentEvent';
 import { useMusicEntries } from '@/hooks/useMusicEntries';
-import type { CatalogueTrack, MusicEntryRecord } from '@/services/api/generated';
+import type { MusicEntryRecord } from '@/services/api/generated';
 import { EntryMenu } from '../components/EntryMenu';
 import { EntrySheet } from '../components/EntrySheet';
 import { MusicLists } from '../components/MusicLists';
@@ -13,6 +13,9 @@ import { PreferencesSection } from '../components/PreferencesSection';
 import { PreferencesSheet } from '../components/PreferencesSheet';
 import { SearchResults } from '../components/SearchResults';
 import { useMusicEditor, type NewEntry } from '../hooks/useMusicEditor';
+import type { Candidate } from '../utils/search-candidates';
+
+const MAX_QUERY_LENGTH = 200;
 
 type OpenSheet =
   | { name: 'add'; list: MusicList }
@@ -28,7 +31,7 @@ export function MusicScreen({ footer }: { footer: ReactNode }) {
   const search = useCatalogueSearch(query);
   const [selectedList, setSelectedList] = useState<MusicList>('wanted');
   const [sheet, setSheet] = useState<OpenSheet>();
-  const isAddingTrackRef = useRef(false);
+  const isAddingRef = useRef(false);
   const closeSheet = () => setSheet(undefined);
 
   async function addEntry(values: NewEntry) {
@@ -37,12 +40,12 @@ export function MusicScreen({ footer }: { footer: ReactNode }) {
     return isSaved;
   }
 
-  async function addTrack({ id: catalogueId, ...track }: CatalogueTrack) {
+  async function addCandidate(candidate: Candidate) {
     // A double tap would otherwise pass the duplicate check twice.
-    if (isAddingTrackRef.current) return;
-    isAddingTrackRef.current = true;
-    await addEntry({ ...track, catalogueId, kind: 'track', list: selectedList });
-    isAddingTrackRef.current = false;
+    if (isAddingRef.current) return;
+    isAddingRef.current = true;
+    await addEntry({ ...candidate, list: selectedList });
+    isAddingRef.current = false;
   }
 
   return (
@@ -52,7 +55,7 @@ export function MusicScreen({ footer }: { footer: ReactNode }) {
           placeholder="Search a track or an artist"
           value={query}
           onChangeText={setQuery}
-          maxLength={200}
+          maxLength={MAX_QUERY_LENGTH}
         />
       </View>
       {search.status === 'idle' ? (
@@ -72,11 +75,12 @@ export function MusicScreen({ footer }: { footer: ReactNode }) {
         />
       ) : (
         <SearchResults
+          query={query}
           search={search}
           entries={entries}
           selectedList={selectedList}
           onSelectList={setSelectedList}
-          onAddTrack={(track) => void addTrack(track)}
+          onAddCandidate={(candidate) => void addCandidate(candidate)}
           onAddManually={() => setSheet({ name: 'add', list: selectedList })}
         />
       )}

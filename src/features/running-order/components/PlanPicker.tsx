@@ -25,24 +25,24 @@ export function PlanPicker({ event, onSelect, onClose }: PlanPickerProps) {
 
   function renderSource(source: PlanSource) {
     const isEvent = 'date' in source;
-    const { steps } = source.plan;
+    const plan = source.getPlan();
     return (
       <ListRow
         title={source.name}
         subtitle={joinDetails([
           isEvent ? formatShortDate(source.date) : 'Template',
-          formatCount(steps.length, 'step'),
+          formatCount(plan.steps.length, 'step'),
         ])}
         leading={
           isEvent ? <DateTile date={source.date} /> : <IconTile icon={source.icon} tone="accent" />
         }
         onPress={() => {
           onClose();
-          onSelect(source.plan);
+          onSelect(plan);
         }}
       >
         <Text variant="caption" color="secondary" numberOfLines={1}>
-          {steps.map((step) => step.label).join(', ')}
+          {plan.steps.map((step) => step.label).join(', ')}
         </Text>
       </ListRow>
     );

@@ -8,15 +8,18 @@ import { RUNNING_ORDER_TEMPLATES, type RunningOrderTemplate } from '../constants
 import { createPlanFromEvent, type StepPlan } from '../utils/step-plans';
 
 /** A template, which has an `icon`, or an event, which has a `date`. */
-export type PlanSource = { key: string; name: string; searchText: string; plan: StepPlan } & (
-  Pick<RunningOrderTemplate, 'icon'> | { date: string }
-);
+export type PlanSource = {
+  key: string;
+  name: string;
+  searchText: string;
+  getPlan: () => StepPlan;
+} & (Pick<RunningOrderTemplate, 'icon'> | { date: string });
 
 const TEMPLATE_SOURCES: PlanSource[] = RUNNING_ORDER_TEMPLATES.map(({ name, icon, ...plan }) => ({
   key: name,
   name,
   searchText: createSearchText([name]),
-  plan,
+  getPlan: () => plan,
   icon,
 }));
 
@@ -29,9 +32,9 @@ export function usePlanSources(eventId: string, query: string): PlanSource[] {
     const eventSources = events.flatMap((event): PlanSource[] => {
       const steps = findEventChildren(stepTable, event.id);
       if (event.id === eventId || steps.length === 0) return [];
-      const plan = createPlanFromEvent(event, sortRunSteps(steps));
+      const getPlan = () => createPlanFromEvent(event, sortRunSteps(steps));
       const searchText = createSearchText([event.title]);
-      return [{ key: event.id, name: event.title, searchText, plan, date: event.date }];
+      return [{ key: event.id, name: event.title, searchText, getPlan, date: event.date }];
     });
     return [...TEMPLATE_SOURCES, ...eventSources.reverse()];
   }, [events, stepTable, eventId]);
