@@ -14,8 +14,8 @@ export function AuthLayout({ title, description, children }: AuthLayoutProps) {
     <View className="flex-1 overflow-hidden bg-surface">
       <FormScrollView>
         <View
-          className="grow justify-center gap-3.5 overflow-hidden px-6"
-          style={{ paddingTop: insets.top + 56, paddingBottom: insets.bottom + 88 }}
+          className="grow gap-3.5 overflow-hidden px-6"
+          style={{ paddingTop: insets.top + 64, paddingBottom: insets.bottom + 88 }}
         >
           <View className="absolute -right-[150px] -top-[160px] h-[280px] w-[280px] rounded-full bg-primary" />
           <View className="absolute -right-10 top-[110px] h-24 w-24 rounded-full bg-primary-tint" />

@@ -4,7 +4,6 @@ import { z } from 'zod';
 /** A user's choices that describe this phone, and so are never synced. Each has a default. */
 export const deviceSettingsSchema = z.object({
   biometricsEnabled: z.boolean().default(false),
-  biometricsOffered: z.boolean().default(false),
   /** The offer to turn on contacts sync waits for the first saved client. */
   contactsOffer: z.enum(['waiting', 'shown', 'answered']).default('waiting'),
   contactsSyncEnabled: z.boolean().default(false),

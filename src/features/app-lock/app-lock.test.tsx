@@ -81,6 +81,16 @@ describe('enabling biometric unlock', () => {
     expect(screen.getByRole('button', { name: 'Menu' })).toBeOnTheScreen();
   });
 
+  it('keeps the offer open when the confirming prompt fails', async () => {
+    await renderApp({ ...createEnrolledDevice(), isSignedIn: false });
+    await signInAs(TEST_LOGIN);
+
+    await pressButton('Use Face ID');
+    await answerDialog('No match');
+
+    expect(screen.getByText('Unlock with Face ID?')).toBeOnTheScreen();
+  });
+
   it('is not offered without enrolled biometrics', async () => {
     await renderApp({ isSignedIn: false });
 

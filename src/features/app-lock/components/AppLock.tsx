@@ -1,7 +1,6 @@
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSignedInSession } from '@/hooks/useSession';
-import { useAppSelector } from '@/hooks/useWorkspace';
 import { useBiometricsSetting } from '../hooks/useBiometricsSetting';
 import { useLockState } from '../hooks/useLockState';
 import { BiometricsOfferScreen } from '../screens/BiometricsOfferScreen';
@@ -11,10 +10,14 @@ import { PrivacyCover } from './PrivacyCover';
 /** Covers `children` without unmounting them, so that a half-filled form survives the lock. */
 export function AppLock({ children }: PropsWithChildren) {
   const { isLocked, isInBackground, unlock } = useLockState();
-  const { isEnrolled, method, setIsEnabled } = useBiometricsSetting();
+  const { isEnabled, isEnrolled, method, setIsEnabled } = useBiometricsSetting();
   const { isRestored } = useSignedInSession();
-  const wasOffered = useAppSelector((state) => state.deviceSettings.biometricsOffered);
-  const isOffering = isEnrolled && !isRestored && !wasOffered;
+  const [isOfferDue, setIsOfferDue] = useState(!isRestored && !isEnabled);
+  const isOffering = isOfferDue && isEnrolled;
+
+  async function acceptOffer() {
+    if (await setIsEnabled(true)) setIsOfferDue(false);
+  }
 
   return (
     <View className="flex-1">
@@ -22,7 +25,13 @@ export function AppLock({ children }: PropsWithChildren) {
       <View aria-hidden={isLocked || isOffering} collapsable={false} className="flex-1">
         {children}
       </View>
-      {isOffering && <BiometricsOfferScreen method={method} onAnswer={setIsEnabled} />}
+      {isOffering && (
+        <BiometricsOfferScreen
+          method={method}
+          onAccept={() => void acceptOffer()}
+          onDecline={() => setIsOfferDue(false)}
+        />
+      )}
       {isInBackground && <PrivacyCover />}
       {isLocked && <LockScreen method={method} onUnlock={unlock} />}
     </View>

@@ -11,10 +11,10 @@ export function BiometricsCard() {
     <ListCard>
       <SwitchRow
         label={`Unlock with ${method.name}`}
-        description="Locks Cuebook after 5 minutes away."
+        description="Locks after 5 minutes away."
         leading={<IconTile icon={method.icon} />}
         value={isEnabled}
-        onValueChange={setIsEnabled}
+        onValueChange={(value) => void setIsEnabled(value)}
       />
     </ListCard>
   );

@@ -12,4 +12,6 @@ export const METHOD_DESCRIPTIONS: Record<BiometricMethod, MethodDescription> = {
   biometrics: { name: 'biometrics', icon: 'finger-print' },
 };
 
+export const ENABLE_REASON = "Confirm that it's you";
+
 export const UNLOCK_REASON = 'Unlock Cuebook';

@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/useServices';
 import { useAppSelector, useWorkspace } from '@/hooks/useWorkspace';
 import type { BiometricMethod } from '@/services/device/biometrics';
 import { showToast } from '@/utils/toast';
-import { METHOD_DESCRIPTIONS } from '../constants/biometric-methods';
+import { ENABLE_REASON, METHOD_DESCRIPTIONS } from '../constants/biometric-methods';
 
 export function useBiometricsSetting() {
   const { biometrics } = useServices();
@@ -16,21 +16,31 @@ export function useBiometricsSetting() {
     void biometrics.getEnrolledMethod().then(setEnrolledMethod);
   }, [biometrics]);
 
-  /** Enabling requires one successful prompt, which also asks for the Face ID permission. */
-  async function saveSetting(biometricsEnabled: boolean) {
-    if (
-      biometricsEnabled &&
-      (await biometrics.promptForBiometrics("Confirm that it's you")) !== 'success'
-    ) {
-      return showToast("Your phone couldn't confirm that it's you.", 'error');
+  /**
+   * Enabling requires one successful prompt, which also asks for the Face ID permission.
+   * Shows a failure as a toast and resolves with false.
+   */
+  async function setIsEnabled(biometricsEnabled: boolean): Promise<boolean> {
+    try {
+      if (
+        biometricsEnabled &&
+        (await biometrics.promptForBiometrics(ENABLE_REASON)) !== 'success'
+      ) {
+        showToast("Your phone couldn't confirm that it's you.", 'error');
+        return false;
+      }
+      await workspace.updateDeviceSettings({ biometricsEnabled });
+      return true;
+    } catch (error) {
+      showErrorToast(error);
+      return false;
     }
-    await workspace.updateDeviceSettings({ biometricsEnabled, biometricsOffered: true });
   }
 
   return {
     isEnabled,
     isEnrolled: enrolledMethod !== undefined,
     method: METHOD_DESCRIPTIONS[enrolledMethod ?? 'biometrics'],
-    setIsEnabled: (value: boolean) => void saveSetting(value).catch(showErrorToast),
+    setIsEnabled,
   };
 }

@@ -4,18 +4,19 @@ import type { MethodDescription } from '../constants/biometric-methods';
 
 interface BiometricsOfferScreenProps {
   method: MethodDescription;
-  onAnswer: (isAccepted: boolean) => void;
+  onAccept: () => void;
+  onDecline: () => void;
 }
 
-export function BiometricsOfferScreen({ method, onAnswer }: BiometricsOfferScreenProps) {
+export function BiometricsOfferScreen({ method, onAccept, onDecline }: BiometricsOfferScreenProps) {
   return (
     <LockLayout
       icon={method.icon}
       title={`Unlock with ${method.name}?`}
-      message="Keep your fees and clients private when your phone is left in the booth. Cuebook locks after 5 minutes away."
+      message="Keep your fees and clients private when your phone is left in the booth. Cuebook locks when you leave it for 5 minutes."
     >
-      <Button label={`Use ${method.name}`} onPress={() => onAnswer(true)} />
-      <Button label="Not now" variant="plain" onPress={() => onAnswer(false)} />
+      <Button label={`Use ${method.name}`} onPress={onAccept} />
+      <Button label="Not now" variant="plain" onPress={onDecline} />
     </LockLayout>
   );
 }

@@ -5,6 +5,7 @@ import { ListCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useRecords } from '@/hooks/useRecords';
 import type { MembershipRecord } from '@/services/api/generated';
@@ -23,7 +24,6 @@ function MemberRow({ membership }: { membership: MembershipRecord }) {
     <>
       <ListRow
         title={displayName}
-        subtitle={email}
         leading={<Avatar name={displayName} />}
         actions={
           role === 'owner' ? (
@@ -37,7 +37,11 @@ function MemberRow({ membership }: { membership: MembershipRecord }) {
             />
           )
         }
-      />
+      >
+        <Text variant="caption" color="secondary" numberOfLines={1} ellipsizeMode="middle">
+          {email}
+        </Text>
+      </ListRow>
       {menu.isOpen && <ActionSheet title={displayName} actions={actions} onClose={menu.close} />}
     </>
   );

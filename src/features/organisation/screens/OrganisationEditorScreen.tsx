@@ -39,7 +39,7 @@ function OrganisationForm({ name, currency, timeZone }: OrganisationDetails) {
         control={form.control}
         name="timeZone"
         label="Time zone"
-        hint="Where your events take place. Calendar subscriptions use it."
+        hint="Where your events take place."
         icon="globe-outline"
         options={TIME_ZONE_OPTIONS}
       />
