@@ -1,7 +1,21 @@
 import type { ExpoConfig } from 'expo/config';
 import palettes from './src/theme/colors.json';
 
-const { GOOGLE_MAPS_ANDROID_API_KEY, GOOGLE_MAPS_IOS_API_KEY } = process.env;
+const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const GOOGLE_MAPS_IOS_API_KEY = process.env.GOOGLE_MAPS_IOS_API_KEY;
+
+/** Both stores require a higher number with each upload. */
+const BUILD_NUMBER = 1;
+
+const APPLICATION_ID = 'app.cuebook';
+
+/** Apple's reason codes, from the privacy manifests of React Native and the installed libraries. */
+const PRIVACY_API_REASONS = {
+  NSPrivacyAccessedAPICategoryDiskSpace: ['85F4.1', 'E174.1'],
+  NSPrivacyAccessedAPICategoryFileTimestamp: ['0A2A.1', '3B52.1', 'C617.1'],
+  NSPrivacyAccessedAPICategorySystemBootTime: ['35F9.1'],
+  NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1'],
+};
 
 const config: ExpoConfig = {
   name: 'Cuebook',
@@ -12,9 +26,33 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.cuebook' },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's "Save Image" action needs it.
+      NSPhotoLibraryAddUsageDescription:
+        'Cuebook saves a picture to your photos when you ask it to.',
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(PRIVACY_API_REASONS).map(([type, reasons]) => ({
+        NSPrivacyAccessedAPIType: type,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
   android: {
-    package: 'app.cuebook',
+    package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
+    // A backup would copy the cache, the outbox and this phone's contact ids to another phone.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: palettes.light.primary,
@@ -35,10 +73,20 @@ const config: ExpoConfig = {
       {
         cameraPermission: 'Cuebook uses the camera to add a photo of a document to an event.',
         microphonePermission: false,
+        // Never requested, but the App Store requires the text because the library links to Photos.
         photosPermission: 'Cuebook uses the photo that you choose as a file of an event.',
       },
     ],
-    ['expo-notifications', { color: palettes.light.primary }],
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Cuebook uses Face ID to unlock without your password.' },
+    ],
+    // Plugins apply in reverse order, so this one must precede expo-notifications.
+    './plugins/without-push-entitlement.js',
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: palettes.light.primary },
+    ],
     'expo-localization',
     'expo-secure-store',
     '@react-native-community/datetimepicker',
