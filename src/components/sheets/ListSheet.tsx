@@ -17,12 +17,15 @@ interface ListSheetProps<Item> {
   renderItem: (item: Item) => ReactElement;
   emptyView?: ReactElement;
   isDismissible?: boolean;
+  /** False when the rows draw their own. */
+  hasDividers?: boolean;
 }
 
 /** A tall sheet for a picker of any length. Render it only while it is open. */
 export function ListSheet<Item>(props: ListSheetProps<Item>) {
   const { title, onClose, header, footer, items, getKey, renderItem, emptyView, isDismissible } =
     props;
+  const { hasDividers = true } = props;
   const insets = useSafeAreaInsets();
   return (
     <SheetFrame isTall onClose={onClose} isDismissible={isDismissible}>
@@ -41,7 +44,7 @@ export function ListSheet<Item>(props: ListSheetProps<Item>) {
           data={items}
           keyExtractor={getKey}
           renderItem={({ item }: ListRenderItemInfo<Item>) => renderItem(item)}
-          ItemSeparatorComponent={Divider}
+          ItemSeparatorComponent={hasDividers ? Divider : undefined}
           ListEmptyComponent={emptyView}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}

@@ -59,10 +59,10 @@ function InventoryListItem({ row }: { row: InventoryRow }) {
       </Card>
     );
   }
-  const { item, isFirst, isLast } = row;
+  const { item, position } = row;
   return (
-    <View className={isLast ? 'pb-3' : ''}>
-      <CardSegment isFirst={isFirst} isLast={isLast}>
+    <View className={position.isLast ? 'pb-3' : ''}>
+      <CardSegment {...position}>
         <ItemRow
           item={item}
           subtitle={item.serial && `Serial ${item.serial}`}

@@ -2,7 +2,10 @@ import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ListSheet } from '@/components/sheets/ListSheet';
+import { Sheet } from '@/components/sheets/Sheet';
 import { Button } from '@/components/ui/Button';
+import { CardSegment } from '@/components/ui/CardSegment';
+import { EmptyView, NoResultsView } from '@/components/ui/EmptyView';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
@@ -29,22 +32,18 @@ interface InventoryPickerProps {
   onClose: () => void;
 }
 
-function EmptyInventory({ onClose }: { onClose: () => void }) {
+function EmptyInventorySheet({ title, onClose }: Pick<InventoryPickerProps, 'title' | 'onClose'>) {
+  function openNewItem() {
+    onClose();
+    router.push('/inventory/items/new');
+  }
+
   return (
-    <View className="gap-4 py-8">
-      <Text color="secondary" className="text-center">
-        Your inventory is empty. Add what you own first.
-      </Text>
-      <Button
-        label="New item"
-        icon="add"
-        variant="secondary"
-        onPress={() => {
-          onClose();
-          router.push('/inventory/items/new');
-        }}
-      />
-    </View>
+    <Sheet title={title} onClose={onClose}>
+      <EmptyView icon="cube" title="Your inventory is empty" message="Add what you own first.">
+        <Button label="New item" icon="add" onPress={openNewItem} />
+      </EmptyView>
+    </Sheet>
   );
 }
 
@@ -72,15 +71,23 @@ export function InventoryPicker({
   ];
 
   function renderRow(row: InventoryRow): ReactElement {
-    if (row.type === 'item') return renderItem(row.item);
-    if (row.type === 'pack') return <>{renderPack?.(row.summary)}</>;
+    if (row.type === 'heading') {
+      return (
+        <View className="pb-2 pt-3">
+          <SectionHeader title={row.title} />
+        </View>
+      );
+    }
     return (
-      <View className="pb-2 pt-3">
-        <SectionHeader title={row.title} />
-      </View>
+      <CardSegment {...row.position}>
+        {row.type === 'item' ? renderItem(row.item) : renderPack?.(row.summary)}
+      </CardSegment>
     );
   }
 
+  if (rows.length === 0 && query === '') {
+    return <EmptyInventorySheet title={sheetProps.title} onClose={sheetProps.onClose} />;
+  }
   return (
     <ListSheet
       {...sheetProps}
@@ -94,18 +101,11 @@ export function InventoryPicker({
           ) : null}
         </>
       }
+      hasDividers={false}
       items={rows}
       getKey={(row) => row.key}
       renderItem={renderRow}
-      emptyView={
-        itemGroups.length === 0 ? (
-          <EmptyInventory onClose={sheetProps.onClose} />
-        ) : (
-          <Text color="secondary" className="py-8 text-center">
-            Nothing in your inventory matches.
-          </Text>
-        )
-      }
+      emptyView={<NoResultsView />}
     />
   );
 }

@@ -57,7 +57,7 @@ export function SubRentalEditorScreen() {
         control={control}
         name="clientPrice"
         label="Client price, in total"
-        hint="This counts as part of the event's fee. It isn't added on top."
+        hint="Counts as part of the event's fee, not on top."
       />
       <MarginPreview control={control} />
 

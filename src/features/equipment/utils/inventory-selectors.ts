@@ -15,10 +15,20 @@ export interface PackSummary {
   searchText: string;
 }
 
+/** A row's position in its card. */
+interface CardPosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
 export type InventoryRow =
   | { type: 'heading'; key: string; title: string; count: number }
-  | { type: 'item'; key: string; item: EquipmentItemRecord; isFirst: boolean; isLast: boolean }
-  | { type: 'pack'; key: string; summary: PackSummary };
+  | { type: 'item'; key: string; item: EquipmentItemRecord; position: CardPosition }
+  | { type: 'pack'; key: string; summary: PackSummary; position: CardPosition };
+
+function getCardPosition(index: number, rowCount: number): CardPosition {
+  return { isFirst: index === 0, isLast: index === rowCount - 1 };
+}
 
 const getItemSearchText = memoiseByObject(({ name, category, serial }: EquipmentItemRecord) =>
   createSearchText([name, category, serial]),
@@ -69,8 +79,7 @@ export function createItemRows(
         type: 'item' as const,
         key: item.id,
         item,
-        isFirst: index === 0,
-        isLast: index === items.length - 1,
+        position: getCardPosition(index, items.length),
       })),
     ];
   });
@@ -78,9 +87,12 @@ export function createItemRows(
 
 /** The packs whose name or contents match `query`. */
 export function createPackRows(summaries: PackSummary[], query: string): InventoryRow[] {
-  return filterByQuery(summaries, query, (summary) => summary.searchText).map((summary) => ({
-    type: 'pack',
-    key: summary.pack.id,
-    summary,
-  }));
+  return filterByQuery(summaries, query, (summary) => summary.searchText).map(
+    (summary, index, matches) => ({
+      type: 'pack',
+      key: summary.pack.id,
+      summary,
+      position: getCardPosition(index, matches.length),
+    }),
+  );
 }

@@ -103,7 +103,7 @@ export const SHEET_TEMPLATE = `<!DOCTYPE html>
     {{#lines}}
     <tr>
       <td><b>{{quantity}} ×</b></td>
-      <td>{{name}} <span class="secondary">{{source}}</span></td>
+      <td>{{name}}<p class="secondary">{{source}}</p></td>
       <td class="centre"><span class="box">{{#isLoaded}}✓{{/isLoaded}}</span></td>
       <td class="centre"><span class="box">{{#isReturned}}✓{{/isReturned}}</span></td>
     </tr>

@@ -23,7 +23,7 @@ const AUDIENCE_OPTIONS = [
 ] as const;
 
 const AUDIENCE_DESCRIPTIONS: Record<SheetAudience, string> = {
-  crew: 'Everything for the day in one PDF, with your internal notes. It shows no money.',
+  crew: 'Everything for the day in one PDF, with your internal notes but no fees or costs.',
   client: 'Only what the share page shows: no internal notes, contacts, equipment or money.',
 };
 
@@ -59,7 +59,7 @@ function SheetOptions({ event }: { event: EventRecord }) {
         </View>
         <SheetContents view={view} audience={audience} />
       </ScrollContent>
-      <View className="px-4 py-3">
+      <View className="border-t border-border px-4 py-3">
         <Button
           label="Share or print PDF"
           icon="share-outline"
