@@ -161,6 +161,17 @@ describe('request form settings', () => {
     ]);
   });
 
+  it('replaces the link after confirmation', async () => {
+    const { server } = await renderApp({ path: '/request-form' });
+    await pressButton('Turn on the form');
+    const [{ url: previousUrl }] = server.listRecords('requestForm');
+
+    await pressButton(/Replace link/);
+    await answerDialog('Replace');
+
+    expect(screen.getByText(/\/request\//)).not.toHaveTextContent(previousUrl);
+  });
+
   it('offers Retry when the server is unreachable', async () => {
     const app = await renderApp({ path: '/request-form' });
     await setOnline(app, false);

@@ -63,6 +63,7 @@ function TimedEntry({ entry, start, end, columnIndex, columnCount }: TimeBlock) 
 /** Every day has 24 wall-clock hours. It opens just above the week's earliest start. */
 export function WeekTimeline({ dates, today, entriesByDate, onOpenDate }: WeekProps) {
   const scrollViewRef = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
   const refreshProps = useSyncRefresh();
   const startMinutes = dates
     .flatMap((date) => entriesByDate.get(date) ?? [])
@@ -70,14 +71,18 @@ export function WeekTimeline({ dates, today, entriesByDate, onOpenDate }: WeekPr
   const initialOffset =
     (Math.min(...startMinutes, LATEST_INITIAL_MINUTE) - LEAD_MINUTES) * MINUTE_HEIGHT;
 
+  function scrollToInitialOffset() {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    scrollViewRef.current?.scrollTo({ y: initialOffset, animated: false });
+  }
+
   return (
     <ScrollView
       ref={scrollViewRef}
       className="flex-1"
       refreshControl={<RefreshControl {...refreshProps} />}
-      onContentSizeChange={() =>
-        scrollViewRef.current?.scrollTo({ y: initialOffset, animated: false })
-      }
+      onContentSizeChange={scrollToInitialOffset}
     >
       <HourLines />
       <View className="absolute inset-y-0 right-0 flex-row" style={{ left: GUTTER_WIDTH }}>
