@@ -52,6 +52,17 @@ test('event import', async ({ server, openDevice }) => {
   await captureWhenVisible(page, 'synced with your team', 'import-done');
 });
 
+test('event import after a colleague deletes its client', async ({ server, openDevice }) => {
+  const user = await createOwner(server);
+  const entityId = await user.createRecord('client', { name: 'Léa Martin' });
+  const page = await openDevice({ user, path: '/import/event' });
+  await chooseFile(page, 'Choose a file', 'Bookings.csv', 'Client,Date\nLéa Martin,2027-06-12');
+  await getVisibleText(page, 'Import 1 event').waitFor();
+  await user.pushMutation({ entityType: 'client', entityId, operation: 'delete' });
+  await pressButton(page, 'Import 1 event');
+  await captureWhenVisible(page, 'Imported in part', 'import-refused');
+});
+
 test('client and equipment import', async ({ server, openDevice }) => {
   const page = await openDevice({ user: await signInAsDemoOwner(server), path: '/import' });
   const download = page.waitForEvent('download');
@@ -90,6 +101,12 @@ test('playlist import', async ({ server, openDevice }) => {
   await fillField(page, 'Paste your client’s list', PASTED_PLAYLIST);
   await pressButton(page, 'Preview tracks');
   await captureWhenVisible(page, 'Pasted list', 'playlist-pasted');
+
+  await pressButton(page, 'Edit');
+  const tooManyTracks = Array.from({ length: 2_001 }, (_, index) => `Track ${index}`).join('\n');
+  await fillField(page, 'Paste your client’s list', tooManyTracks);
+  await pressButton(page, 'Preview tracks');
+  await captureWhenVisible(page, 'too long', 'playlist-too-long');
 
   await pressButton(page, 'Edit');
   const playlist = 'Track Name,Artist Name(s),Duration (ms)\nLevitating,Dua Lipa,203064';

@@ -1,12 +1,10 @@
 import { pressButton } from './actions';
+import { chooseFile } from './choose-file';
 
 /** Picks a file on the Files tab, which opens the "New file" sheet. */
 export async function pickFile(page, name, content = 'Signed by both parties') {
   await pressButton(page, 'Add a file');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^Choose a file/);
-  const mimeType = 'application/octet-stream';
-  await (await fileChooser).setFiles({ name, mimeType, buffer: Buffer.from(content) });
+  await chooseFile(page, /^Choose a file/, name, content);
 }
 
 export async function uploadSharedFile(user, eventId, fileName, content) {

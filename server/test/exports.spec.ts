@@ -37,7 +37,7 @@ describe('workbook export', () => {
     const sheets = await readXlsxFile(await downloadWorkbook(await createOwner(server)));
 
     expect(sheets.map(({ sheet }) => sheet).join(', ')).toBe(
-      'Clients, Events, Equipment, Packs, Running orders, Music, Assigned equipment, Sub-rentals, Packing, Files, Appointments, Requests, Team',
+      'Clients, Events, Equipment, Packs, Staffing, Running orders, Music, Assigned equipment, Sub-rentals, Packing, Files, Appointments, Requests, Team',
     );
   });
 
@@ -49,6 +49,16 @@ describe('workbook export', () => {
     const rows = await readSheet(await downloadWorkbook(owner), 'Running orders');
 
     expect(rows[1]).toEqual([new Date('2027-06-12'), 'Martin wedding', '20:00', 'Dinner', null]);
+  });
+
+  it('lists who works each event', async () => {
+    const owner = await createOwner(server);
+    const member = await createMember(server, owner, 'Sam Okafor');
+    await owner.createEvent({ title: 'Martin wedding', assignedUserIds: [member.id] });
+
+    const [, ...rows] = await readSheet(await downloadWorkbook(owner), 'Staffing');
+
+    expect(rows).toEqual([[expect.any(Date), 'Martin wedding', 'Sam Okafor']]);
   });
 
   it("leaves out other organisations' records", async () => {

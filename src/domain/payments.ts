@@ -12,7 +12,9 @@ export interface Debt {
 }
 
 /** The balance due less what was received of it. Negative if the client has overpaid. */
-export function calculateRemainingCents(event: EventRecord): number {
+export function calculateRemainingCents(
+  event: PaymentValues & Pick<EventRecord, 'fee' | 'depositAmount'>,
+): number {
   return calculateBalanceDueCents(event) - convertToCents(event.balanceReceivedAmount);
 }
 

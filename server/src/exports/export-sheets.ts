@@ -18,7 +18,7 @@ import { users } from '../users/users.table.js';
 export interface ExportSheet {
   name: string;
   table: PgTable & { orgId: PgColumn };
-  /** Each pair is a column and the equal column of a table to left-join. */
+  /** Each pair is a column that holds an id or ids, and the column of a table to left-join. */
   joins?: [PgColumn, PgColumn][];
   /** The column of each header. */
   columns: Record<string, PgColumn>;
@@ -90,6 +90,13 @@ export const EXPORT_SHEETS: ExportSheet[] = [
     ],
     columns: { Pack: packs.name, Item: equipmentItems.name, Quantity: packItems.quantity },
     orderBy: [packs.name, packs.id, equipmentItems.name],
+  },
+  {
+    name: 'Staffing',
+    table: events,
+    joins: [[events.assignedUserIds, users.id]],
+    columns: { ...EVENT_COLUMNS, 'Worked by': users.displayName },
+    orderBy: [...EVENT_ORDER, users.displayName],
   },
   {
     name: 'Running orders',

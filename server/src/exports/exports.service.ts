@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { InjectDatabase, type Database, type QueryExecutor } from '../database/database.js';
 import { createWorkbook, type SheetContent } from './create-workbook.js';
 import { EXPORT_SHEETS, type ExportSheet } from './export-sheets.js';
@@ -7,7 +7,8 @@ import { EXPORT_SHEETS, type ExportSheet } from './export-sheets.js';
 function findSheetRows(executor: QueryExecutor, orgId: string, sheet: ExportSheet) {
   const query = executor.select(sheet.columns).from(sheet.table).$dynamic();
   for (const [column, joinedColumn] of sheet.joins ?? []) {
-    void query.leftJoin(joinedColumn.table, eq(column, joinedColumn));
+    const joinedValue = column.dataType === 'array' ? sql`any(${column})` : column;
+    void query.leftJoin(joinedColumn.table, eq(joinedColumn, joinedValue));
   }
   return query.where(eq(sheet.table.orgId, orgId)).orderBy(...sheet.orderBy);
 }

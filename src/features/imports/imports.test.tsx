@@ -37,6 +37,17 @@ describe('spreadsheet import', () => {
     ]);
   });
 
+  it('keeps a detail that was filled after the preview', async () => {
+    const client = createTestClient({ phone: '0199001234' });
+    const app = await renderApp({ path: '/import/client', records: { client: [client] } });
+    const clientUpdates = [{ entityId: client.id, values: { phone: '0639981234' } }];
+    await chooseFile(app, { clientUpdates });
+
+    await pressButton('Update 1 client');
+
+    expect(app.server.listRecords('client')).toMatchObject([{ phone: '0199001234' }]);
+  });
+
   it('shows the progress of an import that has not synced', async () => {
     const app = await renderApp({ path: '/import/client' });
     await chooseFile(app, { records: [NEW_CLIENT] });

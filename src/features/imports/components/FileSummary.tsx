@@ -21,7 +21,7 @@ export function FileSummary({ fileImport, loadedFile, summary }: FileSummaryProp
       <SourceCard
         icon="grid-outline"
         title={loadedFile.file.name}
-        summary={summary}
+        summary={fileImport.isLoading ? 'Reading your file…' : summary}
         action={{
           label: 'Change',
           accessibilityLabel: 'Change file',

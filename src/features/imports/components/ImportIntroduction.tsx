@@ -34,7 +34,7 @@ export function ImportIntroduction({ spreadsheetType, fileImport }: ImportIntrod
             onPress={fileImport.chooseFile}
           />
           <Text variant="caption" color="secondary" className="text-center">
-            Excel (.xlsx) or CSV, up to 10 MB and 20,000 rows
+            Excel or CSV, up to 10 MB and 20,000 rows
           </Text>
         </View>
       </View>

@@ -57,7 +57,7 @@ export function ImportProgress({ entityType, preview, onRestart }: ImportProgres
   const syncingView = {
     icon: 'cloud-upload-outline',
     title: result,
-    message: 'They are on this phone. Syncing goes on if you leave this screen.',
+    message: 'Everything is on this phone. Syncing goes on if you leave this screen.',
   } as const;
 
   return (

@@ -2,10 +2,12 @@ import { View } from 'react-native';
 import { DateTile } from '@/components/records/DateTile';
 import { EventStatusBadge } from '@/components/records/EventStatusBadge';
 import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { convertToCents } from '@/domain/money';
+import { calculateRemainingCents } from '@/domain/payments';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecord } from '@/hooks/useRecords';
 import type { ImportRecord } from '@/services/api/generated';
@@ -28,6 +30,8 @@ function ImportedEventRow({
 }) {
   const { formatShortAmount, formatShortDate, formatTimeRange } = useFormatter();
   const client = useRecord('client', event.clientId);
+  const feeCents = convertToCents(event.fee);
+  const isPaid = feeCents > 0 && calculateRemainingCents(event) <= 0;
   const schedule = [formatShortDate(event.date), formatTimeRange(event.startTime, event.endTime)];
 
   return (
@@ -36,9 +40,12 @@ function ImportedEventRow({
       subtitle={`${joinDetails([newClientName ?? client?.name, event.venueName])}\n${joinDetails(schedule)}`}
       leading={<DateTile date={event.date} />}
     >
-      <View className="mt-1.5 flex-row flex-wrap items-center justify-between gap-2">
+      <View className="mt-1.5 flex-row flex-wrap items-center gap-1.5">
         <EventStatusBadge status={event.status} />
-        <Text weight="bold">{formatShortAmount(convertToCents(event.fee))}</Text>
+        {isPaid && <Badge label="Paid" tone="neutral" />}
+        <Text weight="bold" className="ml-auto">
+          {formatShortAmount(feeCents)}
+        </Text>
       </View>
     </ListRow>
   );

@@ -5,7 +5,7 @@ import { CardSegment } from '@/components/ui/CardSegment';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Pills, type PillOption } from '@/components/ui/Pills';
 import { Text } from '@/components/ui/Text';
 import { ListContent } from '@/layouts/ListContent';
 import type { ImportValidationError } from '@/services/api/generated';
@@ -51,11 +51,10 @@ export function ImportReview<Item>(props: ImportReviewProps<Item>) {
   const isMappingIncomplete = preview !== undefined && preview.missingFields.length > 0;
   const [chosenTab, setChosenTab] = useState<ReviewTab>();
 
-  const tabs: { value: ReviewTab; label: string }[] = [
-    { value: 'records', label: `New ${records.length}` },
-  ];
-  if (validationErrors.length > 0)
-    tabs.push({ value: 'errors', label: `Problems ${validationErrors.length}` });
+  const tabs: PillOption<ReviewTab>[] = [{ value: 'records', label: 'New', count: records.length }];
+  if (validationErrors.length > 0) {
+    tabs.push({ value: 'errors', label: 'Problems', count: validationErrors.length });
+  }
   if (preview) tabs.push({ value: 'columns', label: 'Columns' });
 
   const defaultTab = records.length === 0 && validationErrors.length > 0 ? 'errors' : 'records';
@@ -86,7 +85,9 @@ export function ImportReview<Item>(props: ImportReviewProps<Item>) {
           <View className="gap-3 pb-3 pt-2">
             {header}
             {tabs.length > 1 && !isMappingIncomplete && (
-              <SegmentedControl options={tabs} selectedValue={tab} onSelect={setChosenTab} />
+              <View className="-mx-4">
+                <Pills options={tabs} selectedValue={tab} onSelect={setChosenTab} />
+              </View>
             )}
             {tab === 'records' && records.length === 0 && (
               <Notice tone="info" icon="checkmark-done" message="There is nothing new to add." />
@@ -102,14 +103,15 @@ export function ImportReview<Item>(props: ImportReviewProps<Item>) {
           </View>
         }
       />
-      <View className="border-t border-border bg-surface px-4 py-3">
-        <Button
-          label={props.submitLabel}
-          isDisabled={!props.canSubmit}
-          isLoading={props.isSubmitting || fileImport?.isLoading}
-          onPress={props.onSubmit}
-        />
-      </View>
+      {props.canSubmit && (
+        <View className="border-t border-border bg-surface px-4 py-3">
+          <Button
+            label={props.submitLabel}
+            isLoading={props.isSubmitting || fileImport?.isLoading}
+            onPress={props.onSubmit}
+          />
+        </View>
+      )}
     </>
   );
 }

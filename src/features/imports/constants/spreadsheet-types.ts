@@ -21,7 +21,7 @@ export interface SpreadsheetType {
 export const SPREADSHEET_TYPES: Record<SpreadsheetEntityType, SpreadsheetType> = {
   event: {
     title: 'Events',
-    description: 'Past and future bookings, with their clients',
+    description: 'Past and future bookings',
     recordName: 'event',
     icon: 'musical-notes-outline',
     tone: 'info',
@@ -31,12 +31,12 @@ export const SPREADSHEET_TYPES: Record<SpreadsheetEntityType, SpreadsheetType> =
     exampleRows: [
       ['Date', 'Client', 'Fee'],
       ['12 Jun 27', 'Léa Martin', '1200'],
-      ['17 Jun 27', 'Tom Fischer', '950'],
+      ['17 Jun 27', 'Tom Roy', '950'],
     ],
   },
   client: {
     title: 'Clients',
-    description: 'A spreadsheet, Google Contacts or Outlook',
+    description: 'Also from Google Contacts or Outlook',
     recordName: 'client',
     icon: 'people-outline',
     tone: 'accent',

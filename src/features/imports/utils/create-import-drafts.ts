@@ -1,4 +1,5 @@
 import type { ImportPreview } from '@/services/api/generated';
+import type { FieldValues } from '@/services/api/records';
 import { selectRecord } from '@/store/record-selectors';
 import type { RootState } from '@/store/store';
 import { draftUpdate, type MutationDraft } from '@/sync/mutation-drafts';
@@ -10,7 +11,11 @@ export function createImportDrafts(
 ): MutationDraft[] {
   const updates = clientUpdates.flatMap(({ entityId, values }) => {
     const client = selectRecord(state, 'client', entityId);
-    return client ? [draftUpdate('client', client, values)] : [];
+    if (!client) return [];
+    // A colleague may have filled a field since the preview.
+    const storedValues: FieldValues = client;
+    const missingEntries = Object.entries(values).filter(([field]) => !storedValues[field]);
+    return [draftUpdate('client', client, Object.fromEntries(missingEntries))];
   });
   const creates = records.map(({ entityType, entityId, values }): MutationDraft => ({
     entityType,
