@@ -78,6 +78,15 @@ describe('calendar', () => {
     expect(screen.getByText('Wednesday 9 June')).toBeOnTheScreen();
   });
 
+  it('goes to a distant date from the title', async () => {
+    await renderCalendar({ event: [createTestEvent({ title: 'Gala', date: '2028-08-12' })] });
+
+    await pickValue('June 2027', '2028-08-12');
+
+    expect(screen.getByText('August 2028')).toBeOnTheScreen();
+    expect(screen.getByText('Gala')).toBeOnTheScreen();
+  });
+
   it('moves to the new day at midnight', async () => {
     await renderCalendar({}, '2027-06-30T23:59:50');
 

@@ -29,8 +29,7 @@ export function AgendaView({ navigation, records }: CalendarViewProps) {
       <PeriodHeader
         title={`From ${firstDate === today ? 'today' : formatter.formatShortDate(firstDate)}`}
         unit="month"
-        onMove={moveByMonth}
-        onSelectToday={navigation.selectToday}
+        navigation={navigation}
       />
       <SwipeArea onSwipe={moveByMonth}>
         <ListContent

@@ -53,12 +53,7 @@ export function MonthView({ navigation, records }: CalendarViewProps) {
   return (
     <ScrollContent ref={scrollViewRef}>
       <Card className="-mt-1 pt-1">
-        <PeriodHeader
-          title={formatter.formatMonth(date)}
-          unit="month"
-          onMove={moveByMonth}
-          onSelectToday={navigation.selectToday}
-        />
+        <PeriodHeader title={formatter.formatMonth(date)} unit="month" navigation={navigation} />
         <SwipeArea onSwipe={moveByMonth}>
           <MonthGrid
             selectedDate={date}

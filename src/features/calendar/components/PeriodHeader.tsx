@@ -1,27 +1,51 @@
-import { View } from 'react-native';
+import dayjs from 'dayjs';
+import { Pressable, View } from 'react-native';
+import { PickerPanel } from '@/components/form/PickerPanel';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import type { Direction } from '../hooks/useCalendarNavigation';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { getLocalDate } from '@/utils/dates';
+import type { CalendarNavigation } from '../hooks/useCalendarNavigation';
 
 interface PeriodHeaderProps {
   title: string;
   unit: 'month' | 'week';
-  onMove: (direction: Direction) => void;
-  onSelectToday: () => void;
+  navigation: CalendarNavigation;
 }
 
-export function PeriodHeader({ title, unit, onMove, onSelectToday }: PeriodHeaderProps) {
+/** The title opens the date picker, because bookings are often more than a year ahead. */
+export function PeriodHeader({ title, unit, navigation }: PeriodHeaderProps) {
+  const picker = useDisclosure();
+  const movePeriod = unit === 'month' ? navigation.moveByMonth : navigation.moveByWeek;
   return (
     <View className="flex-row items-center gap-2 pl-4 pr-1">
-      <Text role="heading" aria-live="polite" variant="heading" className="flex-1">
-        {title}
-      </Text>
-      <TextButton label="Today" onPress={onSelectToday} />
+      <Pressable
+        role="button"
+        aria-label={`${title}: go to a date`}
+        onPress={picker.open}
+        className="min-h-11 flex-1 flex-row items-center gap-1 active:opacity-60"
+      >
+        <Text aria-live="polite" variant="heading" className="shrink">
+          {title}
+        </Text>
+        <Icon name="chevron-down" size={14} color="info" />
+      </Pressable>
+      <TextButton label="Today" onPress={navigation.selectToday} />
       <View className="flex-row">
-        <IconButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => onMove(-1)} />
-        <IconButton icon="chevron-forward" label={`Next ${unit}`} onPress={() => onMove(1)} />
+        <IconButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => movePeriod(-1)} />
+        <IconButton icon="chevron-forward" label={`Next ${unit}`} onPress={() => movePeriod(1)} />
       </View>
+      {picker.isOpen && (
+        <PickerPanel
+          title="Go to a date"
+          mode="date"
+          value={dayjs(navigation.date).toDate()}
+          onChange={(date) => navigation.selectDate(getLocalDate(date))}
+          onClose={picker.close}
+        />
+      )}
     </View>
   );
 }

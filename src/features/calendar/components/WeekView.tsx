@@ -32,12 +32,7 @@ export function WeekView({ navigation, records }: CalendarViewProps) {
 
   return (
     <View className="mt-3 flex-1 rounded-t-card bg-surface pt-1">
-      <PeriodHeader
-        title={title}
-        unit="week"
-        onMove={moveByWeek}
-        onSelectToday={navigation.selectToday}
-      />
+      <PeriodHeader title={title} unit="week" navigation={navigation} />
       <SwipeArea onSwipe={moveByWeek}>
         <WeekHeader {...week} />
         <WeekTimeline key={weekStart} {...week} />
