@@ -31,6 +31,19 @@ describe('request list', () => {
     expect(screen.getByRole('button', { name: /Birthday/ })).toHaveTextContent(/free/);
   });
 
+  it('finds a request by its phone number', async () => {
+    const request = [
+      createTestRequest({ eventType: 'Garden party', phone: '06 39 98 52 36' }),
+      createTestRequest({ eventType: 'Karaoke', phone: '06 39 98 11 11' }),
+    ];
+    await renderApp({ path: '/events?segment=requests', records: { request } });
+
+    await fillField('Search by name or type', '5236');
+
+    expect(screen.getByText('Garden party')).toBeOnTheScreen();
+    expect(screen.queryByText('Karaoke')).not.toBeOnTheScreen();
+  });
+
   it('filters by status', async () => {
     const request = [
       createTestRequest({ eventType: 'Garden party', status: 'new' }),

@@ -16,8 +16,9 @@ type StatusFilter = RequestStatus | 'all';
 /** A status stands for its section's heading. */
 export type RequestListRow = RequestStatus | RequestRecord;
 
-const getRequestSearchText = memoiseByObject(({ contactName, eventType, email }: RequestRecord) =>
-  createSearchText([contactName, eventType, email]),
+const getRequestSearchText = memoiseByObject(
+  ({ contactName, eventType, email, phone }: RequestRecord) =>
+    createSearchText([contactName, eventType, email, phone?.replace(/[^\d+]/g, '')]),
 );
 
 export function useRequestList() {
