@@ -20,6 +20,15 @@ describe('dashboard', () => {
     expect(screen.getByText('Garden party')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['2027-06-12', 'All day · In 3 days'],
+    ['2027-11-06', 'All day · 6 Nov 2027'],
+  ])('describes an upcoming event on %s as "%s"', async (date, expected) => {
+    await renderCards(['upcomingEvents'], { event: [createTestEvent({ date })] });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
   it('marks a deposit paid from its card', async () => {
     const event = createTestEvent({ fee: '1200.00', depositAmount: '300.00' });
     const { server } = await renderCards(['unconfirmedDeposits'], { event: [event] });

@@ -8,20 +8,31 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useRecords } from '@/hooks/useRecords';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import type { EventRecord } from '@/services/api/generated';
-import { formatRelativeDate } from '@/utils/formatter';
+import { addDays } from '@/utils/dates';
+import { formatRelativeDate, type Formatter } from '@/utils/formatter';
 import { joinDetails } from '@/utils/text';
 import { selectNextEvents } from '../utils/card-selectors';
 import { CardSection, EmptyRow, type CardProps } from './CardSection';
 
+const MAX_RELATIVE_DAY_COUNT = 13;
+
+/** The row's tile has no month, and "In 5 months" does not identify one. */
+function formatEventDate(formatter: Formatter, date: string, today: string): string {
+  if (date < today) return 'On now';
+  return date <= addDays(today, MAX_RELATIVE_DAY_COUNT)
+    ? formatRelativeDate(date, today)
+    : formatter.formatShortDate(date);
+}
+
 function UpcomingEventRow({ event, today }: { event: EventRecord; today: string }) {
   const hasClash = useAppSelector((state) => selectHasClash(state, event));
-  const { formatTimeRange } = useFormatter();
+  const formatter = useFormatter();
   return (
     <EventRow
       event={event}
       subtitle={joinDetails([
-        formatTimeRange(event.startTime, event.endTime),
-        event.date < today ? 'On now' : formatRelativeDate(event.date, today),
+        formatter.formatTimeRange(event.startTime, event.endTime),
+        formatEventDate(formatter, event.date, today),
       ])}
       trailing={
         <View className="items-end gap-1">
