@@ -53,6 +53,17 @@ describe('describeActivity', () => {
     );
   });
 
+  it("describes a request's status and event link as one conversion", () => {
+    const changes = {
+      status: { from: 'new', to: 'converted' },
+      eventId: { from: null, to: 'event-1' },
+    };
+
+    expect(describeEntry({ entityType: 'request', changes })).toBe(
+      'converted this request to an event',
+    );
+  });
+
   it('names the field of a conflict', () => {
     const changes = { fee: { from: '1300.00', to: '1400.00' } };
 

@@ -20,6 +20,7 @@ function describeCreate({ actorId, entityType }: DescribedActivity): string {
 }
 
 function describeUpdate({ changes, createdAt }: DescribedActivity, currency: string): string {
+  if (changes.status?.to === 'converted') return 'converted this request to an event';
   const phrases = describeFieldChanges(changes, { currency, createdAt });
   if (phrases.length <= MAX_LISTED_CHANGE_COUNT + 1) return LIST_FORMAT.format(phrases);
   return LIST_FORMAT.format([
