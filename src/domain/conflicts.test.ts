@@ -1,4 +1,9 @@
-import { createTestClient, createTestEvent, createTestState } from '@test/factories';
+import {
+  createTestClient,
+  createTestEvent,
+  createTestRecord,
+  createTestState,
+} from '@test/factories';
 import { describeConflict } from './conflicts';
 
 function describeEventConflict(event, changes, records = { event: [event] }) {
@@ -47,5 +52,28 @@ describe('describeConflict', () => {
     const conflict = describeEventConflict(event, changes, { event: [event], client: [client] });
 
     expect(conflict.overwrittenValues.client).toBe('Tom Fischer');
+  });
+
+  it('names the members of an overwritten team', () => {
+    const member = createTestRecord({ userId: 'user-1', displayName: 'Sam Okafor' });
+    const event = createTestEvent({ assignedUserIds: [] });
+    const changes = { assignedUserIds: { from: ['user-1'], to: [] } };
+
+    const conflict = describeEventConflict(event, changes, {
+      event: [event],
+      membership: [member],
+    });
+
+    expect(conflict).toMatchObject({
+      overwrittenValues: { team: 'Sam Okafor' },
+      currentValues: { team: 'Nobody' },
+    });
+  });
+
+  it.each([
+    ['a deleted client', { clientId: { from: createTestClient().id } }],
+    ['a former member', { assignedUserIds: { from: ['user-1'] } }],
+  ])('does not offer to restore %s', (_description, changes) => {
+    expect(describeEventConflict(createTestEvent(), changes).restoration).toBe('referenceDeleted');
   });
 });

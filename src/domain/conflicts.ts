@@ -4,20 +4,44 @@ import { selectRecord } from '@/store/record-selectors';
 import type { RootState } from '@/store/store';
 import { draftUpdate, isEmptyUpdate, type MutationDraft } from '@/sync/mutation-drafts';
 import { getNextStatuses } from './event-status';
+import { selectMembers } from './staffing';
 
 export interface Conflict {
   overwrittenValues: FieldValues;
   /** The same fields as they are now; undefined if the record is deleted. */
   currentValues?: FieldValues;
   /** The mutation that restores the overwritten values, or why there is none. */
-  restoration: MutationDraft | 'deleted' | 'restored' | 'statusCannotMoveBack';
+  restoration: MutationDraft | 'deleted' | 'restored' | 'referenceDeleted' | 'statusCannotMoveBack';
 }
 
-/** Replaces a client's id with their name, which is what the user chose. */
-function addClientName(state: RootState, values: FieldValues): FieldValues {
-  if (typeof values.clientId !== 'string') return values;
-  const client = selectRecord(state, 'client', values.clientId);
-  return { ...values, client: client?.name ?? 'A deleted client' };
+/** Maps each of `userIds` to a name, or to undefined if the user is no longer a member. */
+function listMemberNames(state: RootState, userIds: unknown[]): (string | undefined)[] {
+  const members = selectMembers(state);
+  return userIds.map((userId) => members.find((member) => member.userId === userId)?.displayName);
+}
+
+/** Adds the names of the client and the members that `values` refers to by id. */
+function addReferenceNames(state: RootState, values: FieldValues): FieldValues {
+  const { clientId, assignedUserIds } = values;
+  const names: FieldValues = {};
+  if (typeof clientId === 'string') {
+    names.client = selectRecord(state, 'client', clientId)?.name ?? 'A deleted client';
+  }
+  if (Array.isArray(assignedUserIds)) {
+    const memberNames = listMemberNames(state, assignedUserIds);
+    names.team = memberNames.map((name) => name ?? 'A former member').join(', ') || 'Nobody';
+  }
+  return { ...values, ...names };
+}
+
+function hasDeletedReference(
+  state: RootState,
+  { clientId, assignedUserIds }: FieldValues,
+): boolean {
+  if (typeof clientId === 'string' && !selectRecord(state, 'client', clientId)) return true;
+  return (
+    Array.isArray(assignedUserIds) && listMemberNames(state, assignedUserIds).includes(undefined)
+  );
 }
 
 function isStatusMoveRefused(state: RootState, { entityId, changes }: ActivityEntry): boolean {
@@ -30,15 +54,16 @@ function isStatusMoveRefused(state: RootState, { entityId, changes }: ActivityEn
 export function describeConflict(state: RootState, entry: ActivityEntry): Conflict {
   const fields = Object.keys(entry.changes);
   const values = Object.fromEntries(fields.map((field) => [field, entry.changes[field]?.from]));
-  const overwrittenValues = addClientName(state, values);
+  const overwrittenValues = addReferenceNames(state, values);
   const record = selectRecord(state, entry.entityType, entry.entityId);
   if (!record) return { overwrittenValues, restoration: 'deleted' };
 
   const recordValues: FieldValues = record;
   const currentValues = Object.fromEntries(fields.map((field) => [field, recordValues[field]]));
-  const comparison = { overwrittenValues, currentValues: addClientName(state, currentValues) };
+  const comparison = { overwrittenValues, currentValues: addReferenceNames(state, currentValues) };
   const draft = draftUpdate(entry.entityType, record, values);
   if (isEmptyUpdate(draft)) return { ...comparison, restoration: 'restored' };
+  if (hasDeletedReference(state, values)) return { ...comparison, restoration: 'referenceDeleted' };
   return {
     ...comparison,
     restoration: isStatusMoveRefused(state, entry) ? 'statusCannotMoveBack' : draft,

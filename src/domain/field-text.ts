@@ -10,9 +10,16 @@ export interface FieldText {
 const HIDDEN_FIELD_PATTERN = /(Ids?|Lat|Lng|^position|^durationSec|^cards)$/;
 const AMOUNT_FIELD_PATTERN = /(^fee|Amount|Cost|Price)$/;
 const DATE_FIELD_PATTERN = /(^d|D)ate$/;
+const TIME_FIELD_PATTERN = /(^t|T)ime$/;
+const DATE_TIME_FIELD_PATTERN = /^(start|end)$/;
+const ENUM_FIELD_PATTERN = /^(status|kind|list|type)$/;
 
 export function splitCamelCase(name: string): string {
   return name.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+}
+
+function capitaliseText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 function formatValue(field: string, value: unknown, formatter: Formatter): string {
@@ -20,7 +27,13 @@ function formatValue(field: string, value: unknown, formatter: Formatter): strin
   if (value === null || value === '') return 'Cleared';
   if (typeof value !== 'string') return JSON.stringify(value);
   if (AMOUNT_FIELD_PATTERN.test(field)) return formatter.formatAmount(convertToCents(value));
-  return DATE_FIELD_PATTERN.test(field) ? formatter.formatFullDate(value) : value;
+  if (DATE_FIELD_PATTERN.test(field)) return formatter.formatFullDate(value);
+  if (TIME_FIELD_PATTERN.test(field)) return formatter.formatTime(value);
+  if (DATE_TIME_FIELD_PATTERN.test(field)) {
+    const [date = '', time = ''] = value.split('T');
+    return `${formatter.formatFullDate(date)}, ${formatter.formatTime(time)}`;
+  }
+  return ENUM_FIELD_PATTERN.test(field) ? capitaliseText(value.replace('_', ' ')) : value;
 }
 
 /** Formats any record's values for the user, without the fields that mean nothing to them. */
@@ -28,7 +41,7 @@ export function formatFieldValues(values: FieldValues, formatter: Formatter): Fi
   return Object.entries(values)
     .filter(([field]) => !HIDDEN_FIELD_PATTERN.test(field))
     .map(([field, value]) => ({
-      label: field.charAt(0).toUpperCase() + splitCamelCase(field.slice(1)),
+      label: capitaliseText(splitCamelCase(field)),
       text: formatValue(field, value, formatter),
     }));
 }

@@ -19,6 +19,11 @@ import { Text } from '../ui/Text';
 const NOTICES = {
   deleted: { tone: 'neutral', icon: 'trash-outline', message: 'This has since been deleted.' },
   restored: { tone: 'success', icon: 'checkmark-circle-outline', message: 'Your version is back.' },
+  referenceDeleted: {
+    tone: 'neutral',
+    icon: 'information-circle-outline',
+    message: "Your version names someone who has since been removed, so it can't be restored.",
+  },
   statusCannotMoveBack: {
     tone: 'neutral',
     icon: 'information-circle-outline',
