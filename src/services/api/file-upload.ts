@@ -3,6 +3,7 @@ import type { FileTransfer } from '../device/file-transfer';
 
 /** An upload has no total time limit. It times out when no byte has left for this long. */
 export const UPLOAD_STALL_TIMEOUT_MS = 60_000;
+const STALL_CHECK_INTERVAL_MS = 1000;
 
 interface FileUpload {
   fileTransfer: FileTransfer;
@@ -17,7 +18,13 @@ async function transferFile(
 ) {
   const controller = new AbortController();
   const abortTransfer = () => controller.abort();
-  let stallTimer = setTimeout(abortTransfer, UPLOAD_STALL_TIMEOUT_MS);
+  // iOS continues an upload while the app is suspended, and fires overdue timers on resume.
+  // Counting intervals leaves the suspended time out of `stalledMs`.
+  let stalledMs = 0;
+  const stallTimer = setInterval(() => {
+    stalledMs += STALL_CHECK_INTERVAL_MS;
+    if (stalledMs > UPLOAD_STALL_TIMEOUT_MS) abortTransfer();
+  }, STALL_CHECK_INTERVAL_MS);
   config.signal?.addEventListener?.('abort', abortTransfer);
   try {
     return await fileTransfer.upload({
@@ -27,8 +34,7 @@ async function transferFile(
       fileUri,
       signal: controller.signal,
       onProgress(progress) {
-        clearTimeout(stallTimer);
-        stallTimer = setTimeout(abortTransfer, UPLOAD_STALL_TIMEOUT_MS);
+        stalledMs = 0;
         onProgress?.(progress);
       },
     });
@@ -36,7 +42,7 @@ async function transferFile(
     const code = controller.signal.aborted ? AxiosError.ECONNABORTED : AxiosError.ERR_NETWORK;
     throw AxiosError.from(error, code, config);
   } finally {
-    clearTimeout(stallTimer);
+    clearInterval(stallTimer);
     config.signal?.removeEventListener?.('abort', abortTransfer);
   }
 }
