@@ -1,5 +1,5 @@
 import { downloadFile } from '@/services/api/file-download';
-import { downloadsListed } from '@/store/files-slice';
+import { downloadsListed, selectUploads } from '@/store/files-slice';
 import { selectCachedRecord, selectRecord, selectRecords } from '@/store/record-selectors';
 import type { RootState } from '@/store/store';
 import { addDays, getLocalDate } from '@/utils/dates';
@@ -12,7 +12,9 @@ const PREFETCH_DAY_COUNT = 7;
 function selectAttachmentsToPrefetch(state: RootState, today: string) {
   const firstDate = addDays(today, -1);
   const lastDate = addDays(today, PREFETCH_DAY_COUNT);
-  return selectRecords(state, 'attachment').filter(({ eventId }) => {
+  const uploadIds = selectUploads(state).map((upload) => upload.id);
+  return selectRecords(state, 'attachment').filter(({ id, eventId }) => {
+    if (uploadIds.includes(id)) return false;
     const event = selectRecord(state, 'event', eventId);
     return (
       event && event.status !== 'cancelled' && event.date >= firstDate && event.date <= lastDate

@@ -159,6 +159,20 @@ describe('upload queue', () => {
     ]);
   });
 
+  it('marks a cancelled upload as failed when its event is deleted', async () => {
+    suspendNextUpload();
+    await enqueueFile();
+    await device.workspace.uploadQueue.cancelUpload(listUploads()[0]);
+
+    server.database.setRecord(TEST_ORG_ID, 'event', event.id, null);
+    await device.sync();
+    await runPendingTasks();
+
+    expect(listUploads()).toMatchObject([
+      { status: 'failed', errorMessage: 'Its event was deleted.' },
+    ]);
+  });
+
   it('uploads after the next sign-in when the token has expired', async () => {
     server.database.accountsByToken.clear();
     await enqueueFile();
@@ -214,6 +228,17 @@ describe('attachment cache', () => {
     await setOnline(false);
 
     expect(await readAttachment(server.listRecords('attachment')[0].id)).toBe('Signed');
+  });
+
+  it('does not prefetch a file that this phone has just uploaded', async () => {
+    server.database.setRecord(TEST_ORG_ID, 'event', event.id, { ...event, date: '2027-06-12' });
+    await device.sync();
+    const download = jest.spyOn(device.services.fileTransfer, 'download');
+
+    await enqueueFile();
+
+    expect(device.state.files.downloadedIds).toHaveLength(1);
+    expect(download).not.toHaveBeenCalled();
   });
 
   it('removes the bytes of a deleted attachment', async () => {

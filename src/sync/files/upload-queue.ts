@@ -106,12 +106,14 @@ export class UploadQueue {
     if (!upload) return;
     if (selectCachedRecord(state, 'attachment', uploadId)) return this.completeUpload(upload);
     if (upload.status === 'uploaded') return this.pullAttachment(upload);
-    if (upload.status !== 'queued' || state.cache.cursor === null) return;
+    if (upload.status === 'failed' || state.cache.cursor === null) return;
 
     if (selectCachedRecord(state, 'event', upload.eventId)) {
-      if (state.syncStatus.isOnline) await this.transferUpload(upload);
+      if (upload.status === 'queued' && state.syncStatus.isOnline)
+        await this.transferUpload(upload);
       return;
     }
+    // A cancelled upload fails too, because only its event's Files tab lists it.
     const isEventInOutbox = state.outbox.some(
       (entry) => entry.mutation.entityId === upload.eventId,
     );
@@ -167,8 +169,10 @@ export class UploadQueue {
   private async completeUpload({ id }: Upload): Promise<void> {
     const { attachmentCache, storage, store } = this.dependencies;
     await storage.remove([id]);
-    store.dispatch(uploadRemoved(id));
-    await attachmentCache.addFile(id, this.getFileUri(id));
+    // The upload stays in the store until its bytes have moved, so that they are not prefetched.
+    await attachmentCache
+      .addFile(id, this.getFileUri(id))
+      .finally(() => store.dispatch(uploadRemoved(id)));
   }
 
   private async saveStatus(upload: Upload, changes: Pick<Upload, 'status' | 'errorMessage'>) {
