@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { ListCard } from '@/components/ui/Card';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
@@ -24,7 +25,9 @@ function CredentialRow({ label, copiedText, children }: CredentialRowProps) {
           tone="info"
           label={`Copy ${label}`}
           onPress={() =>
-            void clipboard.copyText(copiedText).then(() => showToast(`${label} copied`))
+            void clipboard
+              .copyText(copiedText)
+              .then(() => showToast(`${label} copied`), showErrorToast)
           }
         />
       )}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
@@ -50,9 +51,13 @@ export function EventShareScreen() {
           <Button
             label="Send to client"
             icon="share-outline"
-            onPress={() => void shareSheet.shareText(composeInvitation(event.title, url, pin))}
+            onPress={() =>
+              void shareSheet
+                .shareText(composeInvitation(event.title, url, pin))
+                .catch(showErrorToast)
+            }
           />
-          <View className="flex-row gap-3">
+          <View className="flex-row flex-wrap gap-3">
             <Button
               label="Regenerate PIN"
               variant="secondary"
