@@ -1,6 +1,11 @@
 import { createTestEvent, createTestState } from '@test/factories';
 import { calculateBalanceDueCents } from './money';
-import { applyPayment, calculateRemainingCents, selectDebts } from './payments';
+import {
+  applyPayment,
+  calculateDepositDueCents,
+  calculateRemainingCents,
+  selectDebts,
+} from './payments';
 
 const PAID_DEPOSIT = { fee: '1200.00', depositAmount: '300.00', depositPaid: true };
 const UNPAID_DEPOSIT = { ...PAID_DEPOSIT, depositPaid: false };
@@ -23,6 +28,23 @@ describe('calculateRemainingCents', () => {
     const paidEvent = createTestEvent({ ...PAID_DEPOSIT, balanceReceivedAmount: '900.00' });
 
     expect(calculateRemainingCents({ ...paidEvent, fee: '1100.00' })).toBe(-10_000);
+  });
+});
+
+describe('calculateDepositDueCents', () => {
+  it.each([
+    ['the whole deposit when nothing was received', '0.00', 30_000],
+    ['the rest of the deposit after a part payment', '100.00', 20_000],
+    ['the whole deposit when only the balance was received', '900.00', 30_000],
+    ['zero when the whole fee was received', '1200.00', 0],
+  ])('is %s', (_description, balanceReceivedAmount, expectedCents) => {
+    const event = createTestEvent({ ...UNPAID_DEPOSIT, balanceReceivedAmount });
+
+    expect(calculateDepositDueCents(event)).toBe(expectedCents);
+  });
+
+  it('is zero for a paid deposit', () => {
+    expect(calculateDepositDueCents(createTestEvent(PAID_DEPOSIT))).toBe(0);
   });
 });
 

@@ -18,8 +18,16 @@ export function calculateRemainingCents(
   return calculateBalanceDueCents(event) - convertToCents(event.balanceReceivedAmount);
 }
 
-export function getUnpaidDepositCents({ depositAmount, depositPaid }: EventRecord): number {
+function getUnpaidDepositCents({ depositAmount, depositPaid }: EventRecord): number {
   return depositPaid ? 0 : convertToCents(depositAmount);
+}
+
+/** The payment that settles the deposit. A smaller amount received is a part payment of it. */
+export function calculateDepositDueCents(event: EventRecord): number {
+  const depositCents = getUnpaidDepositCents(event);
+  const receivedCents = convertToCents(event.balanceReceivedAmount);
+  if (receivedCents < depositCents) return depositCents - receivedCents;
+  return Math.min(depositCents, Math.max(0, calculateRemainingCents(event)));
 }
 
 /**

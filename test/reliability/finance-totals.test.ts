@@ -1,7 +1,11 @@
 import { createTestState } from '@test/factories';
 import { createOwner } from '@test/real-server/api-user';
 import { sumCents } from '@/domain/finance';
-import { getUnpaidDepositCents, selectDebts, selectEventsWithDepositDue } from '@/domain/payments';
+import {
+  calculateDepositDueCents,
+  selectDebts,
+  selectEventsWithDepositDue,
+} from '@/domain/payments';
 import {
   selectMarginsFromMonth,
   selectRevenueHistory,
@@ -89,8 +93,10 @@ describe("the typical organisation's totals equal SQL sums", () => {
     },
     {
       name: "the dashboard's unconfirmed deposits",
-      getCents: () => sumCents(selectEventsWithDepositDue(state), getUnpaidDepositCents),
-      expression: 'deposit_amount',
+      getCents: () => sumCents(selectEventsWithDepositDue(state), calculateDepositDueCents),
+      expression: `case when balance_received_amount < deposit_amount
+        then deposit_amount - balance_received_amount
+        else least(deposit_amount, greatest(0, fee - ${PAID})) end`,
       source: `events where not deposit_paid and status not in ('completed', 'cancelled')`,
     },
     {

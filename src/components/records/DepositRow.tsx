@@ -1,4 +1,4 @@
-import { getUnpaidDepositCents } from '@/domain/payments';
+import { applyPayment, calculateDepositDueCents } from '@/domain/payments';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSaveMutations } from '@/hooks/useSaveMutations';
@@ -14,7 +14,8 @@ export function DepositRow({ event }: { event: EventRecord }) {
   const { formatShortAmount, formatShortDate } = useFormatter();
   const confirmAction = useConfirm();
   const saveMutations = useSaveMutations();
-  const amount = formatShortAmount(getUnpaidDepositCents(event));
+  const dueCents = calculateDepositDueCents(event);
+  const amount = formatShortAmount(dueCents);
 
   async function markDepositPaid() {
     const isConfirmed = await confirmAction({
@@ -23,7 +24,7 @@ export function DepositRow({ event }: { event: EventRecord }) {
       confirmLabel: 'Mark paid',
     });
     if (!isConfirmed) return;
-    if (await saveMutations([draftUpdate('event', event, { depositPaid: true })])) {
+    if (await saveMutations([draftUpdate('event', event, applyPayment(event, dueCents))])) {
       showToast('Deposit marked paid');
     }
   }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { formatAmountInput } from '@/domain/amount-input';
 import { createAmountField } from '@/domain/form-fields';
 import { calculateBalanceDueCents, convertToAmount, convertToCents } from '@/domain/money';
-import { applyPayment, calculateRemainingCents, getUnpaidDepositCents } from '@/domain/payments';
+import { applyPayment, calculateRemainingCents, calculateDepositDueCents } from '@/domain/payments';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { EventRecord } from '@/services/api/generated';
@@ -66,7 +66,7 @@ export function PaymentSheet({ event, onClose }: PaymentSheetProps) {
   const { outbox } = useWorkspace();
   const { formatAmount } = useFormatter();
   const remainingCents = Math.max(0, calculateRemainingCents(event));
-  const depositCents = getUnpaidDepositCents(event);
+  const depositCents = calculateDepositDueCents(event);
   const depositHint = ` The first ${formatAmount(depositCents)} pays the deposit.`;
 
   function validateAmount(cents: number) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestClient, createTestEvent } from '@test/factories';
-import { fillField, pressButton, renderApp } from '@test/render-app';
+import { answerDialog, fillField, pressButton, renderApp } from '@test/render-app';
 
 /** Renders one confirmed event with a fee of 1,200 and a paid deposit of 300. */
 function renderBooking({ path = undefined, eventValues = {} } = {}) {
@@ -50,6 +50,20 @@ describe('finance', () => {
     await pressButton('Save payment');
 
     expect(screen.getByText('Nobody owes you anything')).toBeOnTheScreen();
+  });
+
+  it('counts a part payment of the deposit once when the deposit is marked paid', async () => {
+    const { server } = await renderBooking({
+      path: '/finance?tab=deposits',
+      eventValues: { depositPaid: false, balanceReceivedAmount: '100.00' },
+    });
+
+    await pressButton('Mark paid: Martin wedding');
+    await answerDialog('Mark paid');
+
+    expect(server.listRecords('event')).toMatchObject([
+      { depositPaid: true, balanceReceivedAmount: '0.00' },
+    ]);
   });
 });
 

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { sumCents } from '@/domain/finance';
-import { getUnpaidDepositCents, selectEventsWithDepositDue } from '@/domain/payments';
+import { calculateDepositDueCents, selectEventsWithDepositDue } from '@/domain/payments';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import { ListContent } from '@/layouts/ListContent';
@@ -33,7 +33,7 @@ export function DepositsTab() {
         <View className="pb-3">
           <SectionHeader
             title="Unconfirmed deposits"
-            caption={`${formatShortAmount(sumCents(events, getUnpaidDepositCents))} due`}
+            caption={`${formatShortAmount(sumCents(events, calculateDepositDueCents))} due`}
           />
         </View>
       }
