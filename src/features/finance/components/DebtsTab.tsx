@@ -2,40 +2,23 @@ import { useMemo, useState } from 'react';
 import { PaymentSheet } from '@/components/records/PaymentSheet';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { sumCents } from '@/domain/finance';
-import { selectDebts, type Debt } from '@/domain/payments';
+import { selectDebts } from '@/domain/payments';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useToday } from '@/hooks/useNow';
+import { useNow } from '@/hooks/useNow';
 import { useRecord } from '@/hooks/useRecords';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import { ListContent } from '@/layouts/ListContent';
 import { ScrollContent } from '@/layouts/ScrollContent';
+import { listDebtRows, type DebtListRow } from '../utils/debt-rows';
 import { DebtCard } from './DebtCard';
-
-type DebtListRow = Debt | { title: string; totalCents: number };
-
-function listRows(debts: Debt[], today: string): DebtListRow[] {
-  const isPast = ({ event }: Debt) => event.date < today || event.status === 'completed';
-  const listSection = (title: string, sectionDebts: Debt[]) => {
-    const totalCents = sumCents(sectionDebts, (debt) => debt.remainingCents);
-    return sectionDebts.length === 0 ? [] : [{ title, totalCents }, ...sectionDebts];
-  };
-  return [
-    ...listSection('Past events', debts.filter(isPast)),
-    ...listSection(
-      'Upcoming events',
-      debts.filter((debt) => !isPast(debt)),
-    ),
-  ];
-}
 
 export function DebtsTab() {
   const debts = useAppSelector(selectDebts);
-  const today = useToday();
+  const now = useNow();
   const { formatShortAmount } = useFormatter();
   const [paymentEventId, setPaymentEventId] = useState<string>();
   const paymentEvent = useRecord('event', paymentEventId);
-  const rows = useMemo(() => listRows(debts, today), [debts, today]);
+  const rows = useMemo(() => listDebtRows(debts, now), [debts, now]);
 
   function renderRow(row: DebtListRow) {
     return 'event' in row ? (

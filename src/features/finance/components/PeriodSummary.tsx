@@ -28,7 +28,7 @@ export function PeriodSummary({ period, year }: PeriodSummaryProps) {
         <Text variant="caption" color="on-primary">
           Booked revenue
         </Text>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <AmountText cents={revenue.cents} variant="display" color="on-primary" />
           <RevenueChangeBadge {...comparison} previousLabel={`${year - 1}${cutOffLabel}`} />
         </View>
