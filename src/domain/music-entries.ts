@@ -2,6 +2,7 @@ import type { MusicEntryRecord } from '@/services/api/generated';
 import type { Tone } from '@/theme/colors';
 import { groupByKey, memoiseByObject, sortByKey } from '@/utils/collections';
 import { normaliseText } from '@/utils/search';
+import { joinAdjacentWords } from '@/utils/text';
 
 export const MAX_MUSIC_ENTRIES_PER_EVENT = 2_000;
 
@@ -40,12 +41,9 @@ const groupByNameKey = memoiseByObject((entries: MusicIdentity[]) =>
 const getArtistKey = memoiseByObject((entry: MusicIdentity) => splitCredits(entry.artist).join(''));
 
 /** Each run of adjacent names: `Queen & Bowie` gives `queen`, `queenbowie` and `bowie`. */
-const listCreditKeys = memoiseByObject(({ artist }: Pick<MusicIdentity, 'artist'>) => {
-  const names = splitCredits(artist);
-  return names.flatMap((_name, start) =>
-    names.slice(start).map((_lastName, offset) => names.slice(start, start + offset + 1).join('')),
-  );
-});
+const listCreditKeys = memoiseByObject(({ artist }: Pick<MusicIdentity, 'artist'>) =>
+  joinAdjacentWords(splitCredits(artist)),
+);
 
 /** A track's title, or an artist's name. */
 export function getEntryName({ title, artist }: MusicIdentity): string {

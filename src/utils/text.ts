@@ -16,3 +16,10 @@ export function getInitials(name: string): string {
   const [first = '', ...others] = initials;
   return (first + (others.at(-1) ?? '')).toUpperCase();
 }
+
+/** Joins each run of adjacent words: `['ac', 'dc']` gives `ac`, `acdc` and `dc`. */
+export function joinAdjacentWords(words: string[]): string[] {
+  return words.flatMap((_word, start) =>
+    words.slice(start).map((_lastWord, offset) => words.slice(start, start + offset + 1).join('')),
+  );
+}

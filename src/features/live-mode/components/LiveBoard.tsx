@@ -17,6 +17,8 @@ import { RequestVerdict } from './RequestVerdict';
 import { TimelineSection } from './TimelineSection';
 import { WantedRow } from './WantedRow';
 
+const MAX_REQUEST_LENGTH = 200;
+
 export function LiveBoard({ event, now }: { event: EventRecord; now: Date }) {
   const entries = useMusicEntries(event.id);
   const [request, setRequest] = useState('');
@@ -42,7 +44,12 @@ export function LiveBoard({ event, now }: { event: EventRecord; now: Date }) {
   const header = (
     <View className="gap-3 pb-3">
       {!isTyping && <TimelineSection event={event} now={now} />}
-      <SearchField placeholder="A guest asks for…" value={request} onChangeText={setRequest} />
+      <SearchField
+        placeholder="A guest asks for…"
+        maxLength={MAX_REQUEST_LENGTH}
+        value={request}
+        onChangeText={setRequest}
+      />
       {hasRequest && (
         <RequestVerdict request={request} entries={entries} requestedEntries={shownEntries} />
       )}

@@ -1,6 +1,6 @@
 import { useCatalogueSearch } from '@/hooks/useCatalogueSearch';
 import type { MusicEntryRecord } from '@/services/api/generated';
-import { findAvoidedTracks, formatEntry } from '../utils/guest-request';
+import { findAvoidedTracks, formatEntry, isRequestCovered } from '../utils/guest-request';
 import { AvoidCard } from './AvoidCard';
 import { VerdictCard } from './VerdictCard';
 
@@ -25,7 +25,7 @@ export function RequestVerdict({ request, entries, requestedEntries }: RequestVe
   if (avoidedTracks.length > 0) return <AvoidCard entries={avoidedTracks} />;
 
   const avoidedArtists = entries.filter(({ list, kind }) => list === 'avoid' && kind === 'artist');
-  const isArtistUnknown = tracks.length === 0 && requestedEntries.length === 0;
+  const isArtistUnknown = tracks.length === 0 && !isRequestCovered(requestedEntries, request);
   if (isArtistUnknown && avoidedArtists.length > 0) {
     const names = avoidedArtists.map((entry) => entry.artist).join(' or ');
     return (

@@ -1,5 +1,5 @@
 import { createTestMusicEntry } from '@test/factories';
-import { findAvoidedTracks, findRequestedEntries } from './guest-request';
+import { findAvoidedTracks, findRequestedEntries, isRequestCovered } from './guest-request';
 
 const createAvoidedTrack = (title, artist) =>
   createTestMusicEntry({ list: 'avoid', title, artist });
@@ -30,6 +30,46 @@ describe('findRequestedEntries', () => {
 
   it.each(['September', 'arena', '?!'])('matches nothing for "%s"', (request) => {
     expect(findRequestedEntries(entries, request)).toEqual([]);
+  });
+
+  it.each([
+    ['acd', 'Thunderstruck', 'AC/DC'],
+    ['the chacha slide please', 'Cha Cha Slide', 'DJ Casper'],
+    ['wonder wall', 'Wonderwall', 'Oasis'],
+  ])('ignores the spacing of "%s"', (request, title, artist) => {
+    const track = createAvoidedTrack(title, artist);
+
+    expect(findRequestedEntries([track], request)).toEqual([track]);
+  });
+
+  it("ignores a title's version suffix", () => {
+    const heroes = createAvoidedTrack('Heroes - 2017 Remaster', 'David Bowie');
+
+    expect(findRequestedEntries([heroes], 'play heroes')).toEqual([heroes]);
+  });
+
+  describe('with a Wanted track by an avoided artist', () => {
+    const timber = createTestMusicEntry({ list: 'wanted', title: 'Timber', artist: 'Pitbull' });
+
+    it('drops the artist when the request names the track', () => {
+      expect(findRequestedEntries([timber, pitbull], 'Timber by Pitbull')).toEqual([timber]);
+    });
+
+    it('keeps the artist when the request names only the artist', () => {
+      expect(findRequestedEntries([timber, pitbull], 'pitbull')).toEqual([timber, pitbull]);
+    });
+  });
+});
+
+describe('isRequestCovered', () => {
+  const happy = createTestMusicEntry({ title: 'Happy', artist: 'Pharrell Williams' });
+
+  it("is true for an entry's title and artist", () => {
+    expect(isRequestCovered([happy], 'happy by pharrell')).toBe(true);
+  });
+
+  it("is false for a longer title that contains an entry's title", () => {
+    expect(isRequestCovered([happy], 'happy birthday')).toBe(false);
   });
 });
 

@@ -7,35 +7,63 @@ import {
 import type { CatalogueTrack, MusicEntryRecord } from '@/services/api/generated';
 import { memoiseByObject } from '@/utils/collections';
 import { normaliseText } from '@/utils/search';
-import { joinDetails } from '@/utils/text';
+import { joinAdjacentWords, joinDetails } from '@/utils/text';
 
-/** Returns ` word word `: the surrounding spaces let `includes` match at word boundaries. */
-function createPhrase(text: string): string {
-  const words = normaliseText(text)
+const IGNORED_WORDS = ['', 'the', 'and', 'by'];
+
+/** What a guest leaves out of "Single Ladies (Put a Ring on It)" and "Heroes - 2017 Remaster". */
+const TITLE_SUFFIX = /(.)(\(.*\)| - .*)/;
+
+function splitWords(text: string): string[] {
+  return normaliseText(text)
     .replace(/['.]/g, '')
     .split(/[\s,;:!?&/()"“”–—-]+/)
-    .filter((word) => !['', 'the', 'and'].includes(word));
-  return ` ${words.join(' ')} `;
+    .filter((word) => !IGNORED_WORDS.includes(word));
 }
 
-const getPhrases = memoiseByObject((entry: MusicEntryRecord) => ({
-  // A guest leaves out the bracketed part of "Single Ladies (Put a Ring on It)".
-  name: createPhrase(getEntryName(entry).replace(/(.)\(.*\)/, '$1')),
-  all: createPhrase(`${entry.title ?? ''} ${entry.artist}`),
-}));
+const getSearchKeys = memoiseByObject((entry: MusicEntryRecord) => {
+  const titleWords = splitWords(entry.title ?? '');
+  const artistWords = splitWords(entry.artist);
+  const words = [...titleWords, ...artistWords, titleWords.join(''), artistWords.join('')];
+  return {
+    name: splitWords(getEntryName(entry).replace(TITLE_SUFFIX, '$1')).join(''),
+    // The space before each word lets `includes` match the start of one.
+    searchText: ` ${words.join(' ')}`,
+  };
+});
 
-/** Finds the entries that the request starts to name (`maca`) or contains (`play macarena`). */
+/** True if each of `requestWords` starts a word of the entry's title or artist. */
+function matchesAllWords(entry: MusicEntryRecord, requestWords: string[]): boolean {
+  const { searchText } = getSearchKeys(entry);
+  return requestWords.every((word) => searchText.includes(` ${word}`));
+}
+
+/**
+ * Finds the entries that the request starts to name (`maca`) or contains (`play macarena`),
+ * ignoring case, accents, punctuation and spacing.
+ */
 export function findRequestedEntries(
   entries: MusicEntryRecord[],
   request: string,
 ): MusicEntryRecord[] {
-  const requestPhrase = createPhrase(request);
-  if (requestPhrase.trim() === '') return [];
-  const requestWords = requestPhrase.trim().split(' ');
-  return entries.filter((entry) => {
-    const { name, all } = getPhrases(entry);
-    return requestPhrase.includes(name) || requestWords.every((word) => all.includes(` ${word}`));
-  });
+  const requestWords = splitWords(request);
+  if (requestWords.length === 0) return [];
+  const requestNames = new Set(joinAdjacentWords(requestWords));
+  const isNamed = (entry: MusicEntryRecord) => requestNames.has(getSearchKeys(entry).name);
+  const matches = entries.filter((entry) => isNamed(entry) || matchesAllWords(entry, requestWords));
+
+  // A Wanted track that the request names overrides the Avoid entry for its artist.
+  const overriddenArtists = matches
+    .filter((entry) => entry.list === 'wanted' && entry.kind === 'track')
+    .filter((track) => isNamed(track) && matchesAllWords(track, requestWords))
+    .map((track) => findAvoidedArtist(matches, track));
+  return matches.filter((entry) => !overriddenArtists.includes(entry));
+}
+
+/** False if the request has words that none of `entries` covers, so it may be another track. */
+export function isRequestCovered(entries: MusicEntryRecord[], request: string): boolean {
+  const requestWords = splitWords(request);
+  return entries.some((entry) => matchesAllWords(entry, requestWords));
 }
 
 /** Keeps the catalogue tracks that are on the Avoid list or by an artist who is. */
