@@ -38,3 +38,22 @@ test('live mode without steps or music', async ({ server, openDevice }) => {
   await page.getByText('No steps with a time').waitFor();
   await captureScreen(page, 'live-mode-empty');
 });
+
+test('live mode with long text', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const eventId = await owner.createEvent({
+    title: 'Annual gala of the regional chamber of commerce and industry',
+    date: '2027-06-12',
+  });
+  const labels = {
+    '18:00': 'Champagne reception and acknowledgements in the conservatory',
+    '23:45': 'Presentation of the entrepreneurship awards on the main stage',
+  };
+  for (const [position, [time, label]] of Object.entries(labels).entries()) {
+    await owner.createRecord('runStep', { eventId, position, time, label });
+  }
+  const path = `/events/${eventId}/live`;
+  const page = await openDevice({ user: owner, path, now: '2027-06-12T19:20' });
+  await page.getByRole('timer').waitFor();
+  await captureScreen(page, 'live-mode-long-values');
+});

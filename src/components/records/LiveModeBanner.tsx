@@ -30,7 +30,7 @@ export function LiveModeBanner({ eventId }: { eventId?: string }) {
         <View className="flex-1">
           <Text variant="heading">Start live mode</Text>
           <Text variant="caption" color="secondary" numberOfLines={2}>
-            {joinDetails([title, formatTimeRange(startTime, endTime)])}
+            {joinDetails([formatTimeRange(startTime, endTime), eventId === undefined && title])}
           </Text>
         </View>
         <Icon name="play-circle" size={34} color="warning" />

@@ -31,6 +31,7 @@ export function usePackingList(eventId: string) {
   /** Deletes every check of the stage, including those of colleagues. */
   function uncheckLine(line: PackingLine, stage: PackingStage): void {
     const checks = line.checks.filter((check) => check.stage === stage);
+    haptics.playSelection();
     void saveMutations(checks.map((check) => draftDelete('packingCheck', check.id)));
   }
 

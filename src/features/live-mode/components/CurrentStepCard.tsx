@@ -3,6 +3,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { RunStepRecord } from '@/services/api/generated';
 import { joinDetails } from '@/utils/text';
+import { MAX_LARGE_LABEL_LENGTH } from '../constants/step-label';
 import type { TimeSlot } from '../utils/timeline';
 
 interface CurrentStepCardProps {
@@ -13,13 +14,17 @@ interface CurrentStepCardProps {
 
 export function CurrentStepCard({ slot, leadingSteps }: CurrentStepCardProps) {
   const { formatTime } = useFormatter();
+  const title = slot?.step.label ?? 'Getting ready';
   const otherSteps = slot?.followingSteps ?? leadingSteps;
 
   return (
     <View accessible className="gap-0.5 rounded-card bg-primary p-5">
       <Text color="on-primary">{slot ? `Now · since ${formatTime(slot.time)}` : 'Now'}</Text>
-      <Text variant="display" color="on-primary">
-        {slot?.step.label ?? 'Getting ready'}
+      <Text
+        variant={title.length > MAX_LARGE_LABEL_LENGTH ? 'title' : 'display'}
+        color="on-primary"
+      >
+        {title}
       </Text>
       {slot?.step.note ? (
         <Text variant="heading" weight="regular" color="on-primary">
