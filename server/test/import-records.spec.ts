@@ -185,6 +185,7 @@ describe('payments of an imported event with a fee of 1200 and a deposit of 300'
     ['completed', 'Paid', 'no', false, '0.00'],
     ['completed', 'Paid', '', false, '0.00'],
     ['completed', 'Paid', '1 000 €', true, '700.00'],
+    ['completed', 'Paid', '1 020.00', true, '720.00'],
     ['completed', 'Reste à payer', '400', true, '500.00'],
     ['confirmed', 'Venue', '', false, '0.00'],
     ['confirmed', 'Acompte payé', '15/01/2027', true, '0.00'],

@@ -14,6 +14,9 @@ export const AMOUNT_FIELDS: EventField[] = [
   'amountOwed',
 ];
 
+/** The middle number has at most 2 digits, so the amount `1,020.00` is not 20 January 2000. */
+const PAYMENT_DATE_PATTERN = /\d\D\d{1,2}\D\d{2}|\d \p{L}{3,}\.? \d/u;
+
 type Payment = Pick<EventValues, 'fee' | 'depositAmount' | 'depositPaid' | 'balanceReceivedAmount'>;
 
 function formatCents(cents: number): string {
@@ -24,7 +27,7 @@ function formatCents(cents: number): string {
 function parsePaymentCell(cell: Cell, decimalSeparators: Set<string>): boolean | number {
   const text = String(cell);
   if (!/\d/.test(text) || text === '1') return parseBoolean(cell);
-  if (/\d\D\d+\D\d{2}|\d \p{L}{3,}\.? \d/u.test(text) && isDate(cell)) return true;
+  if (PAYMENT_DATE_PATTERN.test(text) && isDate(cell)) return true;
   return parseAmountCents(cell, decimalSeparators);
 }
 
