@@ -110,6 +110,10 @@ describe('parseTimeRange', () => {
   it('refuses a range with PM on its end only', () => {
     expect(() => parseTimeRange('7:00-11:00 PM')).toThrow('only one of its times');
   });
+
+  it('refuses a range with PM on its start only', () => {
+    expect(() => parseTimeRange('7:00 PM - 11:00')).toThrow('only one of its times');
+  });
 });
 
 describe('parsePhone', () => {

@@ -40,7 +40,9 @@ export function parseTime(cell: Cell): string {
 export function parseTimeRange(cell: Cell): { startTime: string; endTime?: string } {
   const [start, end, ...otherParts] = foldText(cell).split(RANGE_SEPARATOR_PATTERN);
   if (!start || !end || otherParts.length > 0) return { startTime: parseTime(cell) };
-  if (/m\.?$/.test(end) && /^\d{1,2}[:.]\d{2} ?$/.test(start)) {
+  const startLacksMeridiem = /m\.?$/.test(end) && /^\d{1,2}[:.]\d{2} ?$/.test(start);
+  const endLacksMeridiem = /m\.? ?$/.test(start) && /^ ?([1-9]|1[0-2])[:.]\d{2}$/.test(end);
+  if (startLacksMeridiem || endLacksMeridiem) {
     throw new CellError('has AM or PM on only one of its times. Write it on both.');
   }
   return { startTime: parseTime(start), endTime: parseTime(end) };
