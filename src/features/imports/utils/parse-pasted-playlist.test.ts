@@ -45,6 +45,15 @@ describe('parsePastedPlaylist', () => {
     ]);
   });
 
+  it.each(['Please do not play:', 'Songs to avoid:', 'Ne pas jouer :', 'DO NOT PLAY'])(
+    'reads %j as the heading of Avoid',
+    (heading) => {
+      const { entries } = parsePastedPlaylist(`${heading}\nMacarena`, 'artistFirst');
+
+      expect(entries).toMatchObject([{ title: 'Macarena', list: 'avoid' }]);
+    },
+  );
+
   it('reports a link with its line number', () => {
     const { validationErrors } = parsePastedPlaylist('\nhttps://example.com/list', 'artistFirst');
 

@@ -13,8 +13,10 @@ const DURATION_PATTERN = /\s[([](\d{1,2}):([0-5]\d)[)\]]$/;
 const WHOLE_ARTIST_PATTERN = /^(?:anything|everything|all songs) by (.+)$/i;
 /** The exclusions keep titles such as `Stand by Me` whole. */
 const TITLE_BY_ARTIST_PATTERN = /^(.+) by (?!(?:[Mm]e|[Yy]ou|[Mm]yself)$|(?:my|your) |Your )(.+)$/;
-const AVOID_HEADING_PATTERN = /^(avoid|do not play|don't play|a eviter|a ne pas jouer)\b/;
+const AVOID_HEADING_PATTERN = /\b(avoid|not (to )?play|don't play|eviter|ne pas jouer)\b/;
 const WANTED_HEADING_PATTERN = /^(wanted|must play|a jouer)\b/;
+/** Excludes `Wanted`, `Avoid` and `Don't Play`, which are also track titles. */
+const HEADING_WITHOUT_COLON_PATTERN = /^(please )?(do not|must) play( list)?$/i;
 
 function removeQuotationMarks(name: string): string {
   return name.trim().replace(/^["“«]\s?([^"“”«»]+?)\s?["”»]$/, '$1');
@@ -48,6 +50,10 @@ function parseEntry(line: string, order: LineOrder): PlaylistEntry {
   };
 }
 
+function isHeading(line: string): boolean {
+  return line.endsWith(':') || HEADING_WITHOUT_COLON_PATTERN.test(line);
+}
+
 function findHeadingList(heading: string): MusicList | undefined {
   const text = normaliseText(heading);
   if (AVOID_HEADING_PATTERN.test(text)) return 'avoid';
@@ -61,7 +67,7 @@ function findLineError(line: string): string | undefined {
   return line.length > MAX_NAME_LENGTH ? 'This line is too long to be a track.' : undefined;
 }
 
-/** Reads one entry per line. A line that ends with a colon is a heading, which may name a list. */
+/** Reads one entry per line. A heading may name the list of the entries below it. */
 export function parsePastedPlaylist(text: string, order: LineOrder): Playlist {
   const playlist: Playlist = { entries: [], validationErrors: [] };
   let list: MusicList | undefined;
@@ -71,7 +77,7 @@ export function parsePastedPlaylist(text: string, order: LineOrder): Playlist {
     if (/^[-–—=_*`]*$/.test(line)) continue;
     const cause = findLineError(line);
     if (cause) playlist.validationErrors.push({ row: index + 1, column: null, cause });
-    else if (line.endsWith(':')) list = findHeadingList(line);
+    else if (isHeading(line)) list = findHeadingList(line);
     else playlist.entries.push({ ...parseEntry(line, order), list });
   }
   return playlist;
