@@ -34,7 +34,14 @@ function createScreenProject(platform) {
     testMatch: ['**/*.test.tsx'],
     // Tests load no stylesheet and run no worklet, and those two Babel plugins are slow.
     transform: {
-      '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: [['babel-preset-expo', { worklets: false, reanimated: false }]], caller: { name: 'metro', bundler: 'jest', platform } }],
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          configFile: false,
+          presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+          caller: { name: 'metro', bundler: 'jest', platform },
+        },
+      ],
     },
     setupFiles: ['<rootDir>/test/mock-native-modules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/configure-screen-tests.ts'],
@@ -44,7 +51,8 @@ function createScreenProject(platform) {
 
 /** A `.test.ts` file runs once on Node. A `.test.tsx` file runs under both phone presets. */
 module.exports = {
-  testTimeout: 120_000,
+  // On a cold cache, a file's first test includes compiling the whole app.
+  testTimeout: 300_000,
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [

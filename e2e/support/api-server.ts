@@ -1,17 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
-import path from 'node:path';
-
-const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
-
-async function findFreePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
+import { findFreePort, SERVER_DIRECTORY } from '../../test/real-server/server-process';
 
 /** The real server's development build, as a child process. It seeds the demo organisation. */
 export class ApiServer {

@@ -10,6 +10,7 @@ export { expect };
 export const test = baseTest.extend({
   /** One server and database per worker. Tests stay independent by using their own organisation. */
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const { requireDatabaseUrl } = await import('../../server/dist-dev/dev/database-url.js');
       const { createTemporaryDatabase } =
@@ -30,6 +31,7 @@ export const test = baseTest.extend({
   ],
 
   previewUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const preview = await startPreviewServer();
       await provide(preview.url);
