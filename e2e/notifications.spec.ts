@@ -22,7 +22,7 @@ test('Acceptance check 11: Member notification', async ({ server, openDevice }) 
   const memberA = await createOwner(server);
   const eventId = await memberA.createEvent({ title: 'Martin wedding' });
   const memberB = await createMember(server, memberA);
-  const phoneA = await openDevice({ user: memberA, path: `/events/${eventId}/edit` });
+  const phoneA = await openDevice({ user: memberA, path: `/events/${eventId}` });
   const phoneB = await openDevice({
     user: memberB,
     path: '/notifications',
@@ -30,6 +30,8 @@ test('Acceptance check 11: Member notification', async ({ server, openDevice }) 
   });
   await waitUntilListening(phoneB);
 
+  await pressButton(phoneA, 'Event actions');
+  await pressButton(phoneA, 'Edit event');
   await fillField(phoneA, 'Fee', '1300');
   await pressButton(phoneA, 'Save event');
 

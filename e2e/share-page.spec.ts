@@ -24,7 +24,7 @@ test('Acceptance check 9: Share page', async ({ server, openDevice, browser }) =
   const phone = await openDevice({ user: owner, path: `/events/${eventId}/files` });
   for (const fileName of ['Contrat été.pdf', 'Supplier quote.pdf']) {
     await pickFile(phone, fileName);
-    await pressButton(phone, 'Upload');
+    await pressButton(phone, /^Upload$/);
     await phone.getByRole('switch', { name: `${fileName}: shared with client` }).waitFor();
   }
   await phone.getByRole('switch', { name: 'Contrat été.pdf: shared with client' }).click();
