@@ -1,6 +1,5 @@
 import { pressButton } from './actions';
 import { chooseFile } from './choose-file';
-import { chooseFile } from './choose-file';
 
 /** Picks a file on the Files tab, which opens the "New file" sheet. */
 export async function pickFile(page, name, content = 'Signed by both parties') {

@@ -44,6 +44,11 @@ export function applyPayment(event: EventRecord, paymentCents: number): PaymentV
   };
 }
 
+/** Returns the event's values once its deposit is paid, counting a part payment towards it. */
+export function settleDeposit(event: EventRecord): PaymentValues {
+  return { ...applyPayment(event, calculateDepositDueCents(event)), depositPaid: true };
+}
+
 export const selectEventsWithDepositDue = createSelector([selectEventsInDateOrder], (events) =>
   events.filter(isDepositDue),
 );

@@ -1,4 +1,4 @@
-import { applyPayment, calculateDepositDueCents } from '@/domain/payments';
+import { calculateDepositDueCents, settleDeposit } from '@/domain/payments';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSaveMutations } from '@/hooks/useSaveMutations';
@@ -24,7 +24,7 @@ export function DepositRow({ event }: { event: EventRecord }) {
       confirmLabel: 'Mark paid',
     });
     if (!isConfirmed) return;
-    if (await saveMutations([draftUpdate('event', event, applyPayment(event, dueCents))])) {
+    if (await saveMutations([draftUpdate('event', event, settleDeposit(event))])) {
       showToast('Deposit marked paid');
     }
   }

@@ -127,6 +127,22 @@ describe('event editor', () => {
     expect(screen.queryByText(/not saved/)).not.toBeOnTheScreen();
   });
 
+  it('counts a part payment towards a deposit that is marked paid', async () => {
+    const event = createEvent({
+      fee: '1200.00',
+      depositAmount: '300.00',
+      balanceReceivedAmount: '100.00',
+    });
+    const { server } = await renderEvents(`/events/${event.id}/edit`, [event]);
+
+    await pressControl('switch', 'Deposit paid');
+    await pressButton('Save event');
+
+    expect(server.listRecords('event')).toMatchObject([
+      { depositPaid: true, balanceReceivedAmount: '0.00' },
+    ]);
+  });
+
   it('says when the date is already booked', async () => {
     await renderEvents(NEW_EVENT_PATH, [createEvent({ title: 'Gala', date: '2027-06-12' })]);
 

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { settleDeposit } from '@/domain/payments';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecordEditor } from '@/hooks/useRecordEditor';
@@ -56,8 +57,12 @@ export function useEventForm() {
     const isStatusChanged = originalRecord !== undefined && values.status !== originalRecord.status;
     if (isStatusChanged && !(await confirmAction(STATUS_CONFIRMATIONS[values.status]))) return;
 
+    const isDepositSettled = originalRecord?.depositPaid === false && values.depositPaid;
+    const payment = isDepositSettled
+      ? settleDeposit({ ...originalRecord, ...values, depositPaid: false })
+      : {};
     await editor.saveRecord(
-      values,
+      { ...values, ...payment },
       conversion?.createRelatedDrafts(editor.recordId, values.clientId),
     );
     if (originalRecord) navigateBack();
