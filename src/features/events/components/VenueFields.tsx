@@ -62,7 +62,11 @@ export function VenueFields({ form }: { form: EventForm }) {
         </View>
       )}
       {picker.isOpen && (
-        <VenuePicker currentAddress={venueAddress} onSelect={updateVenue} onClose={picker.close} />
+        <VenuePicker
+          currentVenue={{ venueAddress, venueLat, venueLng }}
+          onSelect={updateVenue}
+          onClose={picker.close}
+        />
       )}
       {PinMap && pin && pinSheet.isOpen && (
         <PinSheet

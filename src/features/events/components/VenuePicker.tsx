@@ -32,13 +32,13 @@ interface VenueOption {
 }
 
 interface VenuePickerProps {
-  currentAddress: string;
+  currentVenue: Omit<Venue, 'venueName'>;
   onSelect: (values: Partial<Venue>) => void;
   onClose: () => void;
 }
 
 /** Lists the organisation's earlier venues, which work offline, and then towns from the server. */
-export function VenuePicker({ currentAddress, onSelect, onClose }: VenuePickerProps) {
+export function VenuePicker({ currentVenue, onSelect, onClose }: VenuePickerProps) {
   const { client } = useWorkspace();
   const earlierVenues = useAppSelector(selectEarlierVenues);
   const { position, permission, requestPosition } = useNearbyPosition();
@@ -64,7 +64,7 @@ export function VenuePicker({ currentAddress, onSelect, onClose }: VenuePickerPr
       subtitle: place.address,
       isEarlierVenue: false,
       values: {
-        venueAddress: createAddressInPlace(place, query, currentAddress),
+        venueAddress: createAddressInPlace(place, query, currentVenue),
         venueLat: place.lat,
         venueLng: place.lng,
       },

@@ -26,15 +26,36 @@ describe('selectEarlierVenues', () => {
 });
 
 describe('createAddressInPlace', () => {
+  const lyon = { name: 'Lyon', address: 'Lyon, France' };
+
   it.each([
     ['a town name', 'lyon', '', 'Lyon, France'],
+    ['a town and the start of its region', 'lyon fr', '', 'Lyon, France'],
     ['a street address in the query', '14 rue du Parc, Lyon', '', '14 rue du Parc, Lyon'],
+    ['a street and the start of a town', '14 rue du Parc, ly', '', '14 rue du Parc, Lyon, France'],
     ['a street address in the form', 'lyo', '14 rue du Parc, Lyon', '14 rue du Parc, Lyon'],
-    ["another town's address in the form", 'lyon', '1 rue de Rivoli, Paris', 'Lyon, France'],
-  ])('handles %s', (_description, query, currentAddress, expected) => {
-    expect(
-      createAddressInPlace({ name: 'Lyon', address: 'Lyon, France' }, query, currentAddress),
-    ).toBe(expected);
+    [
+      'a street without a town in the form',
+      'lyon',
+      '14 rue du Parc',
+      '14 rue du Parc, Lyon, France',
+    ],
+    [
+      "a nearby village's address in the form",
+      'lyon',
+      'Le Bourg, Poleymieux',
+      'Le Bourg, Poleymieux',
+    ],
+  ])('handles %s', (_description, query, venueAddress, expected) => {
+    const venue = { venueAddress, venueLat: null, venueLng: null };
+
+    expect(createAddressInPlace(lyon, query, venue)).toBe(expected);
+  });
+
+  it('replaces an address that has a pin in another town', () => {
+    const venue = { venueAddress: '1 rue de Rivoli, Paris', venueLat: 48.85, venueLng: 2.35 };
+
+    expect(createAddressInPlace(lyon, 'lyon', venue)).toBe('Lyon, France');
   });
 });
 

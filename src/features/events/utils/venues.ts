@@ -36,16 +36,32 @@ export function getPin({
   return lat === null || lng === null ? undefined : { lat, lng };
 }
 
-/** The place list knows only towns, so a street address that the user typed is kept. */
-export function createAddressInPlace(place: Place, query: string, currentAddress: string): string {
-  const townName = normaliseText(place.name);
-  const typedAddress = [query, currentAddress].find((text) => {
-    const normalisedText = normaliseText(text);
-    return (
-      normalisedText.includes(townName) && !normaliseText(place.address).startsWith(normalisedText)
-    );
-  });
-  return typedAddress?.trim() ?? place.address;
+const splitIntoWords = (text: string) => normaliseText(text).split(/[ ,'-]+/);
+
+/** Returns the comma-separated parts of `address` that are not just the town or its region. */
+function listStreetParts(address: string, place: Place): string[] {
+  const placeWords = splitIntoWords(place.address);
+  const isPlaceWord = (word: string) => placeWords.some((placeWord) => placeWord.startsWith(word));
+  return address.split(',').filter((part) => !splitIntoWords(part).every(isPlaceWord));
+}
+
+/**
+ * Returns the address after `place` is chosen. The place list holds only towns, so a street typed
+ * in `query` or in the form is kept. An address that has a pin in another town is replaced.
+ */
+export function createAddressInPlace(
+  place: Place,
+  query: string,
+  currentVenue: Omit<Venue, 'venueName'>,
+): string {
+  const isQueryAnAddress = query.includes(',') && listStreetParts(query, place).length > 0;
+  const address = (isQueryAnAddress ? query : currentVenue.venueAddress).trim();
+  const [street, ...otherParts] = listStreetParts(address, place);
+  if (street === undefined) return place.address;
+  if (normaliseText(address).includes(normaliseText(place.name))) return address;
+  if (!isQueryAnAddress && getPin(currentVenue)) return place.address;
+  // With several parts, the address names its own village and `place` only sets the pin.
+  return otherParts.length > 0 ? address : `${street.trim()}, ${place.address}`;
 }
 
 /** Sends the full address, because the pin may be only the town's centre. */
