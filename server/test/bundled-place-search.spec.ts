@@ -53,6 +53,13 @@ describe('BundledPlaceSearch', () => {
     ["a city's name in another language", 'München', 'Munich, Germany'],
     ['a name and its region', 'springfield, il', 'Springfield, IL, United States'],
     ['a full address', '14 rue du Parc, 69006 Lyon, France', 'Lyon, France'],
+    ['an address with a UK postcode', '10 High St, Oxford OX1 4AP', 'Oxford, United Kingdom'],
+    ['an address that ends in UK', '10 High St, Oxford, UK', 'Oxford, United Kingdom'],
+    [
+      'an address that ends in USA',
+      '1 Main St, Austin, TX 78701, USA',
+      'Austin, TX, United States',
+    ],
   ])('finds a place from %s', async (_description, query, expectedAddress) => {
     expect((await searchAddresses(query)).slice(0, 3)).toContain(expectedAddress);
   });

@@ -1,6 +1,12 @@
 import type { PlaceRow } from './place-list.js';
 import type { Coordinates } from './place-search.js';
-import { abbreviateWord, addWordVariants, getNameKey, splitPlaceWords } from './place-words.js';
+import {
+  abbreviateWord,
+  addWordVariants,
+  getNameKey,
+  listRegionWords,
+  splitPlaceWords,
+} from './place-words.js';
 import type { Place } from './places.schemas.js';
 
 const MAX_RESULT_COUNT = 8;
@@ -130,7 +136,7 @@ export class PlaceIndex {
   private getRegion(name: string): Region {
     let region = this.regionsByName.get(name);
     if (!region) {
-      region = { name, searchText: toSearchText(splitPlaceWords(name)) };
+      region = { name, searchText: toSearchText(listRegionWords(name)) };
       this.regionsByName.set(name, region);
     }
     return region;

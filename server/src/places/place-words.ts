@@ -8,9 +8,21 @@ const ABBREVIATIONS = new Map([
   ['fort', 'ft'],
 ]);
 
-/** Splits text into lower-case words without accents. Numbers, such as postcodes, are dropped. */
+const COUNTRY_ALIASES = new Map([
+  ['United Kingdom', ['uk', 'england', 'scotland', 'wales']],
+  ['United States', ['usa']],
+]);
+
+/** Splits text into lower-case words without accents. Drops any with a digit, such as `OX1 4AP`. */
 export function splitPlaceWords(text: string): string[] {
-  return foldText(text).match(/\p{L}+/gu) ?? [];
+  const words: string[] = foldText(text).match(/[\p{L}\d]+/gu) ?? [];
+  return words.filter((word) => !/\d/.test(word));
+}
+
+/** Splits a region's name into words, and adds its country's other names. */
+export function listRegionWords(regionName: string): string[] {
+  const countryName = regionName.split(', ').at(-1) ?? '';
+  return [...splitPlaceWords(regionName), ...(COUNTRY_ALIASES.get(countryName) ?? [])];
 }
 
 export function abbreviateWord(word: string): string {
