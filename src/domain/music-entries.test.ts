@@ -55,6 +55,9 @@ describe('findAvoidedArtist', () => {
     ['Queen', 'Queen & David Bowie'],
     ['Beatles', 'The Beatles'],
     ['Earth Wind and Fire', 'Earth, Wind & Fire'],
+    ['Jay Z', 'Beyoncé feat. Jay-Z'],
+    ['Guns N Roses', "Guns N' Roses"],
+    ['Wham', 'Wham!'],
   ])('finds the avoided %s on a track by %s', (avoidedName, artist) => {
     const entry = createArtist(avoidedName);
 

@@ -19,6 +19,7 @@ export const MUSIC_LIST_STYLES: Record<MusicList, { label: string; tone: Tone }>
 };
 
 const CREDIT_SEPARATOR = /[,;&+/]| (?:and|et|with|x|vs\.?|ft\.?|feat\.?|featuring) /;
+const NAME_PUNCTUATION = /[ .'"!*-]/g;
 
 function createMatchKey(text: string): string {
   return normaliseText(text).replaceAll(' ', '');
@@ -27,7 +28,13 @@ function createMatchKey(text: string): string {
 function splitCredits(artist: string): string[] {
   return normaliseText(artist)
     .split(CREDIT_SEPARATOR)
-    .map((name) => createMatchKey(name.replace(/^ ?the /, '')));
+    .map((name) => name.replace(/^ ?the /, '').replace(NAME_PUNCTUATION, ''))
+    .filter((name) => name !== '');
+}
+
+/** Returns a key that is equal for `Jay-Z` and `jay z`, or `The Beatles` and `beatles`. */
+export function createArtistKey(artist: string): string {
+  return splitCredits(artist).join('');
 }
 
 const getNameKey = memoiseByObject(
@@ -38,7 +45,7 @@ const groupByNameKey = memoiseByObject((entries: MusicIdentity[]) =>
   groupByKey(entries, getNameKey),
 );
 
-const getArtistKey = memoiseByObject((entry: MusicIdentity) => splitCredits(entry.artist).join(''));
+const getArtistKey = memoiseByObject((entry: MusicIdentity) => createArtistKey(entry.artist));
 
 /** Each run of adjacent names: `Queen & Bowie` gives `queen`, `queenbowie` and `bowie`. */
 const listCreditKeys = memoiseByObject(({ artist }: Pick<MusicIdentity, 'artist'>) =>

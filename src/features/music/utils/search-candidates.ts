@@ -1,12 +1,9 @@
-import type { MusicIdentity } from '@/domain/music-entries';
+import { createArtistKey, type MusicIdentity } from '@/domain/music-entries';
 import type { CatalogueTrack, MusicEntryRecord } from '@/services/api/generated';
-import { normaliseText } from '@/utils/search';
 
 /** A search result that can be added to a list. */
 export type Candidate = MusicIdentity &
   Partial<Pick<MusicEntryRecord, 'catalogueId' | 'durationSec'>>;
-
-const normaliseName = (name: string) => normaliseText(name).replace(/^the /, '');
 
 /** Lists the tracks, preceded by their artist if `query` is that artist's whole name. */
 export function listCandidates(tracks: CatalogueTrack[], query: string): Candidate[] {
@@ -15,8 +12,7 @@ export function listCandidates(tracks: CatalogueTrack[], query: string): Candida
     kind: 'track',
     catalogueId: id,
   }));
-  const artist = tracks.find(
-    (track) => normaliseName(track.artist) === normaliseName(query),
-  )?.artist;
+  const queryKey = createArtistKey(query);
+  const artist = tracks.find((track) => createArtistKey(track.artist) === queryKey)?.artist;
   return artist ? [{ kind: 'artist', title: null, artist }, ...trackCandidates] : trackCandidates;
 }
