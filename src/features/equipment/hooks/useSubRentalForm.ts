@@ -34,10 +34,12 @@ export function useSubRentalForm() {
       clientPrice: '0.00',
     },
   });
+  // The server refuses a link to a deleted item, and the form could not show or clear it.
+  const itemId = useRecord('equipmentItem', editor.initialValues.itemId)?.id ?? null;
   const schema = useMemo(() => createSubRentalFormSchema(region), [region]);
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: createSubRentalFormInput(editor.initialValues, region),
+    defaultValues: createSubRentalFormInput({ ...editor.initialValues, itemId }, region),
   });
   return { editor, form };
 }
