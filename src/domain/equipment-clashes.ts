@@ -12,7 +12,10 @@ import { findOverlappingEvents } from './event-selectors';
 import { getEventTimeRange, type EventSchedule, type TimeRange } from './time-range';
 
 /** An event as it is stored, or as the editor would save it. */
-export type PlannedEvent = EventSchedule & Pick<EventRecord, 'id' | 'status'>;
+export interface PlannedEvent extends EventSchedule, Pick<EventRecord, 'id' | 'status'> {
+  /** For a copy that is not saved yet: the event whose equipment it will get. */
+  sourceEventId?: string;
+}
 
 /** Another event's demand for one item. */
 export interface Reservation {
@@ -77,7 +80,7 @@ export function calculateReservedQuantities(
 
 /** Returns the items that `event` needs and that are over-booked during it, in name order. */
 export function findClashes(tables: EquipmentTables, event: PlannedEvent): Clash[] {
-  const demand = calculateDemand(tables, event.id);
+  const demand = calculateDemand(tables, event.sourceEventId ?? event.id);
   if (event.status === 'cancelled' || demand.size === 0) return [];
 
   const { start } = getEventTimeRange(event);

@@ -153,6 +153,18 @@ describe('equipment tab', () => {
     expect(screen.queryByText(/short/)).not.toBeOnTheScreen();
   });
 
+  it("clears a sub-rental's link to a deleted item when it is saved", async () => {
+    const deletedItem = createTestItem();
+    const subRental = createTestSubRental(wedding, { itemId: deletedItem.id });
+    const { server } = await renderWithInventory(`/sub-rentals/${subRental.id}/edit`, {
+      subRental: [subRental],
+    });
+
+    await pressButton('Save sub-rental');
+
+    expect(server.listRecords('subRental')).toMatchObject([{ itemId: null }]);
+  });
+
   it('deletes an edited sub-rental without asking about unsaved changes', async () => {
     await renderWithInventory(path, {
       subRental: [createTestSubRental(wedding, { description: 'Hazer' })],
@@ -165,6 +177,18 @@ describe('equipment tab', () => {
 
     expect(screen.getByText('No equipment yet')).toBeOnTheScreen();
   });
+});
+
+it('warns before an event is duplicated to a date when its equipment is booked', async () => {
+  const party = createTestEvent({ clientId: client.id, date: '2027-07-03', startTime: null });
+  await renderWithInventory(`/events/${wedding.id}/duplicate`, {
+    event: [wedding, party],
+    assignment: [createPackAssignment(wedding, pack), createPackAssignment(party, pack)],
+  });
+
+  await pickValue('New date', '2027-07-03');
+
+  expect(screen.getByText('Speaker: 1 short')).toBeOnTheScreen();
 });
 
 it('warns in the event editor, saves anyway and flags both events', async () => {

@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { DateField } from '@/components/form/DateField';
 import { TextField } from '@/components/form/TextField';
+import { ClashNotices } from '@/components/records/ClashNotices';
 import { ClientField } from '@/components/records/ClientField';
 import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { useRecord } from '@/hooks/useRecords';
@@ -30,6 +31,7 @@ function DuplicateEventForm({ event }: { event: EventRecord }) {
   });
   const { control } = form;
   const date = useWatch({ control, name: 'date' });
+  const copy = { ...editor.initialValues, id: editor.recordId, date, sourceEventId: event.id };
 
   async function saveCopy(values: z.output<typeof duplicateFormSchema>) {
     const children = draftChildCopies(store.getState(), event.id, editor.recordId, generateId);
@@ -41,7 +43,8 @@ function DuplicateEventForm({ event }: { event: EventRecord }) {
   return (
     <FormLayout title="Duplicate event" form={form} submitLabel="Create copy" onSubmit={saveCopy}>
       <DateField control={control} name="date" label="New date" />
-      {date !== '' && <BookedDateNotice eventId={editor.recordId} schedule={{ ...event, date }} />}
+      {date !== '' && <BookedDateNotice eventId={copy.id} schedule={copy} />}
+      {date !== '' && <ClashNotices event={copy} />}
       <TextField control={control} name="title" label="Title" />
       <ClientField control={control} name="clientId" label="Client" />
       <DuplicateSummary event={event} />
