@@ -19,30 +19,40 @@ export function QuantityStepper({ name, quantity, onChange }: QuantityStepperPro
   const { SheetTextInput } = useServices();
   const InputComponent = use(IsInSheetContext) ? SheetTextInput : TextInput;
   const colors = useColors();
-  // Keeps the input mounted while the user clears it to type another number.
-  const [isFocused, setIsFocused] = useState(false);
+  // Held here because a sheet delivers `quantity` one render late, which would reset the input.
+  const [typedText, setTypedText] = useState<string>();
+
+  function typeQuantity(text: string) {
+    if (!/^\d*$/.test(text)) return;
+    setTypedText(text);
+    onChange(Number(text));
+  }
+
+  function stepQuantity(offset: number) {
+    setTypedText(undefined);
+    onChange(quantity + offset);
+  }
 
   return (
     <View className="flex-row items-center">
-      {(quantity > 0 || isFocused) && (
+      {(quantity > 0 || typedText !== undefined) && (
         <>
           <IconButton
             icon="remove"
             tone="info"
             label={`Remove one ${name}`}
             isDisabled={quantity === 0}
-            onPress={() => onChange(quantity - 1)}
+            onPress={() => stepQuantity(-1)}
           />
           <InputComponent
             aria-label={`Quantity of ${name}`}
-            value={quantity === 0 ? '' : String(quantity)}
+            value={typedText ?? String(quantity)}
             keyboardType="number-pad"
             maxLength={String(MAX_QUANTITY).length}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
             selectTextOnFocus
-            onChangeText={(text) => /^\d*$/.test(text) && onChange(Number(text))}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
+            onChangeText={typeQuantity}
+            onBlur={() => setTypedText(undefined)}
             style={{
               width: quantity > 99 ? 56 : 44,
               height: 44,
@@ -60,7 +70,7 @@ export function QuantityStepper({ name, quantity, onChange }: QuantityStepperPro
         tone="info"
         label={`Add one ${name}`}
         isDisabled={quantity >= MAX_QUANTITY}
-        onPress={() => onChange(quantity + 1)}
+        onPress={() => stepQuantity(1)}
       />
     </View>
   );
