@@ -190,6 +190,7 @@ describe('payments of an imported event with a fee of 1200 and a deposit of 300'
     ['confirmed', 'Venue', '', false, '0.00'],
     ['confirmed', 'Acompte payé', '15/01/2027', true, '0.00'],
     ['confirmed', 'Paid', 'x', true, '900.00'],
+    ['confirmed', 'Deposit paid', '100', false, '100.00'],
   ])(
     '%s with %s "%s" has depositPaid %s and balanceReceivedAmount %s',
     async (status, header, cell, depositPaid, balanceReceivedAmount) => {

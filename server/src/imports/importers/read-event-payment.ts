@@ -63,12 +63,17 @@ export function readEventPayment(
     owedCents === undefined
       ? convertToCents(readPaidColumn('totalPaid') ?? isPaidByDefault, feeCents)
       : feeCents - owedCents;
-  const depositPaid = Boolean(
-    depositPayment ?? (depositCents > 0 && totalPaidCents >= depositCents),
+  const receivedDepositCents = convertToCents(
+    depositPayment ?? totalPaidCents >= depositCents,
+    depositCents,
   );
+  const depositPaid =
+    depositPayment === true || (depositCents > 0 && receivedDepositCents >= depositCents);
   const paidDepositCents = depositPaid ? depositCents : 0;
+  const partPaymentCents = depositPaid ? 0 : receivedDepositCents;
   const balanceCents = convertToCents(
-    readPayment('balanceReceivedAmount') ?? Math.max(0, totalPaidCents - paidDepositCents),
+    readPayment('balanceReceivedAmount') ??
+      Math.max(0, totalPaidCents - paidDepositCents, partPaymentCents),
     feeCents - paidDepositCents,
   );
 

@@ -60,6 +60,13 @@ function findHeadingList(heading: string): MusicList | undefined {
   return WANTED_HEADING_PATTERN.test(text) ? 'wanted' : undefined;
 }
 
+/** A line such as `Do not play: Macarena` names its own list. */
+function parseLine(line: string, order: LineOrder, list: MusicList | undefined): PlaylistEntry {
+  const [, heading = '', text = ''] = /^([^:]+):\s+(.+)$/.exec(line) ?? [];
+  const ownList = DASH_PATTERN.test(heading) ? undefined : findHeadingList(heading);
+  return { ...parseEntry(ownList ? text : line, order), list: ownList ?? list };
+}
+
 function findLineError(line: string): string | undefined {
   if (/https?:\/\//.test(line)) {
     return "Cuebook can't open links. Export the playlist to a file, or paste its titles.";
@@ -78,7 +85,7 @@ export function parsePastedPlaylist(text: string, order: LineOrder): Playlist {
     const cause = findLineError(line);
     if (cause) playlist.validationErrors.push({ row: index + 1, column: null, cause });
     else if (isHeading(line)) list = findHeadingList(line);
-    else playlist.entries.push({ ...parseEntry(line, order), list });
+    else playlist.entries.push(parseLine(line, order, list));
   }
   return playlist;
 }
