@@ -24,7 +24,8 @@ async function findIosGroup(): Promise<Group | undefined> {
 
 const iosContactGroup: ContactGroup = {
   async listContactIds() {
-    const contacts = await (await findIosGroup())?.getContacts();
+    // Without `rawContacts`, a contact that iOS links with another is listed under a different id.
+    const contacts = await (await findIosGroup())?.getContacts({ rawContacts: true });
     return contacts?.map((contact) => contact.id) ?? [];
   },
   async createContact(record) {
@@ -46,7 +47,14 @@ function createAndroidContactGroup(module: ContactGroupsModule): ContactGroup {
     listContactIds: () => module.listContactIds(GROUP_NAME),
     async createContact(record) {
       const contactId = await module.createEmptyContact(GROUP_NAME);
-      await new Contact(contactId).patch(record);
+      const contact = new Contact(contactId);
+      try {
+        await contact.patch(record);
+      } catch (error) {
+        // An empty contact would never be matched, and each retry would add another.
+        await contact.delete();
+        throw error;
+      }
       return contactId;
     },
   };

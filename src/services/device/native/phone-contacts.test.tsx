@@ -3,12 +3,18 @@ import { Contact, Group, requestPermissionsAsync } from 'expo-contacts';
 import { Platform } from 'react-native';
 import { createNativePhoneContacts } from './phone-contacts';
 
+const mockDelete = jest.fn();
+const mockGetDetails = jest.fn(async (id) => ({ id }));
 const mockPatch = jest.fn();
 
 jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
 jest.mock('expo-contacts', () => ({
   Contact: Object.assign(
-    jest.fn((id) => ({ patch: (record) => mockPatch(id, record) })),
+    jest.fn((id) => ({
+      delete: () => mockDelete(id),
+      getDetails: () => mockGetDetails(id),
+      patch: (record) => mockPatch(id, record),
+    })),
     { create: jest.fn() },
   ),
   ContactField: {},
@@ -54,6 +60,28 @@ it('replaces the numbers and addresses of a contact', async () => {
   expect(mockPatch).toHaveBeenCalledWith('7', RECORD);
 });
 
+it('deletes a contact', async () => {
+  await createNativePhoneContacts().deleteContact('7');
+
+  expect(mockDelete).toHaveBeenCalledWith('7');
+});
+
+it('does not update a contact that is linked with a personal one', async () => {
+  mockGetDetails.mockResolvedValueOnce({ id: 'unified-id' });
+
+  await createNativePhoneContacts().updateContact('7', DETAILS);
+
+  expect(mockPatch).not.toHaveBeenCalled();
+});
+
+it('refuses to delete a contact that is linked with a personal one', async () => {
+  mockGetDetails.mockResolvedValueOnce({ id: 'unified-id' });
+
+  await expect(createNativePhoneContacts().deleteContact('7')).rejects.toThrow('is linked');
+
+  expect(mockDelete).not.toHaveBeenCalled();
+});
+
 it('treats limited access as a refusal', async () => {
   requestPermissionsAsync.mockResolvedValue({ granted: true, accessPrivileges: 'limited' });
 
@@ -90,6 +118,14 @@ if (Platform.OS === 'ios') {
 
     expect(androidModule.createEmptyContact).toHaveBeenCalledWith('Cuebook');
     expect(mockPatch).toHaveBeenCalledWith('7', RECORD);
+  });
+
+  it('deletes the empty contact when it cannot be filled', async () => {
+    mockPatch.mockRejectedValueOnce(new Error('Save failed'));
+
+    await expect(createNativePhoneContacts().createContact(DETAILS)).rejects.toThrow('Save failed');
+
+    expect(mockDelete).toHaveBeenCalledWith('7');
   });
 
   it('is unavailable without the local module', () => {

@@ -34,6 +34,15 @@ function convertToContactRecord({ name, company, phone, email }: ContactDetails)
   };
 }
 
+/**
+ * iOS links contacts of the same name across accounts, and returns them as one under a new id.
+ * expo-contacts patches and deletes that unified contact, which includes the user's personal one.
+ */
+async function isLinkedContact(contactId: string): Promise<boolean> {
+  const { id } = await new Contact(contactId).getDetails([ContactField.GIVEN_NAME]);
+  return id !== contactId;
+}
+
 export function createNativePhoneContacts(): PhoneContacts | undefined {
   const group = getContactGroup();
   if (!group) return undefined;
@@ -53,8 +62,14 @@ export function createNativePhoneContacts(): PhoneContacts | undefined {
       };
     },
     createContact: (details) => group.createContact(convertToContactRecord(details)),
-    updateContact: (contactId, details) =>
-      new Contact(contactId).patch(convertToContactRecord(details)),
-    deleteContact: (contactId) => new Contact(contactId).delete(),
+    async updateContact(contactId, details) {
+      if (await isLinkedContact(contactId)) return;
+      await new Contact(contactId).patch(convertToContactRecord(details));
+    },
+    async deleteContact(contactId) {
+      if (await isLinkedContact(contactId))
+        throw new Error(`contactId ${contactId} is linked with a contact outside the group`);
+      await new Contact(contactId).delete();
+    },
   };
 }
