@@ -77,6 +77,17 @@ describe('ContactsSync', () => {
     expect(listContacts()).toMatchObject([{ name: 'Léa Martin' }]);
   });
 
+  it('writes the other clients when the phone refuses one contact', async () => {
+    const contacts = new FakePhoneContacts();
+    const clients = [client, createTestClient({ name: 'Tom Fischer' })];
+    jest.spyOn(contacts, 'createContact').mockRejectedValueOnce(new Error('Save failed'));
+
+    const { contactsSync, listContacts } = await enableContactsSync(clients, contacts);
+
+    expect(listContacts()).toHaveLength(1);
+    expect(contactsSync.status.getValue()).toEqual({ state: 'failed' });
+  });
+
   it('turns itself off when permission is withdrawn', async () => {
     const { device, contacts, contactsSync } = await enableContactsSync([client]);
     contacts.isPermitted = false;

@@ -107,18 +107,29 @@ export class ContactsSync {
 
     if (!(await this.contacts.hasPermission())) {
       this.status.setValue({ state: 'permissionDenied' });
-      return this.workspace.updateDeviceSettings({ contactsSyncEnabled: false });
+      // The offer puts the switch and the reason on the client's screen, where they are seen.
+      return this.workspace.updateDeviceSettings({
+        contactsSyncEnabled: false,
+        contactsOffer: 'shown',
+      });
     }
 
     const contactIds = await this.findExistingContactIds(changedClients, links);
+    const errors: unknown[] = [];
     for (const [doneCount, client] of changedClients.entries()) {
       if (!this.isEnabled()) break;
       this.status.setValue({ state: 'syncing', doneCount, totalCount: changedClients.length });
-      const link = await this.writeContact(client, contactIds.get(client.id));
-      links.set(client.id, link);
-      this.savedClientIds.delete(client.id);
-      await this.storage.write([[client.id, JSON.stringify(link)]]);
+      try {
+        const link = await this.writeContact(client, contactIds.get(client.id));
+        links.set(client.id, link);
+        this.savedClientIds.delete(client.id);
+        await this.storage.write([[client.id, JSON.stringify(link)]]);
+      } catch (error) {
+        // A contact that the phone refuses must not block the clients after it.
+        errors.push(error);
+      }
     }
+    if (errors.length > 0) throw errors[0];
     this.status.setValue({ state: 'idle' });
   }
 

@@ -152,6 +152,16 @@ describe('contacts sync', () => {
     expect(services.links.openedUrls).toEqual(['app-settings:']);
   });
 
+  it('says why sync stopped when a client is saved after permission was withdrawn', async () => {
+    const { services } = await renderAppWithSyncedClient();
+    services.phoneContacts.isPermitted = false;
+    act(() => router.push('/clients/new'));
+
+    await saveClient('Léa Martin', '06 39 98 12 34');
+
+    expect(screen.getByText("Cuebook can't reach your contacts")).toBeOnTheScreen();
+  });
+
   it.each([
     ['Delete both', 0],
     ['Delete, keep contact', 1],
