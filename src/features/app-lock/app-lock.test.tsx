@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import * as LocalAuthentication from 'expo-local-authentication';
 import { Platform } from 'react-native';
 import { createFakeServices } from '@dev/fake-services';
+import { createTestClient, TEST_ORG_ID } from '@test/factories';
 import {
   answerDialog,
   fillField,
@@ -135,6 +136,30 @@ describe('locking', () => {
     expect(screen.getByTestId('privacy-cover')).toBeOnTheScreen();
   });
 
+  it('prompts again when the locked app returns to the foreground', async () => {
+    const app = await renderLockedApp();
+    await answerDialog('No match');
+
+    await stayInBackground(app, MINUTE_MS);
+    await answerDialog('Match');
+
+    expect(isLocked()).toBe(false);
+  });
+
+  it('shows the record of a tapped notification only after the unlock', async () => {
+    const client = createTestClient({ name: 'Léa Martin' });
+    const { server, services } = await renderLockedApp();
+    server.database.setRecord(TEST_ORG_ID, 'client', client.id, client);
+    const record = { entityType: 'client', entityId: client.id };
+
+    act(() => services.notifications.tapNotification({ sequence: 1, title: '', body: '', record }));
+    await flushPendingWork();
+    expect(screen.queryByText('Léa Martin')).not.toBeOnTheScreen();
+    await answerDialog('Match');
+
+    expect(screen.getByText('Léa Martin')).toBeOnTheScreen();
+  });
+
   it('keeps a half-filled form', async () => {
     const app = await renderUnlockedApp('/clients/new');
     await fillField('Name', 'Léa Mar');
@@ -174,6 +199,15 @@ describe('password fallback', () => {
       expect(isLocked()).toBe(expectedIsLocked);
     },
   );
+
+  it('does not prompt again on return to the foreground', async () => {
+    const app = await renderLockedApp();
+    await answerDialog('Lockout');
+
+    await stayInBackground(app, MINUTE_MS);
+
+    expect(screen.queryByTestId('dialog')).not.toBeOnTheScreen();
+  });
 
   it('does not offer the phone’s passcode while online', async () => {
     await renderLockedApp();

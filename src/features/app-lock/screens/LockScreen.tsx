@@ -16,7 +16,7 @@ interface LockScreenProps {
 }
 
 export function LockScreen({ method, onUnlock }: LockScreenProps) {
-  const { biometrics } = useServices();
+  const { appLifecycle, biometrics } = useServices();
   const { user } = useSignedInSession();
   const [failedPromptCount, setFailedPromptCount] = useState(0);
   const [hasFallenBack, setHasFallenBack] = useState(false);
@@ -34,8 +34,17 @@ export function LockScreen({ method, onUnlock }: LockScreenProps) {
       .then(handleResult, () => handleResult('fallback'));
   }
 
-  const showFirstPrompt = useEffectEvent(showPrompt);
-  useEffect(() => showFirstPrompt(), []);
+  const showAutomaticPrompt = useEffectEvent(() => {
+    if (!needsPassword) showPrompt();
+  });
+
+  // The OS closes the prompt when the app leaves the foreground, and shows none in the background.
+  useEffect(() => {
+    showAutomaticPrompt();
+    return appLifecycle.subscribe((isInForeground) => {
+      if (isInForeground) showAutomaticPrompt();
+    });
+  }, [appLifecycle]);
 
   return (
     <LockLayout icon="lock-closed" title="Cuebook is locked" message={user.email}>
