@@ -29,3 +29,9 @@ export const previewServices = {
 } satisfies AppServices;
 
 previewServices.biometrics.enrolledMethod = 'faceId';
+
+// The screenshots set this key to show the states of a phone that refuses permissions.
+if (localStorage.getItem('deniesPermissions')) {
+  previewServices.notifications.permission = 'denied';
+  previewServices.phoneContacts.isPermitted = false;
+}

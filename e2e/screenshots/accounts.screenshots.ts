@@ -86,6 +86,19 @@ test('settings', async ({ server, openDevice }) => {
   await captureScreen(page, 'settings-time-zone');
 });
 
+test('denied permissions', async ({ server, openDevice }) => {
+  const page = await openDevice({ user: await createOwner(server), path: '/settings' });
+  await page.evaluate(() => localStorage.setItem('deniesPermissions', 'true'));
+  await page.reload();
+  await page.getByRole('switch', { name: 'Sync to contacts' }).click();
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.getByRole('button', { name: 'Open settings' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-contacts-denied');
+
+  await pressButton(page, /^Notifications/);
+  await captureScreen(page, 'settings-notifications-denied');
+});
+
 test('team', async ({ server, openDevice }) => {
   const owner = await createOwner(server);
   const member = await createMember(server, owner);
