@@ -12,6 +12,10 @@ export const selectPendingEntries = createSelector([selectOutbox], (outbox) =>
   outbox.filter((entry) => entry.status === 'pending'),
 );
 
+export function selectUnreadableEntryCount(state: RootState): number {
+  return state.syncStatus.unreadableOutboxKeys.length;
+}
+
 /** Counts the edits and files that are sent as soon as there is signal. */
 export function selectWaitingCount(state: RootState): number {
   return selectPendingEntries(state).length + selectActiveUploads(state).length;
@@ -19,7 +23,11 @@ export function selectWaitingCount(state: RootState): number {
 
 /** Counts the edits and files under "Not saved". */
 export function selectNotSavedCount(state: RootState): number {
-  return selectRefusedEntries(state).length + selectFailedUploads(state).length;
+  return (
+    selectRefusedEntries(state).length +
+    selectUnreadableEntryCount(state) +
+    selectFailedUploads(state).length
+  );
 }
 
 const selectUnsyncedRecordIds = createSelector(

@@ -10,9 +10,11 @@ interface SyncStatusState {
   isOnline: boolean;
   /** Why the last sync cycle failed; null after a success. */
   failure: SyncFailure | null;
+  /** The storage keys of the outbox entries that are corrupt or have no value. */
+  unreadableOutboxKeys: string[];
 }
 
-const initialState: SyncStatusState = { isOnline: true, failure: null };
+const initialState: SyncStatusState = { isOnline: true, failure: null, unreadableOutboxKeys: [] };
 
 export const syncStatusSlice = createSlice({
   name: 'syncStatus',
@@ -24,7 +26,11 @@ export const syncStatusSlice = createSlice({
     syncCycleEnded(state, { payload: failure }: PayloadAction<SyncFailure | null>) {
       state.failure = failure;
     },
+    unreadableOutboxKeysChanged(state, { payload: keys }: PayloadAction<string[]>) {
+      state.unreadableOutboxKeys = keys;
+    },
   },
 });
 
-export const { networkChanged, syncCycleEnded } = syncStatusSlice.actions;
+export const { networkChanged, syncCycleEnded, unreadableOutboxKeysChanged } =
+  syncStatusSlice.actions;

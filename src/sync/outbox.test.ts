@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { createTestClient, createTestEvent, TEST_ORG_ID } from '@test/factories';
 import { createSyncedDevice, interceptRouteOnce, recordPushes } from '@test/sync-fixture';
 import { StorageError } from '@/services/error-message';
-import { selectIsUnsynced, selectRefusedEntries } from '@/store/sync-selectors';
+import {
+  selectIsUnsynced,
+  selectNotSavedCount,
+  selectRefusedEntries,
+} from '@/store/sync-selectors';
 import { draftCreate, draftDelete, draftUpdate } from './mutation-drafts';
 
 const client = createTestClient({ name: 'Léa Martin' });
@@ -64,6 +68,34 @@ describe('an offline save', () => {
     await device.restart();
 
     expect(listClientNames()).toEqual(['Léa Dubois']);
+  });
+});
+
+describe('an unreadable entry', () => {
+  async function restartWithEntryValue(value) {
+    server.isReachable = false;
+    await device.save(draftRename('Léa Dubois'));
+    const key = [...device.storage.values.keys()].find((key) => key.includes('outbox'));
+    device.storage.values.set(key, value);
+    await device.restart();
+  }
+
+  it.each(['{"sequence":', 'null', '{}', undefined])(
+    'counts as not saved when its value is %s',
+    async (value) => {
+      await restartWithEntryValue(value);
+
+      expect(selectNotSavedCount(device.state)).toBe(1);
+    },
+  );
+
+  it('stays discarded after a restart', async () => {
+    await restartWithEntryValue('{"sequence":');
+
+    await device.workspace.outbox.discardUnreadableEntries();
+    await device.restart();
+
+    expect(selectNotSavedCount(device.state)).toBe(0);
   });
 });
 

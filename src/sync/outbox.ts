@@ -1,7 +1,9 @@
+import { z } from 'zod';
 import type { MutationResult } from '@/services/api/generated';
 import { outboxChanged, type OutboxEntry } from '@/store/outbox-slice';
 import type { AppStore } from '@/store/store';
 import { selectRefusedEntries } from '@/store/sync-selectors';
+import { unreadableOutboxKeysChanged } from '@/store/sync-status-slice';
 import { isEmptyUpdate, type MutationDraft } from './mutation-drafts';
 import { findRecordLabel } from './record-label';
 import type { ScopedStorage } from './scoped-storage';
@@ -13,12 +15,19 @@ interface OutboxDependencies {
   onEnqueued: () => void;
 }
 
-/** A damaged entry must not keep the user from the others. It stays on disk. */
-function parseEntry(json: string): OutboxEntry[] {
+/** What the store and a push need of an entry. The server validates the rest of the mutation. */
+const storedEntrySchema = z.object({
+  sequence: z.number(),
+  mutation: z.object({ id: z.string(), entityId: z.string() }),
+});
+
+/** Returns undefined for a missing or corrupt value, which must not block the other entries. */
+function parseEntry(json = ''): OutboxEntry | undefined {
   try {
-    return [JSON.parse(json) as OutboxEntry];
+    const entry: unknown = JSON.parse(json);
+    return storedEntrySchema.safeParse(entry).success ? (entry as OutboxEntry) : undefined;
   } catch {
-    return [];
+    return undefined;
   }
 }
 
@@ -47,10 +56,19 @@ export class Outbox {
   constructor(private readonly dependencies: OutboxDependencies) {}
 
   async load(): Promise<void> {
-    const pairs = await this.dependencies.storage.readAll();
-    const entries = pairs.flatMap(([, value]) => parseEntry(value));
-    this.nextSequence = pairs.reduce((next, [key]) => Math.max(next, Number(key) + 1), 1);
-    this.dependencies.store.dispatch(outboxChanged({ entries }));
+    const { store, storage } = this.dependencies;
+    const keys = await storage.listKeys();
+    const valuesByKey = new Map(await storage.read(keys));
+    const entries: OutboxEntry[] = [];
+    const unreadableKeys: string[] = [];
+    for (const key of keys) {
+      const entry = parseEntry(valuesByKey.get(key));
+      if (entry) entries.push(entry);
+      else unreadableKeys.push(key);
+    }
+    this.nextSequence = keys.reduce((next, key) => Math.max(next, Number(key) + 1), 1);
+    store.dispatch(outboxChanged({ entries }));
+    store.dispatch(unreadableOutboxKeysChanged(unreadableKeys));
   }
 
   /** Resolves once the mutations are on disk, and rejects with a `StorageError` if they are not. */
@@ -73,6 +91,12 @@ export class Outbox {
   /** Removes a refused mutation and its dependents. */
   async discardMutation(entry: OutboxEntry): Promise<void> {
     await this.replaceEntries([entry, ...this.findDependents(entry)], []);
+  }
+
+  async discardUnreadableEntries(): Promise<void> {
+    const { store, storage } = this.dependencies;
+    await storage.remove(store.getState().syncStatus.unreadableOutboxKeys);
+    store.dispatch(unreadableOutboxKeysChanged([]));
   }
 
   /** Only refusals are stored. After a restart an acknowledged mutation is sent again, to no effect. */

@@ -283,6 +283,19 @@ describe('"Not saved"', () => {
     expect(screen.getByText('Limiter at 95 dB')).toBeOnTheScreen();
   });
 
+  it('reports an unreadable change until it is dismissed', async () => {
+    const { server, services, unmount } = await renderEvents('/events', []);
+    unmount();
+    await services.keyValueStore.write([[`${server.owner.id}/${TEST_ORG_ID}/outbox-v1/1`, '{"']]);
+    await renderApp({ server, services });
+
+    await pressButton(/1 change not saved/);
+    expect(screen.getByText("1 change couldn't be read")).toBeOnTheScreen();
+    await pressButton('Dismiss');
+
+    expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
+  });
+
   it('saves a refused event once it is corrected', async () => {
     const { server } = await renderEvents(NEW_EVENT_PATH, []);
     interceptRouteOnce(server, 'POST /sync/push', ({ body }) => ({

@@ -1,18 +1,13 @@
+import { showErrorToast } from '@/components/ui/error-toast';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecord } from '@/hooks/useRecords';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { getErrorMessage } from '@/services/error-message';
 import type { OutboxEntry } from '@/store/outbox-slice';
 import { selectRefusedEntries } from '@/store/sync-selectors';
 import { findDependentEntries } from '@/sync/outbox';
 import { formatCount } from '@/utils/text';
-import { showToast } from '@/utils/toast';
 import { describeMutation } from '../utils/describe-mutation';
-
-function showError(error: unknown): void {
-  showToast(getErrorMessage(error), 'error');
-}
 
 export function useRefusedMutation(entry: OutboxEntry) {
   const { store, outbox } = useWorkspace();
@@ -34,12 +29,12 @@ export function useRefusedMutation(entry: OutboxEntry) {
       confirmLabel: 'Discard',
       isDestructive: true,
     });
-    if (isConfirmed) await outbox.discardMutation(entry).catch(showError);
+    if (isConfirmed) await outbox.discardMutation(entry).catch(showErrorToast);
   }
 
   return {
     description: describeMutation(entry.mutation, record !== undefined, formatter),
-    retryMutation: () => void outbox.retryMutation(entry).catch(showError),
+    retryMutation: () => void outbox.retryMutation(entry).catch(showErrorToast),
     discardMutation,
   };
 }

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { UploadCard } from '@/components/records/UploadCard';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Text } from '@/components/ui/Text';
@@ -5,14 +6,16 @@ import { useAppSelector } from '@/hooks/useWorkspace';
 import { DetailLayout } from '@/layouts/DetailLayout';
 import { ListContent } from '@/layouts/ListContent';
 import { selectFailedUploads } from '@/store/files-slice';
-import { selectRefusedEntries } from '@/store/sync-selectors';
+import { selectRefusedEntries, selectUnreadableEntryCount } from '@/store/sync-selectors';
 import { RefusedMutationCard } from '../components/RefusedMutationCard';
+import { UnreadableEntriesCard } from '../components/UnreadableEntriesCard';
 
 export function NotSavedScreen() {
   const items = [...useAppSelector(selectRefusedEntries), ...useAppSelector(selectFailedUploads)];
+  const unreadableCount = useAppSelector(selectUnreadableEntryCount);
   return (
     <DetailLayout title="Not saved">
-      {items.length === 0 ? (
+      {items.length + unreadableCount === 0 ? (
         <EmptyView
           icon="cloud-done-outline"
           title="Nothing to review"
@@ -26,9 +29,14 @@ export function NotSavedScreen() {
             'mutation' in item ? <RefusedMutationCard entry={item} /> : <UploadCard upload={item} />
           }
           ListHeaderComponent={
-            <Text color="secondary" className="pb-3 pt-2">
-              These changes couldn't be saved. They stay on this phone until you decide.
-            </Text>
+            <View className="gap-3 pb-3 pt-2">
+              {unreadableCount > 0 && <UnreadableEntriesCard entryCount={unreadableCount} />}
+              {items.length > 0 && (
+                <Text color="secondary">
+                  These changes couldn't be saved. They stay on this phone until you decide.
+                </Text>
+              )}
+            </View>
           }
         />
       )}
