@@ -11,13 +11,18 @@ function AndroidDialog({ mode, value, uses24HourClock, onChange, onClose }: Date
       value,
       is24Hour: uses24HourClock,
       onDismiss: onClose,
+      onError: onClose,
       onValueChange: (_event, pickedValue) => {
         onChange(pickedValue);
         onClose();
       },
     }),
   );
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    // The dialog is a window of its own, and would outlive its form.
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
   return null;
 }
 
