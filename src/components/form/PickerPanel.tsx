@@ -24,8 +24,7 @@ export function PickerPanel({ title, value, onChange, onClose, mode }: PickerPan
   }
 
   return (
-    // Not dismissible by swiping, because that gesture turns the wheels.
-    <Sheet title={title} onClose={onClose} isDismissible={false}>
+    <Sheet title={title} onClose={onClose} hasDraggableContent>
       <DateTimePicker {...pickerProps} value={draftValue} onChange={setDraftValue} />
       <Button label="Done" onPress={confirmValue} />
     </Sheet>

@@ -8,13 +8,14 @@ type SheetProps = PropsWithChildren<{
   title: string;
   onClose: () => void;
   isDismissible?: boolean;
+  hasDraggableContent?: boolean;
 }>;
 
 /** A sheet as high as its content. Render it only while it is open. */
-export function Sheet({ title, onClose, isDismissible, children }: SheetProps) {
+export function Sheet({ title, onClose, children, ...frameProps }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
-    <SheetFrame onClose={onClose} isDismissible={isDismissible}>
+    <SheetFrame onClose={onClose} {...frameProps}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"

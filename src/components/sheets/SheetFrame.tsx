@@ -3,14 +3,15 @@ import {
   BottomSheetModal,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useCallback, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { IsInSheetContext } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import { useAndroidBackHandler } from '@/hooks/useAndroidBackHandler';
 import { useColors } from '@/theme/ThemeScope';
+import { useSheetLifecycle } from './useSheetLifecycle';
 
 const TALL_SNAP_POINTS = ['100%'];
 const TOP_MARGIN = 24;
@@ -22,6 +23,8 @@ type SheetFrameProps = PropsWithChildren<{
   isTall?: boolean;
   /** False disables swiping and the backdrop, which close without asking. */
   isDismissible?: boolean;
+  /** Leaves drags on the content to a native view in it, such as a map. Changing it remounts the content. */
+  hasDraggableContent?: boolean;
 }>;
 
 /** A bottom sheet that is open while it is mounted. Its content is outside the route's context. */
@@ -29,22 +32,13 @@ export function SheetFrame({
   onClose,
   isTall = false,
   isDismissible = true,
+  hasDraggableContent = false,
   children,
 }: SheetFrameProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const sheetRef = useRef<BottomSheetModal>(null);
-  const isMountedRef = useRef(false);
+  const lifecycleProps = useSheetLifecycle(onClose);
   useAndroidBackHandler(onClose);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    Keyboard.dismiss();
-    sheetRef.current?.present();
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -61,7 +55,7 @@ export function SheetFrame({
 
   return (
     <BottomSheetModal
-      ref={sheetRef}
+      {...lifecycleProps}
       // An accessible container would hide its children from screen readers on iOS.
       accessible={false}
       stackBehavior="push"
@@ -69,13 +63,12 @@ export function SheetFrame({
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
       enablePanDownToClose={isDismissible}
+      enableContentPanningGesture={!hasDraggableContent}
       keyboardBehavior={isTall ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}
       backgroundStyle={{ backgroundColor: colors.background, borderRadius: 24 }}
       handleIndicatorStyle={{ backgroundColor: colors.secondary, opacity: 0.4, width: 40 }}
-      // The library also reports the end of the closing animation that unmounting starts.
-      onDismiss={() => isMountedRef.current && onClose()}
     >
       <IsInSheetContext value>{children}</IsInSheetContext>
     </BottomSheetModal>

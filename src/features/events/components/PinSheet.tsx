@@ -23,8 +23,7 @@ export function PinSheet({ PinMap, initialPin, onChange, onClose }: PinSheetProp
   }
 
   return (
-    // Not dismissible by swiping, because that gesture pans the map.
-    <Sheet title="Move the pin" isDismissible={false} onClose={onClose}>
+    <Sheet title="Move the pin" hasDraggableContent onClose={onClose}>
       <Text color="secondary">Tap the map where the venue is.</Text>
       <View className="h-72 overflow-hidden rounded-card">
         <PinMap pin={pin} onMovePin={setPin} />
