@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, utimes, writeFile } from 'node:fs/promises';
+import { readdir, rm, utimes, writeFile } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
 import { parse as parseContentDisposition } from 'content-disposition';
@@ -193,6 +193,15 @@ describe('downloading', () => {
       'content-type': type,
       'x-content-type-options': 'nosniff',
     });
+  });
+
+  it('does not disclose the storage path of a file whose bytes are missing', async () => {
+    const { id, storageKey } = await createAttachment(owner, eventId);
+    await rm(path.join(server.config.storageDirectory, storageKey));
+
+    const response = await owner.http.get(`/attachments/${id}/content`).expect(500);
+
+    expect(response.text).not.toContain(storageKey);
   });
 
   it("answers 404 for another organisation's file", async () => {

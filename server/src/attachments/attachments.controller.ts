@@ -56,6 +56,6 @@ export class AttachmentsController {
     @Res() response: Response,
   ) {
     const { storageKey, fileName } = await this.attachments.getAttachment(member.orgId, id);
-    sendStoredFile(response, this.storage.getFilePath(storageKey), fileName);
+    await sendStoredFile(response, this.storage.getFilePath(storageKey), fileName);
   }
 }

@@ -91,6 +91,6 @@ export class ShareVisitorController {
       return sendPinPage(response, 401, page);
     }
     const { storageKey, fileName } = await this.content.getSharedFile(page.eventId, attachmentId);
-    sendStoredFile(response, this.storage.getFilePath(storageKey), fileName);
+    await sendStoredFile(response, this.storage.getFilePath(storageKey), fileName);
   }
 }

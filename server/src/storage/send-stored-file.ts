@@ -1,3 +1,4 @@
+import { access } from 'node:fs/promises';
 import path from 'node:path';
 import { create as createContentDisposition } from 'content-disposition';
 import type { Response } from 'express';
@@ -17,7 +18,13 @@ export function getInlineContentType(fileName: string): string | undefined {
 }
 
 /** Streams a file. With `nosniff`, a browser trusts the content type whatever the bytes are. */
-export function sendStoredFile(response: Response, filePath: string, fileName: string): void {
+export async function sendStoredFile(
+  response: Response,
+  filePath: string,
+  fileName: string,
+): Promise<void> {
+  // A missing file is a server error to log. `sendFile` would answer 404 and disclose `filePath`.
+  await access(filePath);
   const inlineContentType = getInlineContentType(fileName);
   response.sendFile(filePath, {
     // The storage directory may lie under a directory whose name starts with a dot.
