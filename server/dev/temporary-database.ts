@@ -13,6 +13,16 @@ async function executeStatement(databaseUrl: string, statement: string): Promise
   await client.query(statement).finally(() => client.end());
 }
 
+/** `with (force)` fails for a role that is no superuser while autovacuum is connected. */
+async function dropDatabase(serverUrl: string, name: string): Promise<void> {
+  await executeStatement(
+    serverUrl,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = '${name}' and usename = current_user and backend_type = 'client backend'`,
+  );
+  await executeStatement(serverUrl, `drop database ${name}`);
+}
+
 /** Creates a database on the PostgreSQL server at `serverUrl`, as a copy of `templateName`. */
 export async function createTemporaryDatabase(
   serverUrl: string,
@@ -25,6 +35,6 @@ export async function createTemporaryDatabase(
   return {
     name,
     url: url.href,
-    drop: () => executeStatement(serverUrl, `drop database ${name} with (force)`),
+    drop: () => dropDatabase(serverUrl, name),
   };
 }
