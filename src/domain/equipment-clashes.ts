@@ -8,7 +8,7 @@ import {
   type EquipmentTables,
   type ItemQuantities,
 } from './equipment-demand';
-import { findOverlappingEvents } from './event-selectors';
+import { findOverlappingEvents, listNeighbouringDates } from './event-selectors';
 import { getEventTimeRange, type EventSchedule, type TimeRange } from './time-range';
 
 /** An event as it is stored, or as the editor would save it. */
@@ -101,13 +101,26 @@ export function findClashes(tables: EquipmentTables, event: PlannedEvent): Clash
   return sortByKey(clashes, (clash) => normaliseText(clash.item.name));
 }
 
-const getClashFinder = memoiseByObject((tables: EquipmentTables) =>
-  memoiseByObject((event: EventRecord) => findClashes(tables, event)),
-);
+const getClashCache = memoiseByObject((event: EventRecord) => ({
+  dates: listNeighbouringDates(event.date),
+  inputs: [] as unknown[],
+  clashes: [] as Clash[],
+}));
 
-/** Returns the same array until an event or an equipment record changes. */
+/** Returns the same array until an equipment record or an event on a neighbouring date changes. */
 export function selectEventClashes(state: RootState, event: EventRecord): Clash[] {
-  return getClashFinder(selectEquipmentTables(state))(event);
+  const tables = selectEquipmentTables(state);
+  const { eventsByDate, ...equipmentTables } = tables;
+  const cache = getClashCache(event);
+  const inputs = [
+    ...Object.values(equipmentTables),
+    ...cache.dates.map((date) => eventsByDate.get(date)),
+  ];
+  if (inputs.some((input, index) => input !== cache.inputs[index])) {
+    cache.inputs = inputs;
+    cache.clashes = findClashes(tables, event);
+  }
+  return cache.clashes;
 }
 
 /** Whether a list should flag the event. A completed event's clash needs no action. */

@@ -1,37 +1,30 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { EventRecord } from '@/services/api/generated';
-import { selectRecords } from '@/store/record-selectors';
-import type { RootState } from '@/store/store';
-import { compareStrings, concatenateLists, groupByKey } from '@/utils/collections';
-import { addDays, getLocalDate } from '@/utils/dates';
+import { selectTable } from '@/store/record-selectors';
+import type { Identity, RootState } from '@/store/store';
+import { concatenateLists, groupByKey, memoiseByObject } from '@/utils/collections';
+import { addDays, getLocalDate, getMonth } from '@/utils/dates';
+import { EventDateIndex } from './event-date-index';
 import { hasEventEnded } from './event-status';
 import { doRangesOverlap, getEventTimeRange, type EventSchedule } from './time-range';
 
-function compareStartTimes(first: EventRecord, second: EventRecord): number {
-  return (
-    compareStrings(first.startTime ?? '', second.startTime ?? '') ||
-    compareStrings(first.id, second.id)
-  );
+const getIndexes = memoiseByObject((_identity: Identity) => ({
+  byDate: new EventDateIndex((event) => event.date),
+  byMonth: new EventDateIndex((event) => getMonth(event.date)),
+}));
+
+/** Events by start date: the dates in order, and each list in time order. */
+export function selectEventsByDate(state: RootState): Map<string, EventRecord[]> {
+  return getIndexes(state.identity).byDate.getGroups(selectTable(state, 'event'));
 }
 
-/**
- * Events by start date: the dates in order, and each list in time order. Grouping before sorting
- * needs far fewer comparator calls, which dominate the cost without a JIT compiler.
- */
-export const selectEventsByDate = createSelector(
-  [(state: RootState) => selectRecords(state, 'event')],
-  (events) => {
-    const groups = groupByKey(events, (event) => event.date);
-    const eventsByDate = new Map<string, EventRecord[]>();
-    for (const date of [...groups.keys()].sort()) {
-      eventsByDate.set(date, groups.get(date)?.sort(compareStartTimes) ?? []);
-    }
-    return eventsByDate;
-  },
-);
+/** Months and their events, both in date order. */
+export function selectEventsByMonth(state: RootState): Map<string, EventRecord[]> {
+  return getIndexes(state.identity).byMonth.getGroups(selectTable(state, 'event'));
+}
 
-export const selectEventsInDateOrder = createSelector([selectEventsByDate], (eventsByDate) =>
-  concatenateLists([...eventsByDate.values()]),
+export const selectEventsInDateOrder = createSelector([selectEventsByMonth], (eventsByMonth) =>
+  concatenateLists([...eventsByMonth.values()]),
 );
 
 export const selectEventsByClientId = createSelector([selectEventsInDateOrder], (events) =>
@@ -51,15 +44,19 @@ export function findUpcomingEvents(events: EventRecord[], now: Date): EventRecor
   );
 }
 
+/** An event lasts at most 24 hours, so it can only overlap the events of these dates. */
+export function listNeighbouringDates(date: string): string[] {
+  return [addDays(date, -1), date, addDays(date, 1)];
+}
+
 /** Returns the events, except cancelled ones, whose time overlaps `schedule`. */
 export function findOverlappingEvents(
   eventsByDate: Map<string, EventRecord[]>,
   schedule: EventSchedule,
 ): EventRecord[] {
   const range = getEventTimeRange(schedule);
-  // An event lasts at most 24 hours, so only the neighbouring dates can overlap.
-  return [-1, 0, 1]
-    .flatMap((dayOffset) => eventsByDate.get(addDays(schedule.date, dayOffset)) ?? [])
+  return listNeighbouringDates(schedule.date)
+    .flatMap((date) => eventsByDate.get(date) ?? [])
     .filter(
       (event) => event.status !== 'cancelled' && doRangesOverlap(range, getEventTimeRange(event)),
     );

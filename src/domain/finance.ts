@@ -1,11 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { EventRecord, SubRentalRecord } from '@/services/api/generated';
 import { findEventChildren } from '@/store/record-selectors';
 import type { RecordTable } from '@/store/record-tables';
 import type { RootState } from '@/store/store';
 import { memoiseByObject } from '@/utils/collections';
-import { getMonth } from '@/utils/dates';
-import { selectEventsByDate } from './event-selectors';
+import { selectEventsByMonth } from './event-selectors';
 import { convertToCents } from './money';
 import { calculateTotalMarginCents } from './sub-rental-margin';
 
@@ -22,18 +20,6 @@ export interface EventMargin {
 }
 
 const NO_EVENTS: EventRecord[] = [];
-
-/** Months and their events, both in date order. */
-export const selectEventsByMonth = createSelector([selectEventsByDate], (eventsByDate) => {
-  const eventsByMonth = new Map<string, EventRecord[]>();
-  eventsByDate.forEach((events, date) => {
-    const month = getMonth(date);
-    const monthEvents = eventsByMonth.get(month);
-    if (monthEvents) monthEvents.push(...events);
-    else eventsByMonth.set(month, [...events]);
-  });
-  return eventsByMonth;
-});
 
 export function selectMonthEvents(state: RootState, month: string): EventRecord[] {
   return selectEventsByMonth(state).get(month) ?? NO_EVENTS;
@@ -56,9 +42,10 @@ function sumFees(events: EventRecord[]): FeeTotal {
   return { cents, eventCount: events.length };
 }
 
-export function calculateRevenue(events: EventRecord[]): FeeTotal {
-  return sumFees(events.filter(isBooked));
-}
+/** Memoised, because a month's list keeps its identity until one of its events changes. */
+export const calculateRevenue = memoiseByObject((events: EventRecord[]) =>
+  sumFees(events.filter(isBooked)),
+);
 
 export function calculateOpenQuotes(events: EventRecord[]): FeeTotal {
   return sumFees(events.filter(isQuoted));

@@ -1,11 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getAppointmentDate } from '@/domain/appointments';
 import { selectHasClash } from '@/domain/equipment-clashes';
-import { findUpcomingEvents } from '@/domain/event-selectors';
+import { findUpcomingEvents, selectEventsByMonth } from '@/domain/event-selectors';
 import {
   calculateRevenue,
   listEventMargins,
-  selectEventsByMonth,
   selectMonthEvents,
   sumMarginCents,
 } from '@/domain/finance';

@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { selectEventsByMonth } from '@/domain/event-selectors';
 import {
   calculateOpenQuotes,
   calculateRevenue,
   isBooked,
   listEventMargins,
-  selectEventsByMonth,
   sumCents,
   sumMarginCents,
   type EventMargin,
@@ -14,6 +14,7 @@ import { calculateRemainingCents } from '@/domain/payments';
 import type { EventRecord } from '@/services/api/generated';
 import { selectTable } from '@/store/record-selectors';
 import type { RootState } from '@/store/store';
+import { concatenateLists } from '@/utils/collections';
 import { addMonths } from '@/utils/dates';
 
 export interface MonthComparison {
@@ -57,7 +58,7 @@ export const selectFinancePeriod = createSelector(
       revenue: calculateRevenue(listEvents(month)),
       previousRevenue: calculateRevenue(listEvents(addMonths(month, -MONTHS_PER_YEAR))),
     }));
-    const events = months.flatMap(({ month }) => listEvents(month));
+    const events = concatenateLists(months.map(({ month }) => listEvents(month)));
     const revenue = calculateRevenue(events);
     const remainders = events.filter(isBooked).map(calculateRemainingCents);
     const margins = listEventMargins(events, subRentalTable);
