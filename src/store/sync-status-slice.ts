@@ -7,6 +7,8 @@ export interface SyncFailure {
 }
 
 interface SyncStatusState {
+  /** False for a moment after launch, until steps, music and packing ticks are read from disk. */
+  hasEventDetails: boolean;
   isOnline: boolean;
   /** Why the last sync cycle failed; null after a success. */
   failure: SyncFailure | null;
@@ -14,12 +16,20 @@ interface SyncStatusState {
   unreadableOutboxKeys: string[];
 }
 
-const initialState: SyncStatusState = { isOnline: true, failure: null, unreadableOutboxKeys: [] };
+const initialState: SyncStatusState = {
+  hasEventDetails: false,
+  isOnline: true,
+  failure: null,
+  unreadableOutboxKeys: [],
+};
 
 export const syncStatusSlice = createSlice({
   name: 'syncStatus',
   initialState,
   reducers: {
+    eventDetailsLoaded(state) {
+      state.hasEventDetails = true;
+    },
     networkChanged(state, { payload: isOnline }: PayloadAction<boolean>) {
       state.isOnline = isOnline;
     },
@@ -32,5 +42,5 @@ export const syncStatusSlice = createSlice({
   },
 });
 
-export const { networkChanged, syncCycleEnded, unreadableOutboxKeysChanged } =
+export const { eventDetailsLoaded, networkChanged, syncCycleEnded, unreadableOutboxKeysChanged } =
   syncStatusSlice.actions;

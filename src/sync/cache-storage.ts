@@ -9,6 +9,13 @@ import type { ScopedStorage } from './scoped-storage';
 
 const CURSOR_KEY = 'cursor';
 
+/** Most of an organisation's records. No tab shows them, so a launch does not wait for them. */
+const EVENT_DETAIL_TYPES: EntityType[] = ['musicEntry', 'packingCheck', 'runStep'];
+
+function isEventDetailKey(key: string): boolean {
+  return EVENT_DETAIL_TYPES.some((entityType) => key.startsWith(`${entityType}/`));
+}
+
 function listShards(tables: RecordTables): Map<string, Shard> {
   return new Map(
     Object.entries(tables).flatMap(([entityType, table]) =>
@@ -20,12 +27,18 @@ function listShards(tables: RecordTables): Map<string, Shard> {
 }
 
 /** What is unreadable is left out, and the null cursor makes the next pull restore it. */
-export async function readCache(storage: ScopedStorage): Promise<CacheState> {
+async function readKeys(
+  storage: ScopedStorage,
+  isIncluded: (key: string) => boolean,
+): Promise<CacheState> {
   const tables: Partial<Record<EntityType, Record<string, Shard>>> = {};
   let cursor: string | null = null;
   let isIntact = true;
 
-  const pairs = await storage.readAll().catch(() => []);
+  const pairs = await storage
+    .listKeys()
+    .then((keys) => storage.read(keys.filter(isIncluded)))
+    .catch(() => []);
   for (const [key, value] of pairs) {
     if (key === CURSOR_KEY) {
       cursor = value;
@@ -39,6 +52,23 @@ export async function readCache(storage: ScopedStorage): Promise<CacheState> {
     }
   }
   return { tables, cursor: isIntact ? cursor : null };
+}
+
+/** Reads every table except the event details. */
+export function readLaunchCache(storage: ScopedStorage): Promise<CacheState> {
+  return readKeys(storage, (key) => !isEventDetailKey(key));
+}
+
+/** Returns `launchCache` with the event details added. */
+export async function completeCache(
+  storage: ScopedStorage,
+  launchCache: CacheState,
+): Promise<CacheState> {
+  const details = await readKeys(storage, (key) => isEventDetailKey(key) || key === CURSOR_KEY);
+  return {
+    tables: { ...launchCache.tables, ...details.tables },
+    cursor: details.cursor === null ? null : launchCache.cursor,
+  };
 }
 
 /** Writes the shards of `cache` that differ from those of `storedTables`. */

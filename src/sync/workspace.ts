@@ -12,9 +12,9 @@ import {
   type DeviceSettings,
 } from '@/store/device-settings-slice';
 import { createStore, type AppStore, type Identity } from '@/store/store';
-import { networkChanged, syncCycleEnded } from '@/store/sync-status-slice';
+import { eventDetailsLoaded, networkChanged, syncCycleEnded } from '@/store/sync-status-slice';
 import { ActivityFeed } from './activity-feed';
-import { readCache } from './cache-storage';
+import { completeCache, readLaunchCache } from './cache-storage';
 import { AttachmentCache } from './files/attachment-cache';
 import { getWorkspaceDirectory, type FileServices } from './files/file-dependencies';
 import { UploadQueue } from './files/upload-queue';
@@ -74,6 +74,7 @@ export class Workspace {
   private readonly liveConnection: LiveConnection;
   private readonly puller: Puller;
   private readonly syncTask: RetryingTask;
+  private cacheCompletion: Promise<void> | undefined;
 
   constructor(
     private readonly services: WorkspaceServices,
@@ -125,7 +126,8 @@ export class Workspace {
   /** Loads what is on disk, then starts syncing without waiting for the network. */
   async open(): Promise<void> {
     // AsyncStorage merges concurrent reads, so an unreadable cache would fail the others too.
-    const cache = await readCache(this.storage.createScope(CACHE_SCOPE));
+    const cacheStorage = this.storage.createScope(CACHE_SCOPE);
+    const cache = await readLaunchCache(cacheStorage);
     const [deviceSettings = '{}'] = await Promise.all([
       this.storage.readValue(DEVICE_SETTINGS_KEY),
       this.outbox.load(),
@@ -134,6 +136,10 @@ export class Workspace {
     ]);
     if (this.signal.aborted) return;
     this.store.dispatch(cacheLoaded(cache));
+    this.cacheCompletion = completeCache(cacheStorage, cache).then((fullCache) => {
+      this.store.dispatch(cacheLoaded(fullCache));
+      this.store.dispatch(eventDetailsLoaded());
+    });
     this.store.dispatch(
       deviceSettingsChanged(deviceSettingsSchema.parse(JSON.parse(deviceSettings))),
     );
@@ -174,6 +180,8 @@ export class Workspace {
   }
 
   private async runSyncCycle(): Promise<void> {
+    // A pull writes whole shards, so it must start from all of the stored ones.
+    await this.cacheCompletion;
     try {
       await pushPendingMutations(this.client, this.store, this.outbox).finally(() =>
         this.puller.pull(),

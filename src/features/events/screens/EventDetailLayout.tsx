@@ -1,9 +1,12 @@
 import { router, Slot, useLocalSearchParams, useSegments } from 'expo-router';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pills } from '@/components/ui/Pills';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { CurrentEventContext } from '@/hooks/useCurrentEvent';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useRecord } from '@/hooks/useRecords';
+import { useAppSelector } from '@/hooks/useWorkspace';
 import { DetailLayout } from '@/layouts/DetailLayout';
 import { MissingRecordLayout } from '@/layouts/MissingRecordLayout';
 import { EventMenu } from '../components/EventMenu';
@@ -13,6 +16,7 @@ export function EventDetailLayout() {
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
   const event = useRecord('event', eventId);
   const lastSegment = useSegments().at(-1);
+  const hasEventDetails = useAppSelector((state) => state.syncStatus.hasEventDetails);
   const menu = useDisclosure();
   if (!event) return <MissingRecordLayout recordName="event" />;
 
@@ -29,7 +33,13 @@ export function EventDetailLayout() {
           />
         }
       >
-        <Slot />
+        {hasEventDetails ? (
+          <Slot />
+        ) : (
+          <View className="p-4">
+            <Skeleton />
+          </View>
+        )}
       </DetailLayout>
       {menu.isOpen && <EventMenu event={event} onClose={menu.close} />}
     </CurrentEventContext>
