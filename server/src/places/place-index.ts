@@ -31,7 +31,7 @@ interface IndexedPlace extends Coordinates {
 
 /** Precedes each word with a space, so that a word prefix is a substring with a leading space. */
 function toSearchText(words: string[]): string {
-  return ['', ...words].join(' ');
+  return [''].concat(words).join(' ');
 }
 
 /** The haversine of the central angle, which increases with the great-circle distance. */
@@ -69,16 +69,17 @@ export class PlaceIndex {
   private readonly placesByAlternateName = new Map<string, IndexedPlace[]>();
 
   addRow([id, name, regionName, lat, lng, asciiName, alternateNames]: PlaceRow): void {
+    // Array literals with spreads here would add up to 15 MB of garbage to the server's heap.
     const nameWords = splitPlaceWords(name);
     const keyWords = nameWords.map(abbreviateWord);
-    const words = addWordVariants([...nameWords, ...splitPlaceWords(asciiName)]);
+    const words = addWordVariants(nameWords.concat(splitPlaceWords(asciiName)));
     const otherWords = words.filter((word) => !keyWords.includes(word));
     const place = {
       id,
       name,
       populationRank: this.placeCount++,
       region: this.getRegion(regionName),
-      searchText: toSearchText([...keyWords, KEY_SEPARATOR, ...otherWords]),
+      searchText: toSearchText(keyWords.concat(KEY_SEPARATOR, otherWords)),
       lat,
       lng,
     };

@@ -15,8 +15,7 @@ const COUNTRY_ALIASES = new Map([
 
 /** Splits text into lower-case words without accents. Drops any with a digit, such as `OX1 4AP`. */
 export function splitPlaceWords(text: string): string[] {
-  const words: string[] = foldText(text).match(/[\p{L}\d]+/gu) ?? [];
-  return words.filter((word) => !/\d/.test(word));
+  return foldText(text).match(/(?<![\p{L}\d])\p{L}+(?![\p{L}\d])/gu) ?? [];
 }
 
 /** Splits a region's name into words, and adds its country's other names. */
@@ -37,9 +36,9 @@ export function getNameKey(words: string[]): string {
 /** Adds the other form of each word that has an abbreviation, and removes duplicates. */
 export function addWordVariants(words: string[]): string[] {
   const variants = new Set(words);
-  for (const [fullForm, abbreviation] of ABBREVIATIONS) {
+  ABBREVIATIONS.forEach((abbreviation, fullForm) => {
     if (words.includes(fullForm)) variants.add(abbreviation);
     if (words.includes(abbreviation)) variants.add(fullForm);
-  }
-  return [...variants];
+  });
+  return Array.from(variants);
 }
