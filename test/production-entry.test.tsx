@@ -8,8 +8,19 @@ import { createTestServer, TEST_LOGIN } from './test-server';
 
 // The app runs on its real adapters. Only the libraries' native halves and the socket are mocked.
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => false,
+  registerRootComponent: jest.fn(),
+}));
 jest.mock('expo-contacts', () => ({ ContactField: {} }));
+jest.mock('expo-intent-launcher', () => ({}));
+jest.mock('expo-notifications', () => ({
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  getLastNotificationResponse: () => null,
+  getPermissionsAsync: async () => ({ granted: true }),
+  setNotificationHandler: jest.fn(),
+}));
 jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null, setItemAsync: jest.fn() }));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
@@ -28,6 +39,7 @@ it('boots the production entry, signs in and caches the records on the phone', a
   jest.useFakeTimers({ now: new Date('2027-06-09T12:00') });
   process.env.EXPO_PUBLIC_API_URL = 'https://cuebook.example.com';
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+  globalThis.WebSocket = jest.fn(() => ({ close: jest.fn() }));
   const server = createTestServer({ event: [createTestEvent({ title: 'Martin wedding' })] });
   jest.requireActual('axios').defaults.adapter = server.adapter;
 
