@@ -1,4 +1,4 @@
-import { getVisibleText, pressButton } from './support/actions';
+import { pressButton } from './support/actions';
 import { createMember, createOwner } from './support/api-user';
 import { expect, test } from './support/fixtures';
 
@@ -72,6 +72,7 @@ test("a value that a colleague's edit overwrote is restored from Notifications",
   await pressButton(page, /Sam Okafor replaced your change to the fee/);
   await pressButton(page, 'Restore my version');
 
-  await expect(getVisibleText(page, 'You changed the fee to €1,300')).toBeVisible();
+  // The first such entry is the user's original edit, and the second is the restoration.
+  await expect(page.getByRole('button', { name: /You changed the fee to €1,300/ })).toHaveCount(2);
   expect(await member.listRecords('event')).toMatchObject([{ fee: '1300.00' }]);
 });
