@@ -50,13 +50,13 @@ export function useServerSearch<Result>(
     };
   }, [query, isIdle, isOnline, attemptCount]);
 
-  function retry() {
+  function retrySearch() {
     setReply(undefined);
     setAttemptCount(attemptCount + 1);
   }
 
-  if (isIdle) return { status: 'idle', results: NO_RESULTS, retry };
-  if (!isOnline) return { status: 'failed', results: NO_RESULTS, retry };
+  if (isIdle) return { status: 'idle', results: NO_RESULTS, retry: retrySearch };
+  if (!isOnline) return { status: 'failed', results: NO_RESULTS, retry: retrySearch };
   const status = reply?.query === query ? reply.status : 'loading';
-  return { status, results: reply?.results ?? NO_RESULTS, retry };
+  return { status, results: reply?.results ?? NO_RESULTS, retry: retrySearch };
 }

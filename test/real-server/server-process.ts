@@ -80,9 +80,9 @@ export async function startServerProcess(options: ServerOptions): Promise<Server
   const exit = once(child, 'exit');
   await waitUntilHealthy(url, child);
 
-  async function stop(signal: NodeJS.Signals = 'SIGTERM') {
+  async function stopProcess(signal: NodeJS.Signals = 'SIGTERM') {
     child.kill(signal);
     await exit;
   }
-  return { url, port, child, stop };
+  return { url, port, child, stop: stopProcess };
 }

@@ -43,10 +43,11 @@ export class FaultyDevice extends TestDevice {
     const networkError = new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     if (this.connectionMode === 'offline') throw networkError;
     const data = config.data && shiftTimestamps(config.data, this.clockOffsetMs);
-    const send = () => sendRequest({ ...config, data });
+    const forwardRequest = () => sendRequest({ ...config, data });
 
-    if (this.connectionMode === 'repeatsRequests') return (await Promise.all([send(), send()]))[1];
-    const response = await send();
+    if (this.connectionMode === 'repeatsRequests')
+      return (await Promise.all([forwardRequest(), forwardRequest()]))[1];
+    const response = await forwardRequest();
     if (this.connectionMode === 'losesReplies' && config.method === 'post') throw networkError;
     return response;
   }

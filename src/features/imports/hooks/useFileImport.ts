@@ -47,14 +47,17 @@ export function useFileImport(entityType: PreviewBody['entityType']) {
     file: PickedFile,
     options: PreviewOptions,
   ): Promise<LoadedFile | Failure> {
-    const retry = () => void loadPreview(file, options);
+    const retryPreview = () => void loadPreview(file, options);
     if (file.sizeBytes > MAX_FILE_BYTES) {
       return { message: `${file.name} is larger than 10 MB. Split it into smaller files.` };
     }
     // The server finds duplicates only among the records that it has received.
     await workspace.sync();
     if (selectPendingEntries(workspace.store.getState()).length > 0) {
-      return { message: 'Your earlier changes need to sync first. Check your connection.', retry };
+      return {
+        message: 'Your earlier changes need to sync first. Check your connection.',
+        retry: retryPreview,
+      };
     }
     try {
       const { data: preview } = await previewImport({
@@ -66,7 +69,7 @@ export function useFileImport(entityType: PreviewBody['entityType']) {
     } catch (error) {
       return {
         message: getErrorMessage(error),
-        retry: isConnectionError(error) ? retry : undefined,
+        retry: isConnectionError(error) ? retryPreview : undefined,
       };
     }
   }
