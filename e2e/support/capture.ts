@@ -1,18 +1,21 @@
-const VARIANTS = [
-  { colorScheme: 'light', width: 320, height: 640 },
-  { colorScheme: 'dark', width: 430, height: 932 },
-  { colorScheme: 'light', width: 390, height: 844 },
+const VIEWPORTS = [
+  { width: 320, height: 640 },
+  { width: 430, height: 932 },
 ];
 
-/** Lets sheets and lists lay out after a resize. */
-const LAYOUT_DELAY_MS = 400;
+/** Lets sheets and lists lay out after a resize or a change of theme. */
+const LAYOUT_DELAY_MS = 300;
 
-/** Writes `screenshots/<name>.<width>-<colorScheme>.png` for each variant. */
+/** Writes `screenshots/<name>.<width>-<colorScheme>.png` for each width, dark and light. */
 export async function captureScreen(page, name) {
-  for (const { colorScheme, width, height } of VARIANTS) {
-    await page.setViewportSize({ width, height });
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
-    await page.screenshot({ path: `screenshots/${name}.${width}-${colorScheme}.png` });
+  const originalViewport = page.viewportSize();
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.screenshot({ path: `screenshots/${name}.${viewport.width}-${colorScheme}.png` });
+    }
   }
+  await page.setViewportSize(originalViewport);
 }
