@@ -5,6 +5,9 @@ export default defineConfig({
     globals: true,
     include: ['{src,test}/**/*.spec.ts'],
     globalSetup: ['test/support/global-setup.ts'],
+    // A worker imports the application once for all its files, so no test may use `vi.mock`.
+    isolate: false,
+    restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

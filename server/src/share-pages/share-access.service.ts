@@ -5,7 +5,7 @@ import { events } from '../events/events.table.js';
 import { organisations } from '../organisations/organisations.table.js';
 import type { WriteContext } from '../revisions/write-context.js';
 import { WriteTransactionService } from '../revisions/write-transaction.service.js';
-import { generateToken, hashToken, verifySecret } from '../security/secrets.js';
+import { generateToken, hashToken } from '../security/secrets.js';
 import { SharePagesService } from './share-pages.service.js';
 import { shareAccessTokens, sharePages, type SharePage } from './share-pages.table.js';
 
@@ -72,7 +72,7 @@ export class ShareAccessService {
       const remainingLockMs = getRemainingLockMs(page);
       if (remainingLockMs > 0) return { status: 'locked', remainingLockMs };
 
-      return (await verifySecret(page.pinHash, pin))
+      return (await this.sharePages.verifyPin(page, pin))
         ? this.grantAccess(context, page)
         : this.recordFailedAttempt(context, page);
     });

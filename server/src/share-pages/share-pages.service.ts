@@ -11,7 +11,7 @@ import { RevisionsService } from '../revisions/revisions.service.js';
 import type { ReadOnlyEntity, WritableEntity } from '../revisions/synced-entity.js';
 import type { WriteContext } from '../revisions/write-context.js';
 import { WriteTransactionService } from '../revisions/write-transaction.service.js';
-import { generateCode, generateToken, hashSecret } from '../security/secrets.js';
+import { generateCode, generateToken, hashSecret, verifySecret } from '../security/secrets.js';
 import {
   sharePageValuesSchema,
   type ShareCredentials,
@@ -94,6 +94,10 @@ export class SharePagesService implements WritableEntity<SharePageValues>, ReadO
       const page = await this.findActivePage(context, eventId);
       if (page) await this.updatePage(context, page.id, { active: false });
     });
+  }
+
+  verifyPin(page: SharePage, pin: string): Promise<boolean> {
+    return verifySecret(page.pinHash, pin);
   }
 
   async updatePage(context: WriteContext, id: string, values: Partial<SharePage>): Promise<void> {
