@@ -66,7 +66,7 @@ describe('appointments', () => {
     expect(await pushAppointment(owner, { clientId })).toMatchObject({ statusCode: 404 });
   });
 
-  it('keeps an appointment whose client is deleted', async () => {
+  it("keeps a deleted client's name as the contact", async () => {
     const clientId = await owner.createRecord('client', { name: 'Léa Martin' });
     await owner.createRecord('appointment', { ...VENUE_VISIT, clientId });
     const { cursor } = await owner.pullChanges();
@@ -75,6 +75,6 @@ describe('appointments', () => {
 
     const { changes } = await owner.pullChanges(cursor);
     const change = changes.find(({ entityType }) => entityType === 'appointment');
-    expect(change.record).toMatchObject({ title: 'Venue visit', clientId: null });
+    expect(change.record).toMatchObject({ clientId: null, contactName: 'Léa Martin' });
   });
 });

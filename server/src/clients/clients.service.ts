@@ -1,4 +1,6 @@
 import { Injectable } from '@nestjs/common';
+import { and, eq, sql } from 'drizzle-orm';
+import { appointments } from '../appointments/appointments.table.js';
 import { isOneOfIds } from '../database/conditions.js';
 import { events } from '../events/events.table.js';
 import { ApiError } from '../http/api-error.js';
@@ -18,7 +20,17 @@ export class ClientsService implements WritableEntity<ClientValues> {
     return client.name;
   }
 
-  async prepareDelete({ transaction }: WriteContext, clientIds: string[]): Promise<void> {
+  async prepareDelete(context: WriteContext, clientIds: string[]): Promise<void> {
+    await this.assertHasNoEvents(context, clientIds);
+    // The delete clears `clientId` and marks these appointments as changed.
+    await context.transaction
+      .update(appointments)
+      .set({ contactName: sql`${clients.name}` })
+      .from(clients)
+      .where(and(eq(appointments.clientId, clients.id), isOneOfIds(clients.id, clientIds)));
+  }
+
+  private async assertHasNoEvents({ transaction }: WriteContext, clientIds: string[]): Promise<void> {
     const eventCount = await transaction.$count(events, isOneOfIds(events.clientId, clientIds));
     if (eventCount === 0) return;
     throw new ApiError({
