@@ -46,6 +46,7 @@ export function createTestPackingCheck(event, values) {
     itemId: null,
     subRentalId: null,
     stage: 'loaded',
+    quantity: null,
     ...values,
   });
 }

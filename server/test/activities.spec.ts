@@ -13,12 +13,18 @@ async function getFeedPage(user, cursor?) {
   return response.body;
 }
 
-function createClients(user, clientCount) {
+function pushClientsTogether(user, clientCount) {
   return user.pushMutations(
     Array.from({ length: clientCount }, (_, index) =>
       createMutation({ entityType: 'client', operation: 'create', values: { name: `${index}` } }),
     ),
   );
+}
+
+async function createClients(user, clientCount) {
+  for (let index = 0; index < clientCount; index++) {
+    await user.createRecord('client', { name: `${index}` });
+  }
 }
 
 function markRead(user, sequence) {
@@ -108,6 +114,26 @@ describe('GET /activities', () => {
       { actorId: owner.id, changes: { fee: { from: '1300.00', to: '1400.00' } } },
     ]);
     expect(await findConflicts(owner)).toEqual([]);
+  });
+});
+
+describe('bulk creates', () => {
+  it('writes one entry for more than 20 clients in one push', async () => {
+    const owner = await createOwner(server);
+
+    await pushClientsTogether(owner, 21);
+
+    expect(await owner.listActivities()).toMatchObject([
+      { entityLabel: '20', description: 'added this client and 20 others' },
+    ]);
+  });
+
+  it('writes an entry per client for 20 clients in one push', async () => {
+    const owner = await createOwner(server);
+
+    await pushClientsTogether(owner, 20);
+
+    expect(await owner.listActivities()).toHaveLength(20);
   });
 });
 

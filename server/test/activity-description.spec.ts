@@ -5,6 +5,7 @@ function describeEntry(fields) {
     action: 'update',
     actorId: 'user-1',
     entityType: 'event',
+    recordCount: 1,
     changes: {},
     createdAt: new Date('2027-06-09T10:00:00Z'),
     ...fields,

@@ -79,6 +79,14 @@ describe('packing checks', () => {
     expect(await owner.listRecords('packingCheck')).toHaveLength(2);
   });
 
+  it('stores a quantity above the maximum of one assignment', async () => {
+    const values = { eventId, itemId, stage: 'loaded', quantity: 12_000 };
+
+    const checkId = await owner.createRecord('packingCheck', values);
+
+    expect(await owner.findRecord('packingCheck', checkId)).toMatchObject({ quantity: 12_000 });
+  });
+
   it('refuses a check with neither an item nor a sub-rental', async () => {
     const result = await pushCreate('packingCheck', { eventId, stage: 'loaded' });
 

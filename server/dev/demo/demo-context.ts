@@ -19,7 +19,7 @@ export async function pushDemoMutation(
   mutation: Omit<Mutation, 'id' | 'updatedAt'>,
 ): Promise<void> {
   const updatedAt = new Date().toISOString();
-  const [result] = await application.get(PushService).push(author, {
+  const [result] = await application.get(PushService).pushMutations(author, {
     sentAt: updatedAt,
     mutations: [{ ...mutation, id: randomUUID(), updatedAt }],
   });

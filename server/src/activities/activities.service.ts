@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { QueryExecutor } from '../database/database.js';
 import type { Author } from '../revisions/write-context.js';
 import { activities, type Activity, type NewActivity } from './activities.table.js';
+import { mergeBulkCreates } from './merge-bulk-creates.js';
 
 @Injectable()
 export class ActivitiesService {
@@ -13,7 +14,13 @@ export class ActivitiesService {
     if (newActivities.length === 0) return [];
     return transaction
       .insert(activities)
-      .values(newActivities.map((activity) => ({ orgId, actorId: userId, ...activity })))
+      .values(
+        mergeBulkCreates(newActivities).map((activity) => ({
+          orgId,
+          actorId: userId,
+          ...activity,
+        })),
+      )
       .returning();
   }
 }

@@ -1,4 +1,4 @@
-import { bigserial, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigserial, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { timestampColumn } from '../database/columns.js';
 import { organisationIdColumn } from '../organisations/organisations.table.js';
 import type { EntityType } from '../revisions/entity-type.js';
@@ -26,6 +26,8 @@ export const activities = pgTable(
     entityId: uuid().notNull(),
     /** The record's name at the time, which outlives the record. */
     entityLabel: text().notNull(),
+    /** Above 1 on an entry that stands for a bulk create. `entityId` is then its last record. */
+    recordCount: integer().notNull().default(1),
     changes: jsonb().$type<FieldChanges>().notNull().default({}),
     createdAt: timestampColumn().notNull().defaultNow(),
   },

@@ -7,12 +7,13 @@ const LIST_FORMAT = new Intl.ListFormat('en-GB');
 
 type DescribedActivity = Pick<
   Activity,
-  'action' | 'actorId' | 'entityType' | 'changes' | 'createdAt'
+  'action' | 'actorId' | 'entityType' | 'recordCount' | 'changes' | 'createdAt'
 >;
 
 type Describer = (activity: DescribedActivity, currency: string) => string;
 
-function describeCreate({ actorId, entityType }: DescribedActivity): string {
+function describeCreate({ actorId, entityType, recordCount }: DescribedActivity): string {
+  if (recordCount > 1) return `added this ${entityType} and ${recordCount - 1} others`;
   if (entityType === 'attachment') return 'uploaded this file';
   return actorId === null
     ? `sent this ${entityType} through your form`

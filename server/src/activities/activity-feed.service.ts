@@ -114,7 +114,7 @@ export class ActivityFeedService implements OnModuleInit {
       .limit(limit);
 
     return rows.map(({ activity, displayName, currency, isUnread }) => {
-      const { recipientId: _recipientId, ...fields } = activity;
+      const { recipientId: _recipientId, recordCount: _recordCount, ...fields } = activity;
       return {
         ...fields,
         actorName: getActorName(activity.actorId, displayName),

@@ -30,7 +30,10 @@ export class ClientsService implements WritableEntity<ClientValues> {
       .where(and(eq(appointments.clientId, clients.id), isOneOfIds(clients.id, clientIds)));
   }
 
-  private async assertHasNoEvents({ transaction }: WriteContext, clientIds: string[]): Promise<void> {
+  private async assertHasNoEvents(
+    { transaction }: WriteContext,
+    clientIds: string[],
+  ): Promise<void> {
     const eventCount = await transaction.$count(events, isOneOfIds(events.clientId, clientIds));
     if (eventCount === 0) return;
     throw new ApiError({

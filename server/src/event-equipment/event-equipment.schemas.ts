@@ -45,6 +45,8 @@ export const packingCheckValuesSchema = z.strictObject({
   itemId: optionalIdSchema,
   subRentalId: optionalIdSchema,
   stage: z.enum(packingStageEnum.enumValues, 'Choose loaded or returned.'),
+  // Packs multiply their items, so a line can exceed the maximum of `quantitySchema`.
+  quantity: z.int32('Enter a whole number.').min(1, 'Enter 1 or more.').nullable().default(null),
 });
 
 export type PackingCheckValues = z.output<typeof packingCheckValuesSchema>;

@@ -52,6 +52,8 @@ export const packingChecks = pgTable(
     itemId: uuid().references(() => equipmentItems.id, { onDelete: 'cascade' }),
     subRentalId: uuid().references(() => subRentals.id, { onDelete: 'cascade' }),
     stage: packingStageEnum().notNull(),
+    /** The units on the line when it was checked. Null covers the whole line. */
+    quantity: integer(),
   },
   (table) => [
     index().on(table.orgId),

@@ -166,6 +166,7 @@ export const EXPORT_SHEETS: ExportSheet[] = [
       Item: equipmentItems.name,
       'Sub-rental': subRentals.description,
       Stage: packingChecks.stage,
+      Quantity: packingChecks.quantity,
     },
     orderBy: [...EVENT_ORDER, packingChecks.stage, equipmentItems.name],
   },

@@ -44,7 +44,7 @@ export class PullService {
   ) {}
 
   /** Reads one page of the records that changed after `cursor`, from one snapshot. */
-  pull(member: Member, cursor: string | undefined): Promise<PullResponse> {
+  pullChanges(member: Member, cursor: string | undefined): Promise<PullResponse> {
     return this.database.transaction(
       async (snapshot) => {
         const latest = await this.getLatestCursor(snapshot, member.orgId);

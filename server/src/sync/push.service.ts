@@ -48,7 +48,10 @@ export class PushService {
   ) {}
 
   /** Applies each mutation at most once. Its result commits with its effects. */
-  async push(member: Member, { sentAt, mutations }: PushRequest): Promise<MutationResult[]> {
+  async pushMutations(
+    member: Member,
+    { sentAt, mutations }: PushRequest,
+  ): Promise<MutationResult[]> {
     if (mutations.length === 0) return [];
     const receivedAt = new Date();
 

@@ -26,7 +26,7 @@ export class SyncController {
     @CurrentMember() member: Member,
     @Body({ schema: pushRequestSchema }) request: PushRequest,
   ) {
-    return { results: await this.pushService.push(member, request) };
+    return { results: await this.pushService.pushMutations(member, request) };
   }
 
   @Get('pull')
@@ -36,6 +36,6 @@ export class SyncController {
     @CurrentMember() member: Member,
     @Query({ schema: pullQuerySchema }) { cursor }: PullQuery,
   ) {
-    return this.pullService.pull(member, cursor);
+    return this.pullService.pullChanges(member, cursor);
   }
 }

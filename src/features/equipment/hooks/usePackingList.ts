@@ -22,6 +22,7 @@ export function usePackingList(eventId: string) {
         itemId: kind === 'item' ? id : null,
         subRentalId: kind === 'subRental' ? id : null,
         stage,
+        quantity: null,
       }),
     );
     haptics.playSelection();
