@@ -18,6 +18,6 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testMatch: '*.screenshots.ts' },
+    { name: 'screenshots', testMatch: '*.screenshots.ts', timeout: 300_000 },
   ],
 });

@@ -1,5 +1,5 @@
 import { getVisibleText, pressButton } from './support/actions';
-import { createOwner } from './support/api-user';
+import { createOwner } from '@test/real-server/accounts';
 import { expect, test } from './support/fixtures';
 
 // Each clock change is early on the Sunday after `saturday`.

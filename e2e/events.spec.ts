@@ -1,5 +1,5 @@
 import { fillField, getVisibleText, pickValue, pressButton } from './support/actions';
-import { createOwner, signIn } from './support/api-user';
+import { createOwner, signIn } from '@test/real-server/accounts';
 import { expect, test } from './support/fixtures';
 
 async function fillNewEvent(page, { fee, deposit }) {

@@ -1,5 +1,5 @@
 import { pressButton } from './support/actions';
-import { createOwner } from './support/api-user';
+import { createOwner } from '@test/real-server/accounts';
 import {
   createSharePage,
   pickFile,

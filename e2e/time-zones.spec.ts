@@ -1,4 +1,4 @@
-import { createOwner } from './support/api-user';
+import { createOwner } from '@test/real-server/accounts';
 import { expect, test } from './support/fixtures';
 
 test.use({ timezoneId: 'America/New_York' });

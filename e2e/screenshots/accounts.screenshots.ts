@@ -1,5 +1,10 @@
 import { answerDialog, fillField, getVisibleText, pressButton } from '../support/actions';
-import { createMember, createOwner, signInAsDemoOwner, TEST_PASSWORD } from '../support/api-user';
+import {
+  createMember,
+  createOwner,
+  signInAsDemoOwner,
+  TEST_PASSWORD,
+} from '@test/real-server/accounts';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 

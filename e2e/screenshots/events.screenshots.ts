@@ -5,7 +5,7 @@ import {
   pickValue,
   pressButton,
 } from '../support/actions';
-import { createOwner, signInAsDemoOwner } from '../support/api-user';
+import { createOwner, signInAsDemoOwner } from '@test/real-server/accounts';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { fillField, getVisibleText, pressButton } from '../support/actions';
-import { createMember, createOwner, signInAsDemoOwner } from '../support/api-user';
+import { createMember, createOwner, signInAsDemoOwner } from '@test/real-server/accounts';
 import { captureScreen } from '../support/capture';
 import { chooseFile } from '../support/choose-file';
 import { test } from '../support/fixtures';

@@ -25,6 +25,7 @@ export class ApiServer {
         ...this.environment,
         PORT: new URL(this.url).port,
         PUBLIC_URL: this.url,
+        TRUST_PROXY: '1',
       },
       stdio: ['ignore', 'pipe', 'inherit'],
     });

@@ -7,14 +7,8 @@ export async function pickFile(page, name, content = 'Signed by both parties') {
   await chooseFile(page, /^Choose a file/, name, content);
 }
 
-export async function uploadSharedFile(user, eventId, fileName, content) {
-  const body = new FormData();
-  body.set('id', crypto.randomUUID());
-  body.set('fileName', fileName);
-  body.set('sharedWithClient', 'true');
-  body.set('file', new Blob([content]));
-  const headers = { Authorization: `Bearer ${user.session.token}` };
-  await fetch(`${user.serverUrl}/events/${eventId}/attachments`, { method: 'POST', headers, body });
+export function uploadSharedFile(user, eventId, fileName, content) {
+  return user.uploadFile(eventId, content, { fileName, sharedWithClient: 'true' });
 }
 
 export function createSharePage(user, eventId) {

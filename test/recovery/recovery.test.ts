@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createOwner } from '@test/real-server/api-user';
+import { createOwner } from '@test/real-server/accounts';
 import { runServerCommand } from '@test/real-server/server-process';
 import { expectNoLostWrite, runUnderLoad } from '@test/reliability/run-under-load';
 import { setUpRealServer } from '@test/reliability/real-server-fixture';
@@ -14,7 +14,7 @@ describe('a restart of PostgreSQL under load', () => {
   const context = setUpRealServer(() => cluster.url);
 
   it.each(['fast', 'immediate'])('loses no acknowledged write in %s mode', async (mode) => {
-    const loads = await runUnderLoad(context.server.url, () =>
+    const loads = await runUnderLoad(context.server, () =>
       cluster.runControlCommand('restart', `--mode=${mode}`),
     );
 
@@ -45,9 +45,8 @@ describe('a restore, with a phone that was ahead of the backup', () => {
   }
 
   beforeEach(async () => {
-    owner = await createOwner(context.server.url);
-    const session = await owner.authenticate('sign-in');
-    device = await signInOnDevice({ baseUrl: context.server.url }, session);
+    owner = await createOwner(context.server);
+    device = await signInOnDevice({ baseUrl: context.server.url }, owner.session);
     await device.save(draftClient('Before the backup'));
     await device.sync();
     await backUpDatabase();
@@ -66,11 +65,10 @@ describe('a restore, with a phone that was ahead of the backup', () => {
   });
 
   it("leaves the phone and the server with the backup and the phone's unsent changes", async () => {
-    const { changes } = await owner.pullChanges();
-    const clientChanges = changes.filter((change) => change.entityType === 'client');
+    const serverClients = await owner.listRecords('client');
 
     const expectedNames = ['Before the backup', 'During the outage'];
-    expect(listNames(clientChanges.map((change) => change.record))).toEqual(expectedNames);
+    expect(listNames(serverClients)).toEqual(expectedNames);
     expect(listNames(device.listRecords('client'))).toEqual(expectedNames);
   });
 

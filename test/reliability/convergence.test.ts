@@ -28,7 +28,7 @@ function expectDeviceToEqualServer(device, changes) {
 async function runScenario({ devices, steps }) {
   const simulation = new Simulation();
   try {
-    await simulation.start(context.server.url, devices);
+    await simulation.start(context.server, devices);
     for (const [index, step] of steps.entries()) await simulation.runStep(step, index + 1);
     await simulation.syncAllDevices();
   } finally {
@@ -37,7 +37,7 @@ async function runScenario({ devices, steps }) {
 
   const allChanges = [];
   for (const device of simulation.devices) {
-    device.user.token = device.session.token;
+    device.user.session.token = device.session.token;
     const { changes } = await device.user.pullChanges();
     expectDeviceToEqualServer(device, changes);
     allChanges.push(...changes);

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import path from 'node:path';
-import { createMutation, createOwner } from '@test/real-server/api-user';
+import { createOwner } from '@test/real-server/accounts';
+import { createMutation } from '@test/real-server/api-user';
 import { signInOnDevice } from '@test/test-device';
 import { draftCreate } from '@/sync/mutation-drafts';
 import { expectNoLostWrite, runUnderLoad } from './run-under-load';
@@ -13,7 +14,7 @@ const context = setUpRealServer();
 let owner;
 
 beforeEach(async () => {
-  owner = await createOwner(context.server.url);
+  owner = await createOwner(context.server);
 });
 
 const runQuery = (text, values?) => context.deployment.pool.query(text, values);
@@ -41,14 +42,6 @@ async function interruptPushBeforeCommit(startPush, interruptPush) {
   return pushResult;
 }
 
-async function createEvent() {
-  const client = createMutation(draftClient('Léa'));
-  const values = { clientId: client.entityId, title: 'Wedding', date: '2027-06-12' };
-  const event = createMutation({ entityType: 'event', operation: 'create', values });
-  await owner.pushMutations([client, event]);
-  return event.entityId;
-}
-
 /** Sends the start of a file, and resolves once the server is writing it to disk. */
 async function startUpload(eventId) {
   const upload = request(`${context.server.url}/events/${eventId}/attachments`, {
@@ -64,8 +57,7 @@ async function startUpload(eventId) {
 
 describe('a killed server', () => {
   it('applies an interrupted push once, when the device retries by itself', async () => {
-    const session = await owner.authenticate('sign-in');
-    const device = await signInOnDevice({ baseUrl: context.server.url }, session);
+    const device = await signInOnDevice({ baseUrl: context.server.url }, owner.session);
 
     await interruptPushBeforeCommit(
       () => device.save(draftClient('Léa'), draftClient('Zoé')),
@@ -79,13 +71,13 @@ describe('a killed server', () => {
   });
 
   it('lists no interrupted upload, and stores its retry', async () => {
-    const eventId = await createEvent();
+    const eventId = await owner.createEvent();
     const attachmentId = randomUUID();
     await startUpload(eventId);
 
     await context.server.stop('SIGKILL');
     await context.startServerAgain();
-    await owner.uploadFile(eventId, attachmentId, 'Signed');
+    await owner.uploadFile(eventId, 'Signed', { id: attachmentId });
 
     expect(await listColumn('attachments', 'id')).toEqual([attachmentId]);
     const contentUrl = `${context.server.url}/attachments/${attachmentId}/content`;
@@ -124,7 +116,7 @@ describe('PostgreSQL', () => {
       runQuery(`select pg_terminate_backend(pid) from pg_stat_activity
         where datname = current_database() and pid <> pg_backend_pid() and usename = current_user`);
 
-    const loads = await runUnderLoad(context.server.url, closeServerConnections);
+    const loads = await runUnderLoad(context.server, closeServerConnections);
 
     await expectNoLostWrite(loads, context.deployment.pool);
   });

@@ -1,5 +1,5 @@
 import { createTestState } from '@test/factories';
-import { createOwner } from '@test/real-server/api-user';
+import { createOwner } from '@test/real-server/accounts';
 import { sumCents } from '@/domain/finance';
 import {
   calculateDepositDueCents,
@@ -37,7 +37,7 @@ async function queryCents(expression, source) {
 
 beforeAll(async () => {
   const { pool } = context.deployment;
-  const owner = await createOwner(context.server.url);
+  const owner = await createOwner(context.server);
   const team = { orgId: owner.orgId, userIds: [owner.id] };
   await insertOrganisation(pool, team, generateOrganisation('typical', team));
   // The generator draws whole amounts and no payments. Add cents, part payments and overpayments.

@@ -1,4 +1,4 @@
-import { createOwner } from '@test/real-server/api-user';
+import { createOwner } from '@test/real-server/accounts';
 import { SyncLoad } from '@test/real-server/sync-load';
 import { waitUntil } from './wait-until';
 
@@ -6,10 +6,8 @@ import { waitUntil } from './wait-until';
 const USER_COUNT = 20;
 
 /** Runs `injectFault` until a sync fails. Returns the users' loads once each has synced again. */
-export async function runUnderLoad(serverUrl, injectFault) {
-  const owners = await Promise.all(
-    Array.from({ length: USER_COUNT }, () => createOwner(serverUrl)),
-  );
+export async function runUnderLoad(server, injectFault) {
+  const owners = await Promise.all(Array.from({ length: USER_COUNT }, () => createOwner(server)));
   const loads = owners.map((owner) => new SyncLoad(owner));
   let isFaultOver = false;
 

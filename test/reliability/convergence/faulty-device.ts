@@ -1,4 +1,5 @@
 import { AxiosError, getAdapter } from 'axios';
+import { signIn } from '@test/real-server/accounts';
 import { TestDevice } from '@test/test-device';
 
 export const CONNECTION_MODES = ['online', 'offline', 'losesReplies', 'repeatsRequests'];
@@ -30,7 +31,10 @@ export class FaultyDevice extends TestDevice {
   /** Does what the user would do next: reopens a killed app, or signs in after a 401. */
   async resume() {
     if (this.storage.remainingWriteCount < 0) await this.restart();
-    if (!this.workspace) await this.signIn(await this.user.authenticate('sign-in'));
+    if (!this.workspace) {
+      const { serverUrl, session } = this.user;
+      await this.signIn((await signIn({ url: serverUrl }, session.user.email)).session);
+    }
     if (this.storage.remainingWriteCount < 0) await this.resume();
   }
 

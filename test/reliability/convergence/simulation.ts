@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createMember, createMutation, createOwner } from '@test/real-server/api-user';
+import { createMember, createOwner } from '@test/real-server/accounts';
+import { createMutation } from '@test/real-server/api-user';
 import { selectRefusedEntries } from '@/store/sync-selectors';
 import { draftDelete, draftUpdate } from '@/sync/mutation-drafts';
 import { createRecordDraft, ENTITY_MODELS, generateValues } from './entity-models';
@@ -13,9 +14,9 @@ export class Simulation {
   /** The initial values of every record, in order of creation. */
   readonly createdValuesById = new Map();
 
-  async start(serverUrl, deviceSettings) {
-    const owner = await createOwner(serverUrl);
-    const users = [owner, owner, await createMember(owner)];
+  async start(server, deviceSettings) {
+    const owner = await createOwner(server);
+    const users = [owner, owner, await createMember(server, owner)];
     await this.createOneRecordPerType(owner);
     for (const [index, { clockOffsetMs, connectionMode }] of deviceSettings.entries()) {
       const device = new FaultyDevice(users[index], clockOffsetMs);
@@ -69,7 +70,7 @@ export class Simulation {
     for (const { entityId, values } of drafts) this.createdValuesById.set(entityId, values);
 
     const attachmentId = randomUUID();
-    const upload = await owner.uploadFile(idsByType.event, attachmentId, 'Signed');
+    const upload = await owner.uploadFile(idsByType.event, 'Signed', { id: attachmentId });
     expect(upload.status).toBe(201);
     this.createdValuesById.set(attachmentId, { eventId: idsByType.event });
   }
