@@ -4,6 +4,7 @@ import {
   applyPayment,
   calculateDepositDueCents,
   calculateRemainingCents,
+  draftPayment,
   selectDebts,
 } from './payments';
 
@@ -80,6 +81,17 @@ describe('applyPayment', () => {
 
   it('does not mark a deposit of zero paid', () => {
     expect(applyPayment(createTestEvent({ fee: '500.00' }), 50_000).depositPaid).toBe(false);
+  });
+});
+
+describe('draftPayment', () => {
+  it('holds the payment beside the total that results from it', () => {
+    const event = createTestEvent({ ...PAID_DEPOSIT, balanceReceivedAmount: '100.00' });
+
+    expect(draftPayment(event, 25_000)).toMatchObject({
+      paymentAmount: '250.00',
+      values: { balanceReceivedAmount: '350.00' },
+    });
   });
 });
 

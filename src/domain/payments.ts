@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { EventRecord } from '@/services/api/generated';
+import { draftUpdate, type MutationDraft } from '@/sync/mutation-drafts';
 import { selectEventsInDateOrder } from './event-selectors';
 import { isBooked } from './finance';
 import { calculateBalanceDueCents, convertToAmount, convertToCents, isDepositDue } from './money';
@@ -41,6 +42,14 @@ export function applyPayment(event: EventRecord, paymentCents: number): PaymentV
   return {
     depositPaid: event.depositPaid || settlesDeposit,
     balanceReceivedAmount: convertToAmount(receivedCents - (settlesDeposit ? depositCents : 0)),
+  };
+}
+
+/** `values` show until the next pull. The server adds `paymentAmount` to its own total instead. */
+export function draftPayment(event: EventRecord, paymentCents: number): MutationDraft {
+  return {
+    ...draftUpdate('event', event, applyPayment(event, paymentCents)),
+    paymentAmount: convertToAmount(paymentCents),
   };
 }
 

@@ -5,6 +5,7 @@ import { ApiError } from '../http/api-error.js';
 import { memberships } from '../memberships/memberships.table.js';
 import type { RecordWrite, WritableEntity } from '../revisions/synced-entity.js';
 import type { WriteContext } from '../revisions/write-context.js';
+import { applyPayment } from './apply-payment.js';
 import { isStatusChangeAllowed } from './event-status.js';
 import { eventStatusSchema, eventValuesSchema, type EventValues } from './events.schemas.js';
 import { events } from './events.table.js';
@@ -75,6 +76,10 @@ export class EventsService implements WritableEntity<EventValues> {
 
   getServerValues({ userId }: WriteContext) {
     return { createdBy: userId };
+  }
+
+  applyPayment(storedValues: EventValues, paymentAmount: string) {
+    return applyPayment(storedValues, paymentAmount);
   }
 
   async validateWrite(context: WriteContext, write: RecordWrite<EventValues>): Promise<void> {

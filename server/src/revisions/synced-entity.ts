@@ -57,6 +57,8 @@ export interface WritableEntity<Values extends FieldValues = FieldValues> {
   getLabel(values: Values): string;
   /** Values of the columns that the server sets when a record is created. */
   getServerValues?(context: WriteContext): FieldValues;
+  /** The fields that a mutation's `paymentAmount` changes. */
+  applyPayment?(storedValues: Values, paymentAmount: string): FieldValues;
   /** Throws an `ApiError` if the write breaks a rule of the feature. */
   validateWrite?(context: WriteContext, write: RecordWrite<Values>): Promise<void> | void;
   /** Runs before records are deleted, directly or by cascade. Throws an `ApiError` to refuse. */

@@ -42,6 +42,13 @@ function normaliseValues({ valuesSchema }: WritableEntity, values: FieldValues):
   );
 }
 
+/** Recalculates a payment from the stored record, so that concurrent payments add up. */
+function rebasePayment({ entity, mutation }: Write, storedValues: FieldValues): Mutation {
+  if (mutation.paymentAmount === undefined || !entity.applyPayment) return mutation;
+  const values = entity.applyPayment(storedValues, mutation.paymentAmount);
+  return { ...mutation, values, previousValues: storedValues };
+}
+
 function describeChanges(fields: string[], from: FieldValues, to: FieldValues): FieldChanges {
   return Object.fromEntries(fields.map((field) => [field, { from: from[field], to: to[field] }]));
 }
@@ -121,9 +128,10 @@ export class MutationService {
   }
 
   private async updateRecord(write: Write, revision: RecordRevision): Promise<void> {
-    const { context, entity, mutation, editedAt } = write;
-    const { entityId: id, values: inputValues = {}, previousValues = {} } = mutation;
+    const { context, entity, editedAt } = write;
     const storedValues = await this.getStoredValues(write);
+    const mutation = rebasePayment(write, storedValues);
+    const { entityId: id, values: inputValues = {}, previousValues = {} } = mutation;
     const parsedValues = parseInput(entity.valuesSchema, { ...storedValues, ...inputValues });
 
     const { changedFields, conflicts } = mergeFields({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../http/field-schemas.js';
+import { idSchema, moneySchema, timestampSchema } from '../http/field-schemas.js';
 import { ENTITY_TYPES } from '../revisions/entity-type.js';
 import { ENTITY_REGISTRATIONS } from './entity-registrations.js';
 
@@ -15,6 +15,9 @@ export const mutationSchema = z
     operation: z.enum(['create', 'update', 'delete']),
     values: fieldValuesSchema.optional(),
     previousValues: fieldValuesSchema.optional(),
+    paymentAmount: moneySchema
+      .optional()
+      .describe('On an event update: added to the stored event, in place of `values`.'),
     updatedAt: timestampSchema,
   })
   .meta({ id: 'Mutation' });

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { formatAmountInput } from '@/domain/amount-input';
 import { createAmountField } from '@/domain/form-fields';
 import { calculateBalanceDueCents, convertToAmount, convertToCents } from '@/domain/money';
-import { applyPayment, calculateRemainingCents, calculateDepositDueCents } from '@/domain/payments';
+import { calculateDepositDueCents, calculateRemainingCents, draftPayment } from '@/domain/payments';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { EventRecord } from '@/services/api/generated';
@@ -61,7 +61,6 @@ function AmountSheet(props: AmountSheetProps) {
   );
 }
 
-/** Adds to the current `event`, so a colleague's payment that syncs in meanwhile is kept. */
 export function PaymentSheet({ event, onClose }: PaymentSheetProps) {
   const { outbox } = useWorkspace();
   const { formatAmount } = useFormatter();
@@ -76,7 +75,7 @@ export function PaymentSheet({ event, onClose }: PaymentSheetProps) {
   }
 
   async function recordPayment(cents: number) {
-    await outbox.enqueueMutations([draftUpdate('event', event, applyPayment(event, cents))]);
+    await outbox.enqueueMutations([draftPayment(event, cents)]);
     showToast('Payment recorded');
   }
 
