@@ -64,11 +64,9 @@ export function createAddressInPlace(
   return otherParts.length > 0 ? address : `${street.trim()}, ${place.address}`;
 }
 
-/** Sends the full address, because the pin may be only the town's centre. */
+/** Sends the name and the address, because the pin and the address may both be only a town. */
 export function createDirectionsUrl({ venueName, venueAddress }: Venue, platform: string): string {
-  const hasStreetNumber = /\d/.test(venueAddress);
-  const destination = hasStreetNumber
-    ? venueAddress
-    : [venueName, venueAddress].filter(Boolean).join(', ');
-  return createMapsUrl(destination, platform);
+  const isNameInAddress = normaliseText(venueAddress).startsWith(`${normaliseText(venueName)},`);
+  const parts = isNameInAddress ? [venueAddress] : [venueName, venueAddress];
+  return createMapsUrl(parts.filter(Boolean).join(', '), platform);
 }
