@@ -45,6 +45,8 @@ const groupByNameKey = memoiseByObject((entries: MusicIdentity[]) =>
   groupByKey(entries, getNameKey),
 );
 
+const getArtistMatchKey = memoiseByObject((entry: MusicIdentity) => createMatchKey(entry.artist));
+
 const getArtistKey = memoiseByObject((entry: MusicIdentity) => createArtistKey(entry.artist));
 
 /** Each run of adjacent names: `Queen & Bowie` gives `queen`, `queenbowie` and `bowie`. */
@@ -81,9 +83,9 @@ export function findMatchingEntry<Entry extends MusicIdentity>(
 ): Entry | undefined {
   // The groups hold elements of `entries`.
   const namesakes = (groupByNameKey(entries).get(getNameKey(candidate)) ?? []) as Entry[];
-  const artistKey = createMatchKey(candidate.artist);
+  const artistKey = getArtistMatchKey(candidate);
   return (
-    namesakes.find((entry) => createMatchKey(entry.artist) === artistKey) ??
+    namesakes.find((entry) => getArtistMatchKey(entry) === artistKey) ??
     namesakes.find((entry) => artistKey === '' || entry.artist === '')
   );
 }

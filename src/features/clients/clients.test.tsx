@@ -94,6 +94,21 @@ describe('client detail', () => {
     expect(server.listRecords('client')).toEqual([]);
   });
 
+  it('leaves the screen before the deletion is stored', async () => {
+    const client = createTestClient();
+    const { services, getPathname } = await renderApp({
+      path: `/clients/${client.id}`,
+      records: { client: [client] },
+    });
+    jest.spyOn(services.keyValueStore, 'write').mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Client actions');
+    await pressButton('Delete client');
+    await answerDialog('Delete');
+
+    expect(getPathname()).toBe('/');
+  });
+
   it('names the event count in place of deleting a client who has events', async () => {
     const client = createTestClient({ name: 'Léa Martin' });
     const events = [

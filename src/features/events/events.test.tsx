@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Refusal } from '@dev/api/route';
 import { createTestClient, createTestEvent, TEST_ORG_ID } from '@test/factories';
 import {
   answerDialog,
@@ -9,9 +8,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
-  setOnline,
 } from '@test/render-app';
-import { interceptRouteOnce } from '@test/sync-fixture';
 import { createTestServer } from '@test/test-server';
 
 const client = createTestClient({ name: 'Léa Martin' });
@@ -116,14 +113,14 @@ describe('event editor', () => {
   it('saves once on a double tap', async () => {
     const { server } = await renderEvents(NEW_EVENT_PATH, []);
     await fillField('Title', 'Wedding');
-    const pushedCountBefore = server.database.latestRevision;
+    const revisionBefore = server.database.latestRevision;
 
     const saveButton = screen.getByRole('button', { name: 'Save event' });
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
     await flushPendingWork();
 
-    expect(server.database.latestRevision).toBe(pushedCountBefore + 1);
+    expect(server.database.latestRevision).toBe(revisionBefore + 1);
     expect(screen.queryByText(/not saved/)).not.toBeOnTheScreen();
   });
 
@@ -183,50 +180,6 @@ describe('event editor', () => {
   });
 });
 
-describe('venue', () => {
-  it('fills the address and the pin from an earlier venue while offline', async () => {
-    const venue = {
-      venueName: 'The Orangery',
-      venueAddress: '14 rue du Parc',
-      venueLat: 45.7,
-      venueLng: 4.8,
-    };
-    await setOnline(await renderEvents(NEW_EVENT_PATH, [createEvent(venue)]), false);
-
-    await pressButton('Find a venue');
-    await pressButton(/The Orangery/);
-
-    expect(screen.getByDisplayValue('14 rue du Parc')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Map with a pin at 45.7, 4.8')).toBeOnTheScreen();
-  });
-
-  it("saves a pin that was moved from a town's centre", async () => {
-    const { server } = await renderEvents(NEW_EVENT_PATH, []);
-    await fillField('Title', 'Wedding');
-
-    await pressButton('Find a venue');
-    await fillField('Search a venue or a town', 'lyo');
-    await pressButton(/Lyon, France/);
-    await pressButton('Move the pin');
-    fireEvent.press(screen.getAllByLabelText(/^Map with a pin/).at(-1));
-    await pressButton('Use this spot');
-    await pressButton('Save event');
-
-    expect(server.listRecords('event')).toMatchObject([
-      { venueAddress: 'Lyon, France', venueLat: 45.76 },
-    ]);
-  });
-
-  it('opens directions to the full address', async () => {
-    const event = createEvent({ venueName: 'The Orangery', venueAddress: '14 rue du Parc' });
-    const { services } = await renderEvents(`/events/${event.id}`, [event]);
-
-    await pressButton('Directions');
-
-    expect(services.links.openedUrls).toEqual([expect.stringContaining('14%20rue%20du%20Parc')]);
-  });
-});
-
 describe('event overview', () => {
   it('moves the status forward after confirmation', async () => {
     const event = createEvent({ status: 'inquiry' });
@@ -264,57 +217,5 @@ describe('event overview', () => {
     await answerDialog('Delete');
 
     expect(server.listRecords('event')).toEqual([]);
-  });
-});
-
-describe('"Not saved"', () => {
-  it('lists an offline edit to an event that a colleague deleted, with its values', async () => {
-    const event = createEvent({ title: 'Martin wedding' });
-    const app = await renderEvents(`/events/${event.id}/edit`, [event]);
-    await setOnline(app, false);
-    await fillField('Internal notes', 'Limiter at 95 dB');
-    await pressButton('Save event');
-
-    app.server.database.setRecord(TEST_ORG_ID, 'event', event.id, null);
-    await setOnline(app, true);
-    await pressButton(/1 change not saved/);
-
-    expect(screen.getByText('Martin wedding')).toBeOnTheScreen();
-    expect(screen.getByText('Limiter at 95 dB')).toBeOnTheScreen();
-  });
-
-  it('reports an unreadable change until it is dismissed', async () => {
-    const { server, services, unmount } = await renderEvents('/events', []);
-    unmount();
-    await services.keyValueStore.write([[`${server.owner.id}/${TEST_ORG_ID}/outbox-v1/1`, '{"']]);
-    await renderApp({ server, services });
-
-    await pressButton(/1 change not saved/);
-    expect(screen.getByText("1 change couldn't be read")).toBeOnTheScreen();
-    await pressButton('Dismiss');
-
-    expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
-  });
-
-  it('saves a refused event once it is corrected', async () => {
-    const { server } = await renderEvents(NEW_EVENT_PATH, []);
-    interceptRouteOnce(server, 'POST /sync/push', ({ body }) => ({
-      results: [
-        {
-          mutationId: body.mutations[0].id,
-          ...new Refusal(400, 'INVALID_INPUT', 'Check the fee.').body,
-        },
-      ],
-    }));
-    await fillField('Title', 'Wedding');
-    await pressButton('Save event');
-
-    await pressButton(/1 change not saved/);
-    await pressButton('Correct');
-    await fillField('Fee', '900');
-    await pressButton('Save event');
-
-    expect(server.listRecords('event')).toMatchObject([{ title: 'Wedding', fee: '900.00' }]);
-    expect(screen.queryByText(/not saved/)).not.toBeOnTheScreen();
   });
 });

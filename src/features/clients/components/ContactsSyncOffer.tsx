@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ContactsSyncCard } from '@/components/records/ContactsSyncCard';
 import { Button } from '@/components/ui/Button';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { useContactsSync } from '@/hooks/useContactsSync';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import type { ContactsSync } from '@/sync/contacts-sync';
@@ -27,7 +28,7 @@ export function ContactsSyncOffer() {
           label="Not now"
           variant="plain"
           className="-my-3"
-          onPress={() => void declineOffer(contactsSync)}
+          onPress={() => void declineOffer(contactsSync).catch(showErrorToast)}
         />
       )}
     </>

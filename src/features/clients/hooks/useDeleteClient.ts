@@ -60,8 +60,10 @@ export function useDeleteClient(): (client: ClientRecord) => Promise<void> {
     const action = await dialogs.show(
       createDeletionDialog(client, await contactsSync?.findContactId(client.id)),
     );
-    if (!action || !(await saveMutations([draftDelete('client', client.id)]))) return;
+    if (!action) return;
+    // Leaves first, or the screen would report the client as deleted while it animates away.
     navigateBack();
+    if (!(await saveMutations([draftDelete('client', client.id)]))) return;
     showToast('Client deleted');
     if (action.contactId) {
       await contactsSync

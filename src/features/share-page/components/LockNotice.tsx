@@ -5,8 +5,9 @@ import { getLocalTime } from '@/utils/dates';
 
 export function LockNotice({ lockedUntil }: { lockedUntil: string }) {
   const { formatTime } = useFormatter();
+  const now = useNow();
   const lockEnd = new Date(lockedUntil);
-  if (lockEnd <= useNow()) return null;
+  if (lockEnd <= now) return null;
   return (
     <Notice
       tone="danger"
