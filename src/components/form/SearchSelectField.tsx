@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { ListSheet } from '@/components/sheets/ListSheet';
 import { NoResultsView } from '@/components/ui/EmptyView';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
-import { useDisclosure } from '@/hooks/useDisclosure';
 import { createSearchText, filterByQuery } from '@/utils/search';
 import type { FormFieldProps } from './field-props';
-import { SelectField } from './SelectField';
+import { PickerField } from './PickerField';
 
 export interface SelectOption {
   value: string;
@@ -69,35 +68,21 @@ interface SearchSelectFieldProps<Values extends FieldValues> extends FormFieldPr
 export function SearchSelectField<Values extends FieldValues>(
   props: SearchSelectFieldProps<Values>,
 ) {
-  const { control, name, label, hint, icon, options } = props;
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
-  const picker = useDisclosure();
-  const selectedOption = options.find((option) => option.value === value);
-
+  const { options, ...fieldProps } = props;
   return (
-    <>
-      <SelectField
-        ref={ref}
-        label={label}
-        hint={hint}
-        errorMessage={error?.message}
-        icon={icon}
-        valueText={selectedOption?.label ?? (value || undefined)}
-        placeholder="Choose one"
-        onPress={picker.open}
-      />
-      {picker.isOpen && (
+    <PickerField
+      {...fieldProps}
+      placeholder="Choose one"
+      formatValue={(value) => options.find((option) => option.value === value)?.label ?? value}
+      renderPicker={({ value, onChange, onClose }) => (
         <OptionPicker
-          title={label}
+          title={props.label}
           options={options}
           selectedValue={value}
           onSelect={onChange}
-          onClose={picker.close}
+          onClose={onClose}
         />
       )}
-    </>
+    />
   );
 }

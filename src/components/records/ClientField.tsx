@@ -1,48 +1,30 @@
-import { useController, type FieldValues } from 'react-hook-form';
-import type { FormFieldProps } from '@/components/form/field-props';
-import { SelectField } from '@/components/form/SelectField';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { useWatch, type FieldValues } from 'react-hook-form';
+import { PickerField, type OptionalFieldProps } from '@/components/form/PickerField';
 import { useRecord } from '@/hooks/useRecords';
 import { ClientPicker } from './ClientPicker';
 
-interface ClientFieldProps<Values extends FieldValues> extends FormFieldProps<Values, string> {
-  isOptional?: boolean;
+interface ClientFieldProps<Values extends FieldValues> extends OptionalFieldProps<Values> {
   /** A client that is created when the form is saved. */
   newClient?: { id: string; name: string };
 }
 
 /** The value is a client's id, or empty. */
-export function ClientField<Values extends FieldValues>({
-  control,
-  name,
-  label,
-  hint,
-  isOptional,
-  newClient,
-}: ClientFieldProps<Values>) {
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
-  const client = useRecord('client', value);
+export function ClientField<Values extends FieldValues>(props: ClientFieldProps<Values>) {
+  const { newClient, ...fieldProps } = props;
+  const clientId = useWatch({ control: props.control, name: props.name });
+  const client = useRecord('client', clientId);
   const newClientText =
-    newClient && newClient.id === value ? `${newClient.name} (new client)` : undefined;
-  const picker = useDisclosure();
+    newClient && newClient.id === clientId ? `${newClient.name} (new client)` : undefined;
 
   return (
-    <>
-      <SelectField
-        ref={ref}
-        label={label}
-        hint={hint}
-        errorMessage={error?.message}
-        icon="person-outline"
-        valueText={client?.name ?? newClientText}
-        placeholder="Choose a client"
-        onPress={picker.open}
-        onClear={isOptional ? () => onChange('') : undefined}
-      />
-      {picker.isOpen && <ClientPicker onSelect={onChange} onClose={picker.close} />}
-    </>
+    <PickerField
+      {...fieldProps}
+      icon="person-outline"
+      placeholder="Choose a client"
+      formatValue={() => client?.name ?? newClientText}
+      renderPicker={({ onChange, onClose }) => (
+        <ClientPicker onSelect={onChange} onClose={onClose} />
+      )}
+    />
   );
 }
