@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { useCallback, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,8 +28,7 @@ type SheetFrameProps = PropsWithChildren<{
   hasDraggableContent?: boolean;
 }>;
 
-/** A bottom sheet that is open while it is mounted. Its content is outside the route's context. */
-export function SheetFrame({
+function PresentedSheet({
   onClose,
   isTall = false,
   isDismissible = true,
@@ -73,6 +73,14 @@ export function SheetFrame({
       <IsInSheetContext value>{children}</IsInSheetContext>
     </BottomSheetModal>
   );
+}
+
+/**
+ * A bottom sheet that is open while it is mounted and its screen is focused. Its content is outside
+ * the route's context, and unmounts while another screen is in front, so the owner holds the state.
+ */
+export function SheetFrame(props: SheetFrameProps) {
+  return useIsFocused() ? <PresentedSheet {...props} /> : null;
 }
 
 export function SheetHeader({ title, onClose }: { title: string; onClose: () => void }) {

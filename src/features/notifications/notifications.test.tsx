@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addTestActivity } from '@test/activity-factories';
 import { createTestEvent } from '@test/factories';
-import { pressButton, renderApp, setOnline } from '@test/render-app';
+import { fillField, flushPendingWork, pressButton, renderApp, setOnline } from '@test/render-app';
 import { createTestServer } from '@test/test-server';
 
 /** Renders the app with one event and one unread entry about it. */
@@ -53,5 +53,29 @@ describe('notifications', () => {
     await pressButton('Restore my version');
 
     expect(server.listRecords('event')).toMatchObject([{ fee: '1300.00' }]);
+  });
+});
+
+describe('a notification tapped while a sheet is open', () => {
+  async function tapNotificationOverSheet() {
+    const { services } = await renderApp({ path: '/settings' });
+    await pressButton('Edit profile');
+    await fillField('Your name', 'DJ Alex');
+    act(() => services.notifications.tapNotification({ sequence: 1, record: null }));
+    await flushPendingWork();
+  }
+
+  it('closes the sheet', async () => {
+    await tapNotificationOverSheet();
+
+    expect(screen.queryByText('Your profile', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('reopens the sheet with its text after Back', async () => {
+    await tapNotificationOverSheet();
+
+    await pressButton('Back');
+
+    expect(screen.getByDisplayValue('DJ Alex')).toBeOnTheScreen();
   });
 });
