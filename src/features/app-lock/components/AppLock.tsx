@@ -1,15 +1,22 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useMemo, useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { ServicesContext, useServices } from '@/hooks/useServices';
 import { useSignedInSession } from '@/hooks/useSession';
 import { useBiometricsSetting } from '../hooks/useBiometricsSetting';
 import { useLockState } from '../hooks/useLockState';
 import { BiometricsOfferScreen } from '../screens/BiometricsOfferScreen';
 import { LockScreen } from '../screens/LockScreen';
+import { createLockAwareDialogs } from '../utils/lock-aware-dialogs';
 import { PrivacyCover } from './PrivacyCover';
 
 /** Covers `children` without unmounting them, so that a half-filled form survives the lock. */
 export function AppLock({ children }: PropsWithChildren) {
-  const { isLocked, isInBackground, unlock } = useLockState();
+  const { lock, isLocked, isInBackground } = useLockState();
+  const services = useServices();
+  const lockAwareServices = useMemo(
+    () => ({ ...services, dialogs: createLockAwareDialogs(services.dialogs, lock) }),
+    [services, lock],
+  );
   const { isEnabled, isEnrolled, method, setIsEnabled } = useBiometricsSetting();
   const { isRestored } = useSignedInSession();
   const [isOfferDue, setIsOfferDue] = useState(!isRestored && !isEnabled);
@@ -23,7 +30,7 @@ export function AppLock({ children }: PropsWithChildren) {
     <View className="flex-1">
       {/* Not collapsable, because flattening the view when aria-hidden changes would move its native children. */}
       <View aria-hidden={isLocked || isOffering} collapsable={false} className="flex-1">
-        {children}
+        <ServicesContext value={lockAwareServices}>{children}</ServicesContext>
       </View>
       {isOffering && (
         <BiometricsOfferScreen
@@ -33,7 +40,7 @@ export function AppLock({ children }: PropsWithChildren) {
         />
       )}
       {isInBackground && <PrivacyCover />}
-      {isLocked && <LockScreen method={method} onUnlock={unlock} />}
+      {isLocked && <LockScreen method={method} onUnlock={() => lock.setValue(false)} />}
     </View>
   );
 }

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { useSignedInSession } from '@/hooks/useSession';
 import { useAppSelector } from '@/hooks/useWorkspace';
+import { ObservableValue } from '@/utils/observable-value';
 
 const LOCK_TIMEOUT_MS = 5 * 60_000;
 
@@ -15,7 +16,8 @@ export function useLockState() {
   const { appLifecycle } = useServices();
   const { isRestored } = useSignedInSession();
   const isEnabled = useAppSelector((state) => state.deviceSettings.biometricsEnabled);
-  const [isLocked, setIsLocked] = useState(isEnabled && isRestored);
+  const [lock] = useState(() => new ObservableValue(isEnabled && isRestored));
+  const isLocked = useSyncExternalStore(lock.subscribe, lock.getValue);
   const [isInBackground, setIsInBackground] = useState(false);
 
   useEffect(() => {
@@ -28,10 +30,10 @@ export function useLockState() {
         return;
       }
       if (backgroundSince !== undefined && hasTimedOut(Date.now() - backgroundSince))
-        setIsLocked(true);
+        lock.setValue(true);
       backgroundSince = undefined;
     });
-  }, [appLifecycle, isEnabled]);
+  }, [appLifecycle, isEnabled, lock]);
 
-  return { isLocked, isInBackground, unlock: () => setIsLocked(false) };
+  return { lock, isLocked, isInBackground };
 }
