@@ -4,7 +4,7 @@ import { selectRecord } from '@/store/record-selectors';
 import type { RootState } from '@/store/store';
 import { draftUpdate, isEmptyUpdate, type MutationDraft } from '@/sync/mutation-drafts';
 import { getNextStatuses } from './event-status';
-import { selectMembers } from './staffing';
+import { addReferenceNames, hasDeletedReference } from './reference-names';
 
 export interface Conflict {
   overwrittenValues: FieldValues;
@@ -12,36 +12,6 @@ export interface Conflict {
   currentValues?: FieldValues;
   /** The mutation that restores the overwritten values, or why there is none. */
   restoration: MutationDraft | 'deleted' | 'restored' | 'referenceDeleted' | 'statusCannotMoveBack';
-}
-
-/** Maps each of `userIds` to a name, or to undefined if the user is no longer a member. */
-function listMemberNames(state: RootState, userIds: unknown[]): (string | undefined)[] {
-  const members = selectMembers(state);
-  return userIds.map((userId) => members.find((member) => member.userId === userId)?.displayName);
-}
-
-/** Adds the names of the client and the members that `values` refers to by id. */
-function addReferenceNames(state: RootState, values: FieldValues): FieldValues {
-  const { clientId, assignedUserIds } = values;
-  const names: FieldValues = {};
-  if (typeof clientId === 'string') {
-    names.client = selectRecord(state, 'client', clientId)?.name ?? 'A deleted client';
-  }
-  if (Array.isArray(assignedUserIds)) {
-    const memberNames = listMemberNames(state, assignedUserIds);
-    names.team = memberNames.map((name) => name ?? 'A former member').join(', ') || 'Nobody';
-  }
-  return { ...values, ...names };
-}
-
-function hasDeletedReference(
-  state: RootState,
-  { clientId, assignedUserIds }: FieldValues,
-): boolean {
-  if (typeof clientId === 'string' && !selectRecord(state, 'client', clientId)) return true;
-  return (
-    Array.isArray(assignedUserIds) && listMemberNames(state, assignedUserIds).includes(undefined)
-  );
 }
 
 function isStatusMoveRefused(state: RootState, { entityId, changes }: ActivityEntry): boolean {

@@ -3,6 +3,11 @@ export function compareStrings(first: string, second: string): number {
   return first < second ? -1 : 1;
 }
 
+/** A deep comparison for small, JSON-serialisable values. */
+export function areEqualAsJson(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 /** Returns a sorted copy. `getKey` runs once per item. */
 export function sortByKey<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
   return items
@@ -37,8 +42,11 @@ export function memoiseByObject<Key extends object, Result>(
 ): (key: Key) => Result {
   const results = new WeakMap<Key, Result>();
   return (key) => {
-    const result = results.get(key) ?? compute(key);
-    results.set(key, result);
+    let result = results.get(key);
+    if (result === undefined) {
+      result = compute(key);
+      results.set(key, result);
+    }
     return result;
   };
 }

@@ -9,6 +9,7 @@ import { useAppSelector } from '@/hooks/useWorkspace';
 import type { ActivityEntry } from '@/services/api/generated';
 import type { FieldValues } from '@/services/api/records';
 import type { MutationDraft } from '@/sync/mutation-drafts';
+import { areEqualAsJson } from '@/utils/collections';
 import { showToast } from '@/utils/toast';
 import { Sheet } from '../sheets/Sheet';
 import { Button } from '../ui/Button';
@@ -22,7 +23,8 @@ const NOTICES = {
   referenceDeleted: {
     tone: 'neutral',
     icon: 'information-circle-outline',
-    message: "Your version names someone who has since been removed, so it can't be restored.",
+    message:
+      "Your version names someone or something that has since been removed, so it can't be restored.",
   },
   statusCannotMoveBack: {
     tone: 'neutral',
@@ -61,7 +63,7 @@ export function ConflictSheet({ entry, onClose }: ConflictSheetProps) {
   const href = useAppSelector((state) => getRecordHref(state, entry));
   const { overwrittenValues, currentValues, restoration } = useAppSelector(
     (state) => describeConflict(state, entry),
-    (first, second) => JSON.stringify(first) === JSON.stringify(second),
+    areEqualAsJson,
   );
 
   async function restoreValues(draft: MutationDraft) {

@@ -7,9 +7,14 @@ import { Text } from '@/components/ui/Text';
 import type { OutboxEntry } from '@/store/outbox-slice';
 import { useRefusedMutation } from '../hooks/useRefusedMutation';
 
-export function RefusedMutationCard({ entry }: { entry: OutboxEntry }) {
+interface RefusedMutationCardProps {
+  entry: OutboxEntry;
+  onOpenCorrectionSheet: () => void;
+}
+
+export function RefusedMutationCard({ entry, onOpenCorrectionSheet }: RefusedMutationCardProps) {
   const { description, retryMutation, discardMutation } = useRefusedMutation(entry);
-  const { action, fields, editorHref } = description;
+  const { action, fields, editor } = description;
 
   return (
     <Card className="gap-3 p-4">
@@ -28,8 +33,12 @@ export function RefusedMutationCard({ entry }: { entry: OutboxEntry }) {
           <Text selectable>{text}</Text>
         </View>
       ))}
-      {editorHref ? (
-        <Button label="Correct" icon="create-outline" onPress={() => router.push(editorHref)} />
+      {editor ? (
+        <Button
+          label="Correct"
+          icon="create-outline"
+          onPress={editor === 'sheet' ? onOpenCorrectionSheet : () => router.push(editor.href)}
+        />
       ) : null}
       <View className="flex-row gap-3">
         <Button label="Retry" variant="secondary" className="flex-1" onPress={retryMutation} />

@@ -1,11 +1,11 @@
 import { showErrorToast } from '@/components/ui/error-toast';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useRecord } from '@/hooks/useRecords';
-import { useWorkspace } from '@/hooks/useWorkspace';
+import { useAppSelector, useWorkspace } from '@/hooks/useWorkspace';
 import type { OutboxEntry } from '@/store/outbox-slice';
 import { selectRefusedEntries } from '@/store/sync-selectors';
 import { findDependentEntries } from '@/sync/outbox';
+import { areEqualAsJson } from '@/utils/collections';
 import { formatCount } from '@/utils/text';
 import { describeMutation } from '../utils/describe-mutation';
 
@@ -13,7 +13,10 @@ export function useRefusedMutation(entry: OutboxEntry) {
   const { store, outbox } = useWorkspace();
   const confirmAction = useConfirm();
   const formatter = useFormatter();
-  const record = useRecord(entry.mutation.entityType, entry.mutation.entityId);
+  const description = useAppSelector(
+    (state) => describeMutation(state, entry.mutation, formatter),
+    areEqualAsJson,
+  );
 
   async function discardMutation() {
     const dependentCount = findDependentEntries(
@@ -33,7 +36,7 @@ export function useRefusedMutation(entry: OutboxEntry) {
   }
 
   return {
-    description: describeMutation(entry.mutation, record !== undefined, formatter),
+    description,
     retryMutation: () => void outbox.retryMutation(entry).catch(showErrorToast),
     discardMutation,
   };

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { UploadCard } from '@/components/records/UploadCard';
 import { EmptyView } from '@/components/ui/EmptyView';
@@ -6,13 +7,16 @@ import { useAppSelector } from '@/hooks/useWorkspace';
 import { DetailLayout } from '@/layouts/DetailLayout';
 import { ListContent } from '@/layouts/ListContent';
 import { selectFailedUploads } from '@/store/files-slice';
+import type { OutboxEntry } from '@/store/outbox-slice';
 import { selectRefusedEntries, selectUnreadableEntryCount } from '@/store/sync-selectors';
+import { CorrectionSheet } from '../components/CorrectionSheet';
 import { RefusedMutationCard } from '../components/RefusedMutationCard';
 import { UnreadableEntriesCard } from '../components/UnreadableEntriesCard';
 
 export function NotSavedScreen() {
   const items = [...useAppSelector(selectRefusedEntries), ...useAppSelector(selectFailedUploads)];
   const unreadableCount = useAppSelector(selectUnreadableEntryCount);
+  const [correctedEntry, setCorrectedEntry] = useState<OutboxEntry>();
   return (
     <DetailLayout title="Not saved">
       {items.length + unreadableCount === 0 ? (
@@ -26,7 +30,14 @@ export function NotSavedScreen() {
           data={items}
           keyExtractor={(item) => ('mutation' in item ? item.mutation.id : item.id)}
           renderItem={({ item }) =>
-            'mutation' in item ? <RefusedMutationCard entry={item} /> : <UploadCard upload={item} />
+            'mutation' in item ? (
+              <RefusedMutationCard
+                entry={item}
+                onOpenCorrectionSheet={() => setCorrectedEntry(item)}
+              />
+            ) : (
+              <UploadCard upload={item} />
+            )
           }
           ListHeaderComponent={
             <View className="gap-3 pb-3 pt-2">
@@ -39,6 +50,9 @@ export function NotSavedScreen() {
             </View>
           }
         />
+      )}
+      {correctedEntry && (
+        <CorrectionSheet entry={correctedEntry} onClose={() => setCorrectedEntry(undefined)} />
       )}
     </DetailLayout>
   );

@@ -1,12 +1,17 @@
 import { formatFieldValues, splitCamelCase, type FieldText } from '@/domain/field-text';
+import { addReferenceNames } from '@/domain/reference-names';
 import type { Mutation } from '@/services/api/generated';
-import type { EntityType } from '@/services/api/records';
+import type { EntityType, FieldValues } from '@/services/api/records';
+import { selectRecord } from '@/store/record-selectors';
+import type { RootState } from '@/store/store';
 import type { Formatter } from '@/utils/formatter';
+import { hasDeletedParent, listCorrectionFields } from './correction-fields';
 
 export interface MutationDescription {
   action: string;
   fields: FieldText[];
-  editorHref: string | undefined;
+  /** Where the mutation is corrected: on a route, in `CorrectionSheet`, or nowhere. */
+  editor: { href: string } | 'sheet' | undefined;
 }
 
 const ENTITY_NAMES: Partial<Record<EntityType, string>> = {
@@ -32,27 +37,40 @@ const EDITOR_PATHS: Partial<Record<EntityType, string>> = {
 const OPERATION_WORDS = { create: 'New', update: 'Edit to', delete: 'Deleting' };
 const BLANK_VALUES: unknown[] = [null, '', false, '0.00'];
 
-function getEditorHref(mutation: Mutation, doesRecordExist: boolean): string | undefined {
-  const editorPath = EDITOR_PATHS[mutation.entityType];
-  if (!editorPath) return undefined;
-  const query = `refusedMutationId=${mutation.id}`;
-  if (mutation.operation === 'create') return `${editorPath}/new?${query}`;
-  const isEditable = mutation.operation === 'update' && doesRecordExist;
-  return isEditable ? `${editorPath}/${mutation.entityId}/edit?${query}` : undefined;
+function findEditor(state: RootState, mutation: Mutation): MutationDescription['editor'] {
+  const { id, entityType, entityId, operation } = mutation;
+  const record = selectRecord(state, entityType, entityId);
+  if (operation === 'delete' || (operation === 'update' && !record)) return undefined;
+
+  const editorPath = EDITOR_PATHS[entityType];
+  if (editorPath) {
+    const route = operation === 'create' ? 'new' : `${entityId}/edit`;
+    return { href: `${editorPath}/${route}?refusedMutationId=${id}` };
+  }
+  const values = { ...record, ...mutation.values };
+  if (hasDeletedParent(state, mutation, values)) return undefined;
+  return listCorrectionFields(state, mutation, values).length > 0 ? 'sheet' : undefined;
+}
+
+function isBlank(value: unknown): boolean {
+  return BLANK_VALUES.includes(value) || (Array.isArray(value) && value.length === 0);
+}
+
+/** A create carries every field, including those that the user left blank. */
+function getEnteredValues({ operation, values = {} }: Mutation): FieldValues {
+  if (operation !== 'create') return values;
+  return Object.fromEntries(Object.entries(values).filter(([, value]) => !isBlank(value)));
 }
 
 export function describeMutation(
+  state: RootState,
   mutation: Mutation,
-  doesRecordExist: boolean,
   formatter: Formatter,
 ): MutationDescription {
-  const { entityType, operation, values = {} } = mutation;
-  const enteredFields = Object.entries(values).filter(
-    ([, value]) => operation !== 'create' || !BLANK_VALUES.includes(value),
-  );
+  const { entityType, operation } = mutation;
   return {
     action: `${OPERATION_WORDS[operation]} ${ENTITY_NAMES[entityType] ?? splitCamelCase(entityType)}`,
-    fields: formatFieldValues(Object.fromEntries(enteredFields), formatter),
-    editorHref: getEditorHref(mutation, doesRecordExist),
+    fields: formatFieldValues(addReferenceNames(state, getEnteredValues(mutation)), formatter),
+    editor: findEditor(state, mutation),
   };
 }
