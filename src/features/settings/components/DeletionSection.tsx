@@ -18,16 +18,16 @@ export function DeletionSection() {
   const { deleteOwnAccount, deleteOwnOrganisation } = useDeletions();
   const accountSheet = useDisclosure();
   const organisationSheet = useDisclosure();
-  const organisationLoss = `${organisationName} is deleted with all its events, clients, equipment and files.`;
+  const organisationWarning = `${organisationName} is deleted with all its events, clients, equipment and files.`;
 
   async function startAccountDeletion() {
     if (!isOwner || !hasColleagues) return accountSheet.open();
-    const opensTeam = await confirmAction({
+    const isConfirmed = await confirmAction({
       title: 'Choose a new Owner first',
       message: `${organisationName} has other members. Transfer ownership to one of them, then delete your account.`,
       confirmLabel: 'Open Team',
     });
-    if (opensTeam) router.navigate('/settings/team');
+    if (isConfirmed) router.navigate('/settings/team');
   }
 
   return (
@@ -51,7 +51,7 @@ export function DeletionSection() {
       {organisationSheet.isOpen && (
         <DeletionSheet
           title="Delete the organisation?"
-          message={`${organisationLoss} Share pages stop working. Everyone is signed out and keeps their account.`}
+          message={`${organisationWarning} Share pages stop working. Everyone is signed out and keeps their account.`}
           onDelete={deleteOwnOrganisation}
           onClose={organisationSheet.close}
         />
@@ -61,7 +61,7 @@ export function DeletionSection() {
           title="Delete your account?"
           message={
             isOwner
-              ? `You are its only member, so ${organisationLoss}`
+              ? `You are its only member, so ${organisationWarning}`
               : `You leave ${organisationName}. The records that you added stay with the team.`
           }
           onDelete={deleteOwnAccount}
