@@ -7,7 +7,7 @@ import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import { selectHasRecords } from '@/store/sync-selectors';
 
-/** Stands in for a screen until this phone has downloaded the organisation's records once. */
+/** Replaces a screen's content until this phone has downloaded the organisation's records once. */
 export function FirstSyncGate({ children }: PropsWithChildren) {
   const hasRecords = useAppSelector(selectHasRecords);
   const failure = useAppSelector((state) => state.syncStatus.failure);

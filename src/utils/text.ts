@@ -1,6 +1,13 @@
+const NUMBER_FORMAT = new Intl.NumberFormat();
+
+/** Groups the digits as the phone's locale does, as in `2,000`. */
+export function formatNumber(value: number): string {
+  return NUMBER_FORMAT.format(value);
+}
+
 /** Formats `1 event` or `3 events`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins the parts that have text, as in `Léa Martin · 18:00`. */

@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from './Text';
 
 /** Keeps a bar of zero visible, so that its column does not look missing. */
@@ -16,7 +16,6 @@ export interface ChartColumn {
   accessibilityLabel: string;
   /** Drawn side by side, from the left. */
   bars: Bar[];
-  onPress?: () => void;
 }
 
 interface BarChartProps {
@@ -35,18 +34,18 @@ export function findLargestValue(columns: ChartColumn[]): number {
   return Math.max(...columns.flatMap((column) => column.bars.map((bar) => bar.value)));
 }
 
+/** Not interactive: a column is narrower than a touch target. */
 export function BarChart({ columns, height, maxValue = findLargestValue(columns) }: BarChartProps) {
   const scale = maxValue > 0 ? height / maxValue : 0;
   return (
     <View className="flex-row">
-      {columns.map(({ key, label, accessibilityLabel, bars, onPress }) => (
-        <Pressable
+      {columns.map(({ key, label, accessibilityLabel, bars }) => (
+        <View
           key={key}
-          role={onPress ? 'button' : 'img'}
+          accessible
+          role="img"
           aria-label={accessibilityLabel}
-          disabled={!onPress}
-          onPress={onPress}
-          className="flex-1 gap-1 px-[3px] active:opacity-60"
+          className="flex-1 gap-1 px-[3px]"
         >
           <View className="flex-row items-end gap-px" style={{ height }}>
             {bars.map((bar, index) => (
@@ -66,7 +65,7 @@ export function BarChart({ columns, height, maxValue = findLargestValue(columns)
           >
             {label}
           </Text>
-        </Pressable>
+        </View>
       ))}
     </View>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, type LayoutRectangle } from 'react-native';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/theme/fonts';
+import { formatNumber } from '@/utils/text';
 import { Text } from './Text';
 
 export interface PillOption<Value> {
@@ -61,7 +62,7 @@ export function Pills<Value extends string>({
               color={isSelected ? 'on-primary' : 'secondary'}
               maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
             >
-              {count === undefined ? label : `${label} ${count}`}
+              {count === undefined ? label : `${label} ${formatNumber(count)}`}
             </Text>
           </Pressable>
         );

@@ -49,7 +49,8 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
     try {
       await onReorder(reorderedItems);
     } finally {
-      setPendingItems(undefined);
+      // A later move may still be saving.
+      setPendingItems((current) => (current === reorderedItems ? undefined : current));
     }
   }
 

@@ -19,10 +19,10 @@ function renderBooking({ path = undefined, eventValues = {} } = {}) {
 }
 
 describe('finance', () => {
-  it("opens a month's events from the chart", async () => {
+  it("opens a month's events from the list of months", async () => {
     await renderBooking({ path: '/finance' });
 
-    await pressButton('June 2027: €1,200, against €0 in 2026');
+    await pressButton('June');
 
     expect(screen.getByText('Léa Martin · €900 owed')).toBeOnTheScreen();
   });

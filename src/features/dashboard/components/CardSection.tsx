@@ -39,11 +39,6 @@ export function CardSection({ title, linkLabel = 'See all', href, children }: Ca
   );
 }
 
-/** States the list's length when the card shows only its first rows. */
-export function formatSeeAllLabel(rowCount: number): string {
-  return rowCount > PREVIEW_ROW_COUNT ? `See all ${rowCount}` : 'See all';
-}
-
 interface EmptyRowProps {
   icon: IconName;
   title: string;

@@ -27,34 +27,35 @@ export function MonthRevenueCard({ title, today }: CardProps) {
     label: dayjs(month).format('MMM').charAt(0),
     accessibilityLabel: `${formatMonth(month)}: ${formatShortAmount(cents)}`,
     bars: [{ value: cents, isMuted: month !== currentMonth }],
-    onPress: () => router.push(`/finance/${month}`),
   }));
 
   return (
     <CardSection title={title} linkLabel="Details" href="/finance">
-      <Card className="flex-row flex-wrap items-end justify-between gap-3 p-4">
-        <Pressable
-          role="button"
-          onPress={() => router.push(`/finance/${currentMonth}`)}
-          className="max-w-full grow gap-0.5 self-center active:opacity-60"
-        >
-          <Text variant="caption" color="secondary">
-            {joinDetails([
-              dayjs(currentMonth).format('MMMM'),
-              current.eventCount === 0 ? 'Nothing booked' : `${current.eventCount} booked`,
-            ])}
-          </Text>
-          <AmountText cents={current.cents} variant="display" />
-          <RevenueChangeBadge
-            cents={current.cents}
-            previousCents={previous.cents}
-            previousLabel={dayjs(previous.month).format('MMM')}
-          />
-        </Pressable>
-        <View className="grow basis-[108px]">
-          <BarChart columns={columns} height={CHART_HEIGHT} />
-        </View>
-      </Card>
+      <Pressable
+        role="button"
+        onPress={() => router.push(`/finance/${currentMonth}`)}
+        className="active:opacity-60"
+      >
+        <Card className="flex-row flex-wrap items-end justify-between gap-3 p-4">
+          <View className="max-w-full grow gap-0.5 self-center">
+            <Text variant="caption" color="secondary">
+              {joinDetails([
+                dayjs(currentMonth).format('MMMM'),
+                current.eventCount === 0 ? 'Nothing booked' : `${current.eventCount} booked`,
+              ])}
+            </Text>
+            <AmountText cents={current.cents} variant="display" />
+            <RevenueChangeBadge
+              cents={current.cents}
+              previousCents={previous.cents}
+              previousLabel={dayjs(previous.month).format('MMM')}
+            />
+          </View>
+          <View className="grow basis-[108px]">
+            <BarChart columns={columns} height={CHART_HEIGHT} />
+          </View>
+        </Card>
+      </Pressable>
     </CardSection>
   );
 }

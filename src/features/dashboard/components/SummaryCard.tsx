@@ -10,6 +10,7 @@ import { selectNewRequests } from '@/domain/requests';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/theme/fonts';
 import { getMonth } from '@/utils/dates';
+import { formatNumber } from '@/utils/text';
 import { selectClashingEvents, selectMonthEventCount } from '../utils/card-selectors';
 import type { CardProps } from './CardSection';
 
@@ -40,7 +41,7 @@ function StatisticButton({ count, singular, plural, icon, href }: Statistic) {
         <Icon name={icon} color="on-primary" />
       </View>
       <Text variant="title" {...textProps}>
-        {count}
+        {formatNumber(count)}
       </Text>
       <Text variant="caption" {...textProps}>
         {label}

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { BarChart, findLargestValue, type ChartColumn } from '@/components/ui/BarChart';
 import { Card, Divider } from '@/components/ui/Card';
@@ -34,7 +33,6 @@ export function RevenueChart({ year, months }: { year: number; months: MonthComp
       { value: previousRevenue.cents, isMuted: true },
       { value: revenue.cents, isMuted: false },
     ],
-    onPress: () => router.push(`/finance/${month}`),
   }));
   const axisMaxCents = calculateAxisMaxCents(findLargestValue(columns));
 

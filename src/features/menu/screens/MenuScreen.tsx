@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListCard } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
@@ -50,12 +51,13 @@ const MENU_ENTRIES: MenuEntry[] = [
 ];
 
 export function MenuScreen() {
+  const insets = useSafeAreaInsets();
   const { user } = useSignedInSession();
   const organisation = useAppSelector(selectOrganisation);
   const isOwner = useAppSelector(selectIsOwner);
 
   return (
-    <View className="flex-1 bg-background">
+    <View className="flex-1 bg-background" style={{ paddingBottom: insets.bottom }}>
       <Header
         isBlue
         title="Menu"

@@ -10,7 +10,7 @@ import type { Workspace } from '@/sync/workspace';
 
 const FEED_HREF = '/notifications';
 
-/** The feed stands in for a record that is deleted or cannot be pulled. */
+/** Falls back to the feed for a record that is deleted or cannot be pulled. */
 async function resolveHref(workspace: Workspace, { record }: PushPayload): Promise<string> {
   if (!record) return FEED_HREF;
   const findHref = () => getRecordHref(workspace.store.getState(), record);
