@@ -10,6 +10,30 @@ export async function createSyncedDevice(recordsByType = {}) {
   return { server, device };
 }
 
+/** Lets promises settle without advancing Jest's fake timers. */
+export function runPendingTasks() {
+  return jest.advanceTimersByTimeAsync(0);
+}
+
+/** Changes the device's connection and the server's reachability together. Needs fake timers. */
+export async function setOnline({ server, device }, isOnline) {
+  server.isReachable = isOnline;
+  device.services.network.isOnline.setValue(isOnline);
+  await runPendingTasks();
+}
+
+/** Picks a file and queues its upload. Needs fake timers. */
+export async function enqueueFile(
+  device,
+  eventId,
+  { fileName = 'Contract.pdf', content = 'Signed' } = {},
+) {
+  const file = await device.services.filePicker.stageFile(fileName, content);
+  const details = { fileName, type: 'contract', sharedWithClient: false };
+  await device.workspace.uploadQueue.enqueueUpload(eventId, file, details);
+  await runPendingTasks();
+}
+
 /** Wraps the handler of `route`. `interceptor` receives the request and the original handler. */
 export function interceptRoute(server, route, interceptor) {
   const handler = server.routes[route];

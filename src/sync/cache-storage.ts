@@ -3,6 +3,7 @@ import type { KeyValuePair } from '@/services/device/key-value-store';
 import type { CacheState } from '@/store/cache-slice';
 import type { RecordTables, Shard } from '@/store/record-tables';
 import type { ScopedStorage } from './scoped-storage';
+import { parseStoredJson } from './stored-json';
 
 // The keys are `<entityType>/<shardKey>`, plus the cursor's. The cursor is always written last,
 // so after an interruption the shards are at least as new as it, and the next pull completes them.
@@ -45,11 +46,9 @@ async function readKeys(
       continue;
     }
     const [entityType, shardKey] = key.split('/') as [EntityType, string];
-    try {
-      (tables[entityType] ??= {})[shardKey] = JSON.parse(value) as Shard;
-    } catch {
-      isIntact = false;
-    }
+    const shard = parseStoredJson<Shard>(value);
+    if (shard) (tables[entityType] ??= {})[shardKey] = shard;
+    else isIntact = false;
   }
   return { tables, cursor: isIntact ? cursor : null };
 }

@@ -7,6 +7,7 @@ import { ObservableValue } from '@/utils/observable-value';
 import { matchContacts } from './contact-matching';
 import { RetryingTask } from './retrying-task';
 import type { ScopedStorage } from './scoped-storage';
+import { parseStoredJson } from './stored-json';
 import type { Workspace } from './workspace';
 
 const LINKS_SCOPE = 'contact-links-v1';
@@ -87,12 +88,17 @@ export class ContactsSync {
   }
 
   private getLinks(): Promise<Map<string, ContactLink>> {
-    return (this.links ??= this.storage
-      .readAll()
-      .then(
-        (pairs) =>
-          new Map(pairs.map(([clientId, json]) => [clientId, JSON.parse(json) as ContactLink])),
-      ));
+    return (this.links ??= this.readLinks());
+  }
+
+  /** A client whose link is corrupt is matched with its contact again. */
+  private async readLinks(): Promise<Map<string, ContactLink>> {
+    const links = new Map<string, ContactLink>();
+    for (const [clientId, json] of await this.storage.readAll()) {
+      const link = parseStoredJson<ContactLink>(json);
+      if (link) links.set(clientId, link);
+    }
+    return links;
   }
 
   private async writeChangedClients(): Promise<void> {

@@ -7,6 +7,7 @@ import { unreadableOutboxKeysChanged } from '@/store/sync-status-slice';
 import { isEmptyUpdate, type MutationDraft } from './mutation-drafts';
 import { findRecordLabel } from './record-label';
 import type { ScopedStorage } from './scoped-storage';
+import { parseStoredJson } from './stored-json';
 
 interface OutboxDependencies {
   store: AppStore;
@@ -21,14 +22,10 @@ const storedEntrySchema = z.object({
   mutation: z.object({ id: z.string(), entityId: z.string() }),
 });
 
-/** Returns undefined for a missing or corrupt value, which must not block the other entries. */
+/** Returns undefined for a missing or corrupt value. */
 function parseEntry(json = ''): OutboxEntry | undefined {
-  try {
-    const entry: unknown = JSON.parse(json);
-    return storedEntrySchema.safeParse(entry).success ? (entry as OutboxEntry) : undefined;
-  } catch {
-    return undefined;
-  }
+  const entry = parseStoredJson<OutboxEntry>(json);
+  return storedEntrySchema.safeParse(entry).success ? entry : undefined;
 }
 
 /** Returns the refused entries that failed because the create in `entry` did, at any depth. */

@@ -1,11 +1,12 @@
 import type { Session } from '@/services/api/generated';
 import type { SecureStore } from '@/services/device/secure-store';
+import { parseStoredJson } from './stored-json';
 
 const SESSION_KEY = 'session-v1';
 
 export async function readStoredSession(secureStore: SecureStore): Promise<Session | undefined> {
   const value = await secureStore.read(SESSION_KEY);
-  return value === null ? undefined : (JSON.parse(value) as Session);
+  return value === null ? undefined : parseStoredJson<Session>(value);
 }
 
 export function writeStoredSession(secureStore: SecureStore, session: Session): Promise<void> {

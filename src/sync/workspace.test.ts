@@ -1,6 +1,11 @@
 import { Refusal } from '@dev/api/route';
 import { createTestClient, TEST_ORG_ID } from '@test/factories';
-import { createSyncedDevice, interceptRoute, interceptRouteOnce } from '@test/sync-fixture';
+import {
+  createSyncedDevice,
+  interceptRoute,
+  interceptRouteOnce,
+  runPendingTasks,
+} from '@test/sync-fixture';
 import { selectIsOffline } from '@/store/sync-selectors';
 import { draftUpdate } from './mutation-drafts';
 
@@ -20,7 +25,6 @@ afterEach(() => {
 
 const saveEdit = () => device.save(draftUpdate('client', client, { name: 'Léa Dubois' }));
 const listSyncRequests = () => server.requestLog.filter((request) => request.includes('/sync/'));
-const runPendingTasks = () => jest.advanceTimersByTimeAsync(0);
 
 function toggleOffAndOn(observable) {
   observable.setValue(false);

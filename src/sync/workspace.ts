@@ -25,6 +25,7 @@ import { Puller } from './pull';
 import { pushPendingMutations } from './push';
 import { RetryingTask } from './retrying-task';
 import { ScopedStorage } from './scoped-storage';
+import { parseStoredJson } from './stored-json';
 
 // The format versions are part of the keys. A new version needs a migration from the old keys.
 export const CACHE_SCOPE = 'cache-v1';
@@ -34,7 +35,6 @@ const DEVICE_SETTINGS_KEY = 'device-settings-v1';
 
 export interface WorkspaceServices extends FileServices, NotifierServices {
   appLifecycle: AppLifecycle;
-  generateId: () => string;
   keyValueStore: KeyValueStore;
   liveSocket: LiveSocket;
   network: Network;
@@ -60,6 +60,11 @@ export async function clearWorkspaceData(
     fileStore.clearTemporaryFiles(),
     notifications.dismissAll(),
   ]);
+}
+
+/** Corrupt settings turn the lock on, because it may have been on. */
+function parseDeviceSettings(json: string): Partial<DeviceSettings> {
+  return deviceSettingsSchema.safeParse(parseStoredJson(json)).data ?? { biometricsEnabled: true };
 }
 
 /** A signed-in member's records and their sync. It stops when `signal` is aborted. */
@@ -140,9 +145,7 @@ export class Workspace {
       this.store.dispatch(cacheLoaded(fullCache));
       this.store.dispatch(eventDetailsLoaded());
     });
-    this.store.dispatch(
-      deviceSettingsChanged(deviceSettingsSchema.parse(JSON.parse(deviceSettings))),
-    );
+    this.store.dispatch(deviceSettingsChanged(parseDeviceSettings(deviceSettings)));
     this.subscribeToSyncTriggers();
     this.connect();
     this.attachmentCache.start();

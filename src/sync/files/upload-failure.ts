@@ -17,3 +17,18 @@ export function classifyUploadFailure(error: unknown): Pick<Upload, 'status' | '
     statusCode !== undefined && statusCode < 500 && !TRANSIENT_CLIENT_STATUSES.includes(statusCode);
   return { status: isPermanent ? 'failed' : 'queued', errorMessage: getErrorMessage(error) };
 }
+
+/** Replaces a corrupt entry, so that its file is listed under "Not saved". */
+export function createUnreadableUpload(id: string): Upload {
+  return {
+    id,
+    eventId: '',
+    fileName: 'Unnamed file',
+    type: 'other',
+    sharedWithClient: false,
+    sizeBytes: 0,
+    queuedAt: '',
+    status: 'failed',
+    errorMessage: "This phone lost the file's name and event. Add it again.",
+  };
+}

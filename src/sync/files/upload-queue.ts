@@ -14,9 +14,10 @@ import { selectCachedRecord } from '@/store/record-selectors';
 import { sortByKey } from '@/utils/collections';
 import { RetryingTask } from '../retrying-task';
 import type { ScopedStorage } from '../scoped-storage';
+import { parseStoredJson } from '../stored-json';
 import type { AttachmentCache } from './attachment-cache';
 import { getWorkspaceDirectory, watchFileWork, type FileDependencies } from './file-dependencies';
-import { classifyUploadFailure } from './upload-failure';
+import { classifyUploadFailure, createUnreadableUpload } from './upload-failure';
 
 interface UploadQueueDependencies extends FileDependencies {
   storage: ScopedStorage;
@@ -39,7 +40,9 @@ export class UploadQueue {
 
   async load(): Promise<void> {
     const pairs = await this.dependencies.storage.readAll();
-    const uploads = pairs.map(([, value]) => JSON.parse(value) as Upload);
+    const uploads = pairs.map(
+      ([id, json]) => parseStoredJson<Upload>(json) ?? createUnreadableUpload(id),
+    );
     this.dependencies.store.dispatch(uploadsAdded(sortByKey(uploads, (upload) => upload.queuedAt)));
   }
 

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import { ChunkedKeyValueStore } from '../chunked-key-value-store';
 import type { KeyValuePair, KeyValueStore } from '../key-value-store';
 
 /** The time that `multiGet` takes to remove duplicates grows with the square of its key count. */
 const MAX_KEYS_PER_READ = 250;
 
-export const nativeKeyValueStore: KeyValueStore = {
+const asyncStorageStore: KeyValueStore = {
   listKeys: () => AsyncStorage.getAllKeys(),
   async read(keys) {
     const pairs: KeyValuePair[] = [];
@@ -17,3 +19,6 @@ export const nativeKeyValueStore: KeyValueStore = {
   write: (pairs) => AsyncStorage.multiSet(pairs),
   remove: (keys) => AsyncStorage.multiRemove(keys),
 };
+
+export const nativeKeyValueStore =
+  Platform.OS === 'android' ? new ChunkedKeyValueStore(asyncStorageStore) : asyncStorageStore;

@@ -1,8 +1,14 @@
 import { getStoredFiles } from '@dev/api/file-routes';
 import { Refusal } from '@dev/api/route';
 import { createTestEvent, TEST_ORG_ID } from '@test/factories';
-import { storeTestAttachment } from '@test/file-factories';
-import { createSyncedDevice, interceptRoute, interceptRouteOnce } from '@test/sync-fixture';
+import {
+  createSyncedDevice,
+  enqueueFile,
+  interceptRoute,
+  interceptRouteOnce,
+  runPendingTasks,
+  setOnline,
+} from '@test/sync-fixture';
 import { UPLOAD_STALL_TIMEOUT_MS } from '@/services/api/file-upload';
 import { StorageError } from '@/services/error-message';
 import { draftCreate } from '../mutation-drafts';
@@ -24,26 +30,8 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-const runPendingTasks = () => jest.advanceTimersByTimeAsync(0);
 const listUploads = () => device.state.files.uploads;
 const listServerFileNames = () => server.listRecords('attachment').map((file) => file.fileName);
-
-async function setOnline(isOnline) {
-  server.isReachable = isOnline;
-  device.services.network.isOnline.setValue(isOnline);
-  await runPendingTasks();
-}
-
-async function enqueueFile({
-  fileName = 'Contract.pdf',
-  content = 'Signed',
-  eventId = event.id,
-} = {}) {
-  const file = await device.services.filePicker.stageFile(fileName, content);
-  const details = { fileName, type: 'contract', sharedWithClient: false };
-  await device.workspace.uploadQueue.enqueueUpload(eventId, file, details);
-  await runPendingTasks();
-}
 
 /** Makes the next upload hang until it is aborted. Returns an object that receives its request. */
 function suspendNextUpload() {
@@ -55,19 +43,14 @@ function suspendNextUpload() {
   return transfer;
 }
 
-async function readAttachment(attachmentId) {
-  const uri = await device.workspace.attachmentCache.getFileUri(attachmentId);
-  return (await device.services.fileStore.readBlob(uri)).text();
-}
-
 describe('upload queue', () => {
   it('uploads the same bytes after an offline pick, a cleared OS cache and a restart', async () => {
-    await setOnline(false);
-    await enqueueFile({ content: 'Signed by both parties' });
+    await setOnline({ server, device }, false);
+    await enqueueFile(device, event.id, { content: 'Signed by both parties' });
     await device.services.fileStore.clearTemporaryFiles();
     await device.restart();
 
-    await setOnline(true);
+    await setOnline({ server, device }, true);
 
     const [storedFile] = getStoredFiles(server.database).values();
     expect(await storedFile.text()).toBe('Signed by both parties');
@@ -81,7 +64,7 @@ describe('upload queue', () => {
     });
     await device.save(draftCreate('event', newEvent.id, newEvent));
 
-    await enqueueFile({ eventId: newEvent.id });
+    await enqueueFile(device, newEvent.id);
     expect(listUploads()).toMatchObject([{ status: 'queued' }]);
     await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 
@@ -90,7 +73,7 @@ describe('upload queue', () => {
 
   it('does not time out while a slow upload is moving', async () => {
     const transfer = suspendNextUpload();
-    await enqueueFile();
+    await enqueueFile(device, event.id);
 
     for (const progress of [0.1, 0.2, 0.3]) {
       await jest.advanceTimersByTimeAsync(UPLOAD_STALL_TIMEOUT_MS - 1);
@@ -103,7 +86,7 @@ describe('upload queue', () => {
 
   it('retries an upload that has stalled', async () => {
     suspendNextUpload();
-    await enqueueFile();
+    await enqueueFile(device, event.id);
 
     await jest.advanceTimersByTimeAsync(UPLOAD_STALL_TIMEOUT_MS + MAX_RETRY_DELAY_MS);
 
@@ -112,7 +95,7 @@ describe('upload queue', () => {
 
   it('aborts a cancelled upload, and does not resume it after a restart', async () => {
     const transfer = suspendNextUpload();
-    await enqueueFile();
+    await enqueueFile(device, event.id);
 
     await device.workspace.uploadQueue.cancelUpload(listUploads()[0]);
     expect(transfer.request.signal.aborted).toBe(true);
@@ -128,7 +111,7 @@ describe('upload queue', () => {
       throw new Refusal(400, 'INVALID_INPUT', 'File name: Use 200 characters or fewer.');
     });
 
-    await enqueueFile();
+    await enqueueFile(device, event.id);
     await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 
     expect(listUploads()).toMatchObject([
@@ -142,8 +125,8 @@ describe('upload queue', () => {
       throw new Refusal(507, 'STORAGE_FULL', "The server's storage is full.");
     });
 
-    await enqueueFile({ fileName: 'Contract.pdf' });
-    await enqueueFile({ fileName: 'Rider.pdf' });
+    await enqueueFile(device, event.id, { fileName: 'Contract.pdf' });
+    await enqueueFile(device, event.id, { fileName: 'Rider.pdf' });
 
     expect(listServerFileNames()).toEqual(['Rider.pdf']);
   });
@@ -152,7 +135,7 @@ describe('upload queue', () => {
     server.database.setRecord(TEST_ORG_ID, 'event', event.id, null);
     await device.sync();
 
-    await enqueueFile();
+    await enqueueFile(device, event.id);
 
     expect(listUploads()).toMatchObject([
       { status: 'failed', errorMessage: 'Its event was deleted.' },
@@ -161,7 +144,7 @@ describe('upload queue', () => {
 
   it('marks a cancelled upload as failed when its event is deleted', async () => {
     suspendNextUpload();
-    await enqueueFile();
+    await enqueueFile(device, event.id);
     await device.workspace.uploadQueue.cancelUpload(listUploads()[0]);
 
     server.database.setRecord(TEST_ORG_ID, 'event', event.id, null);
@@ -175,7 +158,7 @@ describe('upload queue', () => {
 
   it('uploads after the next sign-in when the token has expired', async () => {
     server.database.accountsByToken.clear();
-    await enqueueFile();
+    await enqueueFile(device, event.id);
     expect(device.session.status).toBe('signedOut');
 
     await device.signIn(server.database.createSession(server.owner));
@@ -184,80 +167,20 @@ describe('upload queue', () => {
     expect(listServerFileNames()).toEqual(['Contract.pdf']);
   });
 
+  it('lists a file whose stored entry is corrupt as failed', async () => {
+    await setOnline({ server, device }, false);
+    await enqueueFile(device, event.id);
+    const [{ id }] = listUploads();
+    await device.workspace.storage.write([[`uploads-v1/${id}`, '{"fileN']]);
+
+    await device.restart();
+
+    expect(listUploads()).toMatchObject([{ id, status: 'failed' }]);
+  });
+
   it("rejects with a StorageError when the phone's storage is full", async () => {
     device.storage.isFull = true;
 
-    await expect(enqueueFile()).rejects.toBeInstanceOf(StorageError);
-  });
-});
-
-describe('attachment cache', () => {
-  async function pullAttachmentOn(date) {
-    server.database.setRecord(TEST_ORG_ID, 'event', event.id, { ...event, date });
-    const attachment = storeTestAttachment(server, { eventId: event.id, content: 'Signed' });
-    await device.sync();
-    await runPendingTasks();
-    return attachment;
-  }
-
-  it.each([
-    ['2027-06-07', false],
-    ['2027-06-09', true],
-    ['2027-06-16', true],
-    ['2027-06-17', false],
-  ])('on 9 June, for an event on %s, prefetches: %s', async (date, isPrefetched) => {
-    const { id } = await pullAttachmentOn(date);
-
-    expect(device.state.files.downloadedIds.includes(id)).toBe(isPrefetched);
-  });
-
-  it('opens a file offline after a restart once it has been opened', async () => {
-    const { id } = await pullAttachmentOn('2027-09-04');
-    await readAttachment(id);
-
-    await setOnline(false);
-    await device.restart();
-    await runPendingTasks();
-
-    expect(await readAttachment(id)).toBe('Signed');
-  });
-
-  it('opens a file offline that this phone uploaded', async () => {
-    await enqueueFile({ content: 'Signed' });
-
-    await setOnline(false);
-
-    expect(await readAttachment(server.listRecords('attachment')[0].id)).toBe('Signed');
-  });
-
-  it('does not prefetch a file that this phone has just uploaded', async () => {
-    server.database.setRecord(TEST_ORG_ID, 'event', event.id, { ...event, date: '2027-06-12' });
-    await device.sync();
-    const download = jest.spyOn(device.services.fileTransfer, 'download');
-
-    await enqueueFile();
-
-    expect(device.state.files.downloadedIds).toHaveLength(1);
-    expect(download).not.toHaveBeenCalled();
-  });
-
-  it('removes the bytes of a deleted attachment', async () => {
-    const { id } = await pullAttachmentOn('2027-06-12');
-
-    server.database.setRecord(TEST_ORG_ID, 'attachment', id, null);
-    await device.sync();
-    await runPendingTasks();
-
-    expect(await device.services.fileStore.listFileNames('files')).toEqual([]);
-  });
-
-  it('removes every file at sign-out', async () => {
-    await pullAttachmentOn('2027-06-12');
-    await setOnline(false);
-    await enqueueFile();
-
-    await device.sessionManager.signOut();
-
-    expect(await device.services.fileStore.listFileNames('files')).toEqual([]);
+    await expect(enqueueFile(device, event.id)).rejects.toBeInstanceOf(StorageError);
   });
 });
