@@ -21,10 +21,31 @@ const sharedConfig = {
   },
 };
 
-const nodeConfig = {
-  ...sharedConfig,
-  transform: { '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+const TYPESCRIPT_PARSER = { syntax: 'typescript' };
+/** React Native's own JavaScript is written in Flow. */
+const FLOW_PARSER = {
+  syntax: 'flow',
+  all: true,
+  components: true,
+  enums: true,
+  jsx: true,
+  patternMatching: true,
 };
+
+/** SWC compiles the app and its libraries in seconds, where Babel takes minutes. */
+function createScreenTransformer(parser, platform) {
+  const globals = { vars: { 'process.env.EXPO_OS': JSON.stringify(platform) } };
+  const transform = {
+    optimizer: { simplify: false, globals },
+    react: { runtime: 'automatic' },
+    // React Native's classes declare fields only for their types.
+    useDefineForClassFields: false,
+  };
+  // With `lazy`, a test file loads only the modules of the screens that it opens.
+  return ['@swc/jest', { sourceMaps: true, jsc: { parser, transform }, module: { lazy: true } }];
+}
+
+const nodeConfig = { ...sharedConfig, transform: { '\\.ts$': '@swc/jest' } };
 
 function createScreenProject(platform) {
   return {
@@ -32,16 +53,9 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
-    // Tests load no stylesheet and run no worklet, and those two Babel plugins are slow.
     transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        {
-          configFile: false,
-          presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
-          caller: { name: 'metro', bundler: 'jest', platform },
-        },
-      ],
+      '\\.tsx?$': createScreenTransformer(TYPESCRIPT_PARSER, platform),
+      '\\.jsx?$': createScreenTransformer(FLOW_PARSER, platform),
     },
     setupFiles: ['<rootDir>/test/mock-native-modules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/configure-screen-tests.ts'],
@@ -51,8 +65,8 @@ function createScreenProject(platform) {
 
 /** A `.test.ts` file runs once on Node. A `.test.tsx` file runs under both phone presets. */
 module.exports = {
-  // On a cold cache, a file's first test includes compiling the whole app.
-  testTimeout: 300_000,
+  // A file's first test includes loading the app, or starting a server.
+  testTimeout: 120_000,
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
