@@ -1,3 +1,4 @@
+import { convertToCents } from '@/domain/money';
 import { selectRefusedEntries } from '@/store/sync-selectors';
 import { ENTITY_MODELS } from './entity-models';
 
@@ -9,6 +10,7 @@ function isListedAsNotSaved({ device, draft }) {
     ({ mutation }) =>
       mutation.entityId === draft.entityId &&
       mutation.operation === draft.operation &&
+      mutation.paymentAmount === draft.paymentAmount &&
       isEqual(mutation.values, draft.values),
   );
 }
@@ -33,6 +35,12 @@ function classifyValue({ device, draft }, field, { change, acceptedEdits, confli
   return wasReported ? 'conflict' : 'lost';
 }
 
+/** A payment that counted twice has carried into the next bit, so it is reported as `lost` too. */
+function classifyPayment(paymentAmount, event) {
+  const isInTotal = convertToCents(event.balanceReceivedAmount) & convertToCents(paymentAmount);
+  return isInTotal ? 'applied' : 'lost';
+}
+
 /** Whether a user deleted the record, or a record that it refers to at any depth. */
 function wasDeletedByUser(entityId, context) {
   const { acceptedEdits, createdValuesById } = context;
@@ -48,11 +56,12 @@ function wasDeletedByUser(entityId, context) {
 
 function classifyEdit(edit, context) {
   if (isListedAsNotSaved(edit)) return ['notSaved'];
-  const { entityType, entityId, operation, values } = edit.draft;
+  const { entityType, entityId, operation, values, paymentAmount } = edit.draft;
   const change = context.changesById.get(entityId);
   if (!change) return ['lost'];
   if (operation === 'delete') return [change.record ? 'lost' : 'applied'];
   if (!change.record) return [wasDeletedByUser(entityId, context) ? 'deleted' : 'lost'];
+  if (paymentAmount) return [classifyPayment(paymentAmount, change.record)];
   return Object.keys(ENTITY_MODELS[entityType].fields)
     .filter((field) => field in values)
     .map((field) => classifyValue(edit, field, { ...context, change }));

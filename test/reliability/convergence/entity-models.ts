@@ -21,7 +21,11 @@ export const ENTITY_MODELS = {
       fee: (stepNumber) => `${1_000 - stepNumber}.00`,
       depositAmount: (stepNumber) => `${980 + stepNumber}.00`,
     },
-    getCreateValues: (findId) => ({ clientId: findId('client'), date: '2027-06-12' }),
+    getCreateValues: (findId) => ({
+      clientId: findId('client'),
+      date: '2027-06-12',
+      balanceReceivedAmount: '0.00',
+    }),
   },
   equipmentItem: { fields: { name: generateText }, getCreateValues: () => ({}) },
   pack: { fields: { name: generateText }, getCreateValues: () => ({}) },

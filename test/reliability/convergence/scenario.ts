@@ -27,6 +27,7 @@ function createStepsArbitrary(mainEntityType) {
     createStepArbitrary(12, 'update', { ...target, fieldIndex: fc.option(fc.nat(5)) }),
     createStepArbitrary(3, 'create', target),
     createStepArbitrary(1, 'delete', target),
+    createStepArbitrary(2, 'recordPayment', { recordIndex: target.recordIndex }),
     createStepArbitrary(4, 'setConnectionMode', { connectionMode }),
     createStepArbitrary(2, 'killAfterWrites', { writeCount: fc.nat(4) }),
     createStepArbitrary(1, 'revokeToken'),

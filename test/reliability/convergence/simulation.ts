@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { createMember, createOwner } from '@test/real-server/accounts';
 import { createMutation } from '@test/real-server/api-user';
+import { draftPayment } from '@/domain/payments';
 import { selectRefusedEntries } from '@/store/sync-selectors';
 import { draftDelete, draftUpdate } from '@/sync/mutation-drafts';
 import { createRecordDraft, ENTITY_MODELS, generateValues } from './entity-models';
 import { FaultyDevice } from './faulty-device';
+
+/** Keeps the sum of the payments below every deposit, which would absorb them. */
+const MAX_PAYMENT_COUNT = 16;
 
 /** Runs one scenario in a new organisation: the Owner has two devices, and a member has one. */
 export class Simulation {
@@ -13,6 +17,7 @@ export class Simulation {
   readonly edits: { device; draft }[] = [];
   /** The initial values of every record, in order of creation. */
   readonly createdValuesById = new Map();
+  private paymentCount = 0;
 
   async start(server, deviceSettings) {
     const owner = await createOwner(server);
@@ -96,6 +101,13 @@ export class Simulation {
     return Object.keys(values).length > 0 ? draftUpdate(entityType, record, values) : undefined;
   }
 
+  /** Each payment is another power of two, so it sets its own bit of the event's total in cents. */
+  private createPaymentDraft(device, { recordIndex }) {
+    const event = this.findRecord(device, 'event', recordIndex);
+    if (!event || this.paymentCount === MAX_PAYMENT_COUNT) return undefined;
+    return draftPayment(event, 2 ** this.paymentCount++);
+  }
+
   private async saveDraft(device, draft) {
     if (!draft) return;
     await device.save(draft);
@@ -116,6 +128,9 @@ export class Simulation {
         break;
       case 'restart':
         await device.restart();
+        break;
+      case 'recordPayment':
+        await this.saveDraft(device, this.createPaymentDraft(device, step));
         break;
       case 'retryRefusedMutation': {
         const [entry] = selectRefusedEntries(device.state);
