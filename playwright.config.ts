@@ -1,7 +1,10 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
-const chromiumPath = process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
+// The headless shell opens a page with a fraction of the full browser's work.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  execSync('command -v chromium-headless-shell || command -v chromium').toString().trim();
 
 export default defineConfig({
   testDir: 'e2e',
