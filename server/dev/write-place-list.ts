@@ -1,7 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { gzipSync } from 'node:zlib';
 import { PLACE_LIST_PATH, type PlaceRow } from '../src/places/place-list.js';
-import { getNameKey, splitPlaceWords } from '../src/places/place-words.js';
+import { createNameSearchText, getNameKey, splitPlaceWords } from '../src/places/place-words.js';
 
 type City = ReturnType<typeof parseCity>;
 
@@ -40,7 +40,7 @@ function formatRegion({ countryCode, admin1Code }: City): string {
   return countryCode === 'US' && admin1Code ? `${admin1Code}, ${countryName}` : countryName;
 }
 
-function listAlternateNames({ name, alternateNames, population }: City): string[] {
+function listAlternateNameKeys({ name, alternateNames, population }: City): string[] {
   if (population < MIN_POPULATION_FOR_ALTERNATE_NAMES) return [];
   const nameKeys = new Set(
     alternateNames.filter((alternate) => ALTERNATE_NAME_PATTERN.test(alternate)).map(toNameKey),
@@ -57,8 +57,8 @@ function toPlaceRow(city: City): PlaceRow {
     formatRegion(city),
     roundDegrees(latitude),
     roundDegrees(longitude),
-    toNameKey(asciiName) === toNameKey(name) ? '' : asciiName,
-    listAlternateNames(city),
+    createNameSearchText(name, asciiName),
+    listAlternateNameKeys(city),
   ];
 }
 

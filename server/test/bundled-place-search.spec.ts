@@ -1,11 +1,12 @@
 import { BundledPlaceSearch } from '../src/places/bundled-place-search.js';
 
 const LYON = { lat: 45.76, lng: 4.83 };
+const LONDON = { lat: 51.51, lng: -0.13 };
 const DALLAS = { lat: 32.78, lng: -96.8 };
 
 const placeSearch = new BundledPlaceSearch();
 
-beforeAll(() => placeSearch.onModuleInit(), 60_000);
+beforeAll(() => placeSearch.onModuleInit());
 
 async function searchAddresses(query, origin?) {
   const places = await placeSearch.searchPlaces(query, origin);
@@ -44,6 +45,18 @@ describe('BundledPlaceSearch', () => {
   });
 
   it.each([
+    ['Paris France', 'Paris, France'],
+    ['Paris, France', 'Paris, France'],
+    ['München Germany', 'Munich, Germany'],
+    ['Cologne, Germany', 'Köln, Germany'],
+    ['Roma Italy', 'Rome, Italy'],
+  ])('ranks the town of "%s" before nearer partial matches', async (query, expectedAddress) => {
+    const [address] = await searchAddresses(query, LONDON);
+
+    expect(address).toBe(expectedAddress);
+  });
+
+  it.each([
     ['a prefix', 'marse', 'Marseille, France'],
     ['a later word of the name', 'sorgue', "L'Isle-sur-la-Sorgue, France"],
     ['a name without its accents', 'BESANCON', 'Besançon, France'],
@@ -53,6 +66,8 @@ describe('BundledPlaceSearch', () => {
     ["a city's name in another language", 'München', 'Munich, Germany'],
     ['a name and its region', 'springfield, il', 'Springfield, IL, United States'],
     ['a full address', '14 rue du Parc, 69006 Lyon, France', 'Lyon, France'],
+    ['an address with only a postcode as separator', '14 rue du Parc 69006 Lyon', 'Lyon, France'],
+    ['an address without separators', 'The Orangery Bath UK', 'Bath, United Kingdom'],
     ['an address with a UK postcode', '10 High St, Oxford OX1 4AP', 'Oxford, United Kingdom'],
     ['an address that ends in UK', '10 High St, Oxford, UK', 'Oxford, United Kingdom'],
     [
@@ -68,7 +83,10 @@ describe('BundledPlaceSearch', () => {
     expect(await searchAddresses('sa', LYON)).toHaveLength(8);
   });
 
-  it.each(['', '%', '12', 'zzqqxx'])('returns nothing for "%s"', async (query) => {
-    expect(await searchAddresses(query)).toEqual([]);
-  });
+  it.each(['', '%', '12', 'zzqqxx', '14 rue Victor Hugo'])(
+    'returns nothing for "%s"',
+    async (query) => {
+      expect(await searchAddresses(query)).toEqual([]);
+    },
+  );
 });

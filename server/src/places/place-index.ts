@@ -1,119 +1,58 @@
-import type { PlaceRow } from './place-list.js';
+import type { ListedPlace, PlaceList } from './place-list.js';
 import type { Coordinates } from './place-search.js';
-import {
-  abbreviateWord,
-  addWordVariants,
-  getNameKey,
-  listRegionWords,
-  splitPlaceWords,
-} from './place-words.js';
+import { getNameKey, KEY_SEPARATOR, toSearchText } from './place-words.js';
 import type { Place } from './places.schemas.js';
+import { selectNearest } from './select-nearest.js';
 
 const MAX_RESULT_COUNT = 8;
 const MIN_PREFIX_LENGTH = 2;
 const MAX_PREFIX_LENGTH = 3;
-const KEY_SEPARATOR = '|';
-const RADIANS_PER_DEGREE = Math.PI / 180;
+/** Above the number of prefixes in the list. Bounds the memory that unknown prefixes can take. */
+const MAX_GROUP_COUNT = 20_000;
 
-interface Region {
-  name: string;
-  searchText: string;
+/** The places with a word of their name, or an alternate name, that starts with one prefix. */
+interface PrefixGroup {
+  byName: ListedPlace[];
+  byAlternateName: ListedPlace[];
 }
 
-interface IndexedPlace extends Coordinates {
-  id: number;
-  name: string;
-  populationRank: number;
-  region: Region;
-  /** The name's key, a separator, then its other spellings: ` st etienne | saint`. */
-  searchText: string;
+/** Lists the best of each group in turn: the nearest to `origin`, or else the most populous. */
+function rankPlaces(groups: ListedPlace[][], origin?: Coordinates): Place[] {
+  const places = groups.flatMap((group) =>
+    origin ? selectNearest(group, origin, MAX_RESULT_COUNT) : group.slice(0, MAX_RESULT_COUNT),
+  );
+  return [...new Set(places)].slice(0, MAX_RESULT_COUNT).map(({ id, name, region, lat, lng }) => ({
+    id: String(id),
+    name,
+    address: `${name}, ${region.name}`,
+    lat,
+    lng,
+  }));
 }
 
-/** Precedes each word with a space, so that a word prefix is a substring with a leading space. */
-function toSearchText(words: string[]): string {
-  return [''].concat(words).join(' ');
-}
-
-/** The haversine of the central angle, which increases with the great-circle distance. */
-function calculateHaversine(from: Coordinates, to: Coordinates): number {
-  const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
-  const lngSine = Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2);
-  const latCosines =
-    Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
-  return latSine ** 2 + latCosines * lngSine ** 2;
-}
-
-/** Keeps a short sorted list, since a prefix such as `sa` matches over 20,000 places. */
-function selectNearest(places: IndexedPlace[], origin: Coordinates): IndexedPlace[] {
-  const nearest: { place: IndexedPlace; distance: number }[] = [];
-  for (const place of places) {
-    const distance = calculateHaversine(origin, place);
-    if (distance >= (nearest[MAX_RESULT_COUNT - 1]?.distance ?? Infinity)) continue;
-    nearest.push({ place, distance });
-    nearest.sort((first, second) => first.distance - second.distance).splice(MAX_RESULT_COUNT);
-  }
-  return nearest.map(({ place }) => place);
-}
-
-function appendToGroup(groups: Map<string, IndexedPlace[]>, key: string, place: IndexedPlace) {
-  const group = groups.get(key);
-  if (!group) groups.set(key, [place]);
-  else if (group.at(-1) !== place) group.push(place);
-}
-
-/** An in-memory word-prefix index. Rows must be added by descending population. */
+/** A word-prefix index. The entry of a prefix is built by the first search that uses it. */
 export class PlaceIndex {
-  private placeCount = 0;
-  private readonly regionsByName = new Map<string, Region>();
-  private readonly placesByPrefix = new Map<string, IndexedPlace[]>();
-  private readonly placesByAlternateName = new Map<string, IndexedPlace[]>();
+  private readonly groupsByPrefix = new Map<string, PrefixGroup>();
 
-  addRow([id, name, regionName, lat, lng, asciiName, alternateNames]: PlaceRow): void {
-    // Array literals with spreads here would add up to 15 MB of garbage to the server's heap.
-    const nameWords = splitPlaceWords(name);
-    const keyWords = nameWords.map(abbreviateWord);
-    const words = addWordVariants(nameWords.concat(splitPlaceWords(asciiName)));
-    const otherWords = words.filter((word) => !keyWords.includes(word));
-    const place = {
-      id,
-      name,
-      populationRank: this.placeCount++,
-      region: this.getRegion(regionName),
-      searchText: toSearchText(keyWords.concat(KEY_SEPARATOR, otherWords)),
-      lat,
-      lng,
-    };
-    for (const word of words) {
-      appendToGroup(this.placesByPrefix, word.slice(0, MIN_PREFIX_LENGTH), place);
-      appendToGroup(this.placesByPrefix, word.slice(0, MAX_PREFIX_LENGTH), place);
-    }
-    for (const alternateName of alternateNames) {
-      appendToGroup(this.placesByAlternateName, getNameKey(splitPlaceWords(alternateName)), place);
-    }
+  constructor(private readonly list: PlaceList) {}
+
+  /** Ranks a name typed in full, with or without its region, before the partial matches. */
+  findPlaces(words: string[], origin?: Coordinates): Place[] {
+    const prefixMatches = this.findPrefixMatches(words);
+    const exactMatches = this.findExactMatches(words, [], prefixMatches);
+    const regionMatches = this.findNameAndRegionMatches(words, prefixMatches);
+    return rankPlaces([exactMatches, regionMatches, prefixMatches], origin);
   }
 
-  /** Ranks a name typed in full before the names that only start with the query. */
-  findPlaces(query: string, origin?: Coordinates): Place[] {
-    const words = splitPlaceWords(query);
-    const matches = this.findPrefixMatches(words);
-    const exactMatches = this.findExactMatches(getNameKey(words), matches);
-    const rankPlaces = (places: IndexedPlace[]) =>
-      origin ? selectNearest(places, origin) : places.slice(0, MAX_RESULT_COUNT);
-
-    return [...new Set([...rankPlaces(exactMatches), ...rankPlaces(matches)])]
-      .slice(0, MAX_RESULT_COUNT)
-      .map(({ id, name, region, lat, lng }) => ({
-        id: String(id),
-        name,
-        address: `${name}, ${region.name}`,
-        lat,
-        lng,
-      }));
+  /** Finds only a name typed in full that is followed by its region. */
+  findPlacesByNameAndRegion(words: string[], origin?: Coordinates): Place[] {
+    const prefixMatches = this.findPrefixMatches(words);
+    return rankPlaces([this.findNameAndRegionMatches(words, prefixMatches)], origin);
   }
 
   /** The first word must match the place's name. Each other word may match its region instead. */
-  private findPrefixMatches([firstWord = '', ...otherWords]: string[]): IndexedPlace[] {
-    const candidates = this.placesByPrefix.get(firstWord.slice(0, MAX_PREFIX_LENGTH)) ?? [];
+  private findPrefixMatches([firstWord = '', ...otherWords]: string[]): ListedPlace[] {
+    const candidates = this.getGroup(firstWord).byName;
     if (firstWord.length <= MAX_PREFIX_LENGTH && otherWords.length === 0) return candidates;
 
     const firstTerm = toSearchText([firstWord]);
@@ -125,21 +64,49 @@ export class PlaceIndex {
     );
   }
 
-  private findExactMatches(nameKey: string, prefixMatches: IndexedPlace[]): IndexedPlace[] {
-    if (nameKey.length <= MIN_PREFIX_LENGTH) return [];
-    const keyText = toSearchText([nameKey, KEY_SEPARATOR]);
-    return [
-      ...(this.placesByAlternateName.get(nameKey) ?? []),
-      ...prefixMatches.filter((place) => place.searchText.startsWith(keyText)),
-    ].sort((first, second) => first.populationRank - second.populationRank);
+  /** Tries each division of `words` into a name and a region. */
+  private findNameAndRegionMatches(words: string[], prefixMatches: ListedPlace[]): ListedPlace[] {
+    return words.flatMap((_word, index) =>
+      this.findExactMatches(words.slice(0, index), words.slice(index), prefixMatches),
+    );
   }
 
-  private getRegion(name: string): Region {
-    let region = this.regionsByName.get(name);
-    if (!region) {
-      region = { name, searchText: toSearchText(listRegionWords(name)) };
-      this.regionsByName.set(name, region);
-    }
-    return region;
+  private findExactMatches(
+    nameWords: string[],
+    regionWords: string[],
+    prefixMatches: ListedPlace[],
+  ): ListedPlace[] {
+    const nameKey = getNameKey(nameWords);
+    if (nameKey.length <= MIN_PREFIX_LENGTH) return [];
+    const keyText = toSearchText([nameKey, KEY_SEPARATOR]);
+    const regionTerms = regionWords.map((word) => toSearchText([word]));
+    return [
+      ...this.getGroup(nameKey).byAlternateName.filter((place) =>
+        place.alternateNameKeys.includes(nameKey),
+      ),
+      ...prefixMatches.filter((place) => place.searchText.startsWith(keyText)),
+    ]
+      .filter(({ region }) => regionTerms.every((term) => region.searchText.includes(term)))
+      .sort((first, second) => first.offset - second.offset);
+  }
+
+  private getGroup(text: string): PrefixGroup {
+    const prefix = text.slice(0, MAX_PREFIX_LENGTH);
+    const group = this.groupsByPrefix.get(prefix) ?? this.createGroup(prefix);
+    if (this.groupsByPrefix.size >= MAX_GROUP_COUNT) this.groupsByPrefix.clear();
+    this.groupsByPrefix.set(prefix, group);
+    return group;
+  }
+
+  private createGroup(prefix: string): PrefixGroup {
+    if (prefix.length < MIN_PREFIX_LENGTH) return { byName: [], byAlternateName: [] };
+    const term = toSearchText([prefix]);
+    return {
+      byName: this.list
+        .findPlacesContaining(term)
+        .filter((place) => place.searchText.includes(term)),
+      // In a line's JSON, each alternate name follows a quotation mark.
+      byAlternateName: this.list.findPlacesContaining(`"${prefix}`),
+    };
   }
 }

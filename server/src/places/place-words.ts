@@ -1,5 +1,7 @@
 import { foldText } from '../text/fold-text.js';
 
+export const KEY_SEPARATOR = '|';
+
 const ABBREVIATIONS = new Map([
   ['saint', 'st'],
   ['sainte', 'ste'],
@@ -24,7 +26,7 @@ export function listRegionWords(regionName: string): string[] {
   return [...splitPlaceWords(regionName), ...(COUNTRY_ALIASES.get(countryName) ?? [])];
 }
 
-export function abbreviateWord(word: string): string {
+function abbreviateWord(word: string): string {
   return ABBREVIATIONS.get(word) ?? word;
 }
 
@@ -34,11 +36,26 @@ export function getNameKey(words: string[]): string {
 }
 
 /** Adds the other form of each word that has an abbreviation, and removes duplicates. */
-export function addWordVariants(words: string[]): string[] {
+function addWordVariants(words: string[]): string[] {
   const variants = new Set(words);
   ABBREVIATIONS.forEach((abbreviation, fullForm) => {
     if (words.includes(fullForm)) variants.add(abbreviation);
     if (words.includes(abbreviation)) variants.add(fullForm);
   });
   return Array.from(variants);
+}
+
+/** Precedes each word with a space, so that a word prefix is a substring with a leading space. */
+export function toSearchText(words: string[]): string {
+  return ['', ...words].join(' ');
+}
+
+/** Returns the name's key, a separator, then its other spellings: ` st etienne | saint`. */
+export function createNameSearchText(name: string, asciiName: string): string {
+  const nameWords = splitPlaceWords(name);
+  const keyWords = nameWords.map(abbreviateWord);
+  const otherWords = addWordVariants([...nameWords, ...splitPlaceWords(asciiName)]).filter(
+    (word) => !keyWords.includes(word),
+  );
+  return toSearchText([...keyWords, KEY_SEPARATOR, ...otherWords]);
 }
