@@ -1,13 +1,14 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import type { Member } from '../auth/caller.js';
+import { removeQueryParameters } from '../database/database-errors.js';
 import { getSingleRow } from '../database/database.js';
 import { assertEventExists } from '../events/assert-event-exists.js';
 import { ApiError, createNotFoundError } from '../http/api-error.js';
 import { RevisionsService } from '../revisions/revisions.service.js';
 import type { WriteContext } from '../revisions/write-context.js';
 import { WriteTransactionService } from '../revisions/write-transaction.service.js';
-import { FileStorageService } from '../storage/file-storage.service.js';
+import { createStorageKey, FileStorageService } from '../storage/file-storage.service.js';
 import type { UploadFields } from './attachments.schemas.js';
 import { attachments, type Attachment } from './attachments.table.js';
 
@@ -19,6 +20,8 @@ export interface IncomingFile {
 
 @Injectable()
 export class UploadsService {
+  private readonly logger = new Logger(UploadsService.name);
+
   constructor(
     private readonly writeTransactions: WriteTransactionService,
     private readonly revisions: RevisionsService,
@@ -32,12 +35,15 @@ export class UploadsService {
     fields: UploadFields,
     file: IncomingFile,
   ): Promise<Attachment> {
+    const storageKey = createStorageKey(member.orgId, fields.id);
     try {
       return await this.writeTransactions.run(member, async (context) => {
         await assertEventExists(context, eventId);
         const storedAttachment = await this.findStoredAttachment(context, eventId, fields.id);
         if (storedAttachment) return storedAttachment;
 
+        // The bytes are stored before the row commits, so a row always has its file.
+        await this.storage.storeIncomingFile(file.path, storageKey);
         const uploadedAt = new Date();
         return this.insertAttachment(context, {
           id: fields.id,
@@ -46,16 +52,33 @@ export class UploadsService {
           orgId: member.orgId,
           eventId,
           sharedWithClient: fields.sharedWithClient === 'true',
-          // The bytes are in place before the row commits, so a row always has its file.
-          storageKey: await this.storage.storeIncomingFile(member.orgId, file.path),
+          storageKey,
           sizeBytes: file.size,
           uploadedBy: member.userId,
           uploadedAt,
           updatedAt: uploadedAt,
         });
       });
+    } catch (error) {
+      // A refusal precedes the move into storage.
+      if (!(error instanceof ApiError)) {
+        await this.deleteUncommittedFile(member, fields.id, storageKey);
+      }
+      throw error;
     } finally {
       await this.storage.discardIncomingFile(file.path);
+    }
+  }
+
+  /** A commit can succeed and still throw, so the row is looked up under the organisation's lock. */
+  private async deleteUncommittedFile(member: Member, id: string, storageKey: string) {
+    try {
+      await this.writeTransactions.run(member, async ({ transaction }) => {
+        const rowCount = await transaction.$count(attachments, eq(attachments.id, id));
+        if (rowCount === 0) await this.storage.deleteFile(storageKey);
+      });
+    } catch (error) {
+      this.logger.warn(removeQueryParameters(error));
     }
   }
 

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
@@ -7,7 +6,12 @@ import { ServerConfig } from '../config/server-config.js';
 /** Longer than the idle timeout of a connection, so no instance is still writing such a file. */
 const ABANDONED_FILE_AGE_MS = 10 * 60 * 1000;
 
-/** Keeps files at `<storageDirectory>/<orgId>/<random id>`. An upload is written to `incoming/` first. */
+/** A retried upload has the same key, so it replaces a file whose row never committed. */
+export function createStorageKey(orgId: string, attachmentId: string): string {
+  return `${orgId}/${attachmentId}`;
+}
+
+/** Keeps files at `<storageDirectory>/<storageKey>`. An upload is written to `incoming/` first. */
 @Injectable()
 export class FileStorageService implements OnModuleInit, OnModuleDestroy {
   readonly incomingDirectory: string;
@@ -33,12 +37,11 @@ export class FileStorageService implements OnModuleInit, OnModuleDestroy {
     return path.resolve(this.config.storageDirectory, storageKey);
   }
 
-  /** Moves a file out of the incoming directory, and returns its new storage key. */
-  async storeIncomingFile(orgId: string, incomingPath: string): Promise<string> {
-    const storageKey = `${orgId}/${randomUUID()}`;
-    await mkdir(this.getFilePath(orgId), { recursive: true });
-    await rename(incomingPath, this.getFilePath(storageKey));
-    return storageKey;
+  /** Moves a file out of the incoming directory. Replaces any file at `storageKey`. */
+  async storeIncomingFile(incomingPath: string, storageKey: string): Promise<void> {
+    const filePath = this.getFilePath(storageKey);
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await rename(incomingPath, filePath);
   }
 
   /** Does nothing if the file has been stored. */
