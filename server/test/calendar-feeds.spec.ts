@@ -104,6 +104,17 @@ describe('calendar feed content', () => {
     ]);
   });
 
+  it.each([
+    [{ startTime: '20:00' }, 'From 20:00: Martin wedding'],
+    [{ endTime: '02:00' }, 'Until 02:00: Martin wedding'],
+  ])('states the only time %j in the title of an all-day entry', async (times, summary) => {
+    await owner.createEvent({ title: 'Martin wedding', date: '2027-06-12', ...times });
+
+    expect(await listFeedEntries(await createFeed(owner))).toMatchObject([
+      { summary, start: '2027-06-12', end: '2027-06-13' },
+    ]);
+  });
+
   it('includes appointments', async () => {
     await owner.createRecord('appointment', APPOINTMENT);
 

@@ -22,14 +22,22 @@ function convertToInstant(localDateTime: string, timeZone: string): Date {
 function getEventRange({ date, startTime, endTime }: FeedEvent, timeZone: string) {
   const day = DateTime.fromISO(date, { zone: 'utc' });
   const nextDay = day.plus({ days: 1 });
-  if (!startTime || !endTime)
+  if (!startTime || !endTime) {
     return { allDay: true, start: day.toJSDate(), end: nextDay.toJSDate() };
+  }
 
   const endDate = endTime <= startTime ? nextDay.toISODate() : date;
   return {
     start: convertToInstant(`${date}T${startTime}`, timeZone),
     end: convertToInstant(`${endDate}T${endTime}`, timeZone),
   };
+}
+
+/** An event with only one of its times is an all-day entry, so its title states that time. */
+function formatSummary({ title, startTime, endTime }: FeedEvent): string {
+  if (startTime && !endTime) return `From ${startTime}: ${title}`;
+  if (endTime && !startTime) return `Until ${endTime}: ${title}`;
+  return title;
 }
 
 function describeRevision({ id, updatedAt }: FeedEvent | FeedAppointment) {
@@ -41,7 +49,7 @@ function convertEvent(event: FeedEvent, timeZone: string): ICalEventData {
   return {
     ...describeRevision(event),
     ...getEventRange(event, timeZone),
-    summary: event.title,
+    summary: formatSummary(event),
     location: [event.venueName, event.venueAddress].filter(Boolean).join(', ') || null,
     status: isBooked ? ICalEventStatus.CONFIRMED : ICalEventStatus.TENTATIVE,
   };
