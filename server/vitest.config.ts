@@ -7,6 +7,7 @@ export default defineConfig({
     globalSetup: ['test/support/global-setup.ts'],
     // A worker imports the application once for all its files, so no test may use `vi.mock`.
     isolate: false,
+    maxWorkers: '100%',
     restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 120_000,

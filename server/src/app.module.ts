@@ -16,6 +16,7 @@ import { MusicCatalogueModule } from './music-catalogue/music-catalogue.module.j
 import { OrganisationsModule } from './organisations/organisations.module.js';
 import { PasswordResetModule } from './password-reset/password-reset.module.js';
 import { PlacesModule } from './places/places.module.js';
+import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
 import { SyncModule } from './sync/sync.module.js';
 import { UsersModule } from './users/users.module.js';
 
@@ -37,6 +38,7 @@ import { UsersModule } from './users/users.module.js';
     OrganisationsModule,
     PasswordResetModule,
     PlacesModule,
+    RateLimitsModule,
     SyncModule,
     UsersModule,
   ],

@@ -1,5 +1,5 @@
 import { createValidationError } from '../http/validation.js';
-import { foldText } from './cells/cell.js';
+import { foldCell } from './cells/cell.js';
 import type { ColumnMapping, ValidationError } from './imports.schemas.js';
 import { RowReader, type Column } from './importers/row-reader.js';
 import type { FieldMatcher } from './sheets/field-matcher.js';
@@ -40,7 +40,7 @@ function groupColumnsByField(headers: string[], mapping: ColumnMapping, matcher:
 }
 
 function isTotalRow(row: SheetRow): boolean {
-  const texts = getFilledCells(row).map(foldText);
+  const texts = getFilledCells(row).map(foldCell);
   const labels = texts.filter((text) => !SUM_PATTERN.test(text));
   return labels.length === 1 && TOTAL_LABEL_PATTERN.test(labels.join());
 }

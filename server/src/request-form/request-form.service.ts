@@ -13,13 +13,11 @@ import { organisations } from '../organisations/organisations.table.js';
 import { RevisionsService } from '../revisions/revisions.service.js';
 import type { ReadOnlyEntity } from '../revisions/synced-entity.js';
 import { WriteTransactionService } from '../revisions/write-transaction.service.js';
-import { generateToken } from '../security/secrets.js';
+import { generateToken, hasTokenFormat } from '../security/secrets.js';
 import type { RequestFormRecord } from './request-form.schemas.js';
 import { requestForms } from './request-forms.table.js';
 
 type RequestFormRow = typeof requestForms.$inferSelect;
-
-const TOKEN_PATTERN = /^[\w-]{32}$/;
 
 /** The organisation's public request form: whether it is on, and its link. */
 @Injectable()
@@ -40,7 +38,7 @@ export class RequestFormService implements ReadOnlyEntity {
 
   /** Finds the organisation that `token` belongs to, if its form is on. */
   async findOrganisation(token: string): Promise<{ id: string; name: string } | undefined> {
-    if (!TOKEN_PATTERN.test(token)) return undefined;
+    if (!hasTokenFormat(token)) return undefined;
     const [organisation] = await this.database
       .select({ id: organisations.id, name: organisations.name })
       .from(requestForms)

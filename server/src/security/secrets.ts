@@ -6,6 +6,11 @@ export function generateToken(): string {
   return randomBytes(24).toString('base64url');
 }
 
+/** Rejects text that no token can equal, including NUL, which PostgreSQL refuses in a query. */
+export function hasTokenFormat(text: string): boolean {
+  return /^[\w-]{32}$/.test(text);
+}
+
 export function generateCode(alphabet: string, length: number): string {
   return Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');
 }

@@ -1,17 +1,16 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, gt, lte } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { InjectDatabase, type Database, type QueryExecutor } from '../database/database.js';
 import { events } from '../events/events.table.js';
 import { organisations } from '../organisations/organisations.table.js';
 import type { WriteContext } from '../revisions/write-context.js';
 import { WriteTransactionService } from '../revisions/write-transaction.service.js';
-import { generateToken, hashToken } from '../security/secrets.js';
+import { generateToken, hashToken, hasTokenFormat } from '../security/secrets.js';
 import { SharePagesService } from './share-pages.service.js';
 import { shareAccessTokens, sharePages, type SharePage } from './share-pages.table.js';
 
 const MAX_FAILED_ATTEMPTS = 5;
 const LOCK_DURATION_MS = 15 * 60 * 1000;
-const SHARE_TOKEN_PATTERN = /^[\w-]{32}$/;
 export const ACCESS_DURATION_MS = 24 * 60 * 60 * 1000;
 
 export type ActiveSharePage = SharePage & { organisationName: string; eventTitle: string };
@@ -40,7 +39,7 @@ export class ShareAccessService {
     token: string,
     executor: QueryExecutor = this.database,
   ): Promise<ActiveSharePage | undefined> {
-    if (!SHARE_TOKEN_PATTERN.test(token)) return undefined;
+    if (!hasTokenFormat(token)) return undefined;
     const [page] = await executor
       .select({
         ...getTableColumns(sharePages),
@@ -84,14 +83,6 @@ export class ShareAccessService {
       .update(sharePages)
       .set({ failedAttempts: 0 })
       .where(eq(sharePages.id, page.id));
-    await transaction
-      .delete(shareAccessTokens)
-      .where(
-        and(
-          eq(shareAccessTokens.sharePageId, page.id),
-          lte(shareAccessTokens.expiresAt, new Date()),
-        ),
-      );
     await transaction.insert(shareAccessTokens).values({
       tokenHash: hashToken(accessToken),
       sharePageId: page.id,

@@ -1,6 +1,5 @@
 import { Module, type MiddlewareConsumer, type NestModule } from '@nestjs/common';
 import cookieParser from 'cookie-parser';
-import { RateLimitsModule } from '../rate-limits/rate-limits.module.js';
 import { RevisionsModule } from '../revisions/revisions.module.js';
 import { StorageModule } from '../storage/storage.module.js';
 import { ShareAccessService } from './share-access.service.js';
@@ -10,7 +9,7 @@ import { SharePagesService } from './share-pages.service.js';
 import { ShareVisitorController } from './share-visitor.controller.js';
 
 @Module({
-  imports: [RateLimitsModule, RevisionsModule, StorageModule],
+  imports: [RevisionsModule, StorageModule],
   controllers: [SharePagesController, ShareVisitorController],
   providers: [ShareAccessService, ShareContentService, SharePagesService],
   exports: [SharePagesService],

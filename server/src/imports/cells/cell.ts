@@ -4,8 +4,11 @@ export type Cell = string | number;
 /** Thrown by a cell parser. The message follows the quoted cell in the text that the user sees. */
 export class CellError extends Error {}
 
-/** Converts to lower case without accents, and full-width characters to their ASCII form. */
-export function foldText(cell: Cell): string {
+/**
+ * Converts to lower case without Latin accents, and full-width characters to their ASCII form.
+ * Unlike `foldText` it keeps the marks of other scripts, which tell two names apart.
+ */
+export function foldCell(cell: Cell): string {
   return String(cell)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -14,7 +17,7 @@ export function foldText(cell: Cell): string {
 
 /** Equal for texts that differ only in case, accents or spacing. */
 export function createTextKey(...texts: (string | null)[]): string {
-  return texts.map((text) => foldText(text ?? '').replace(/\s/g, '')).join('\n');
+  return texts.map((text) => foldCell(text ?? '').replace(/\s/g, '')).join('\n');
 }
 
 /** Builds a parser that returns the value whose list of spellings contains the cell. */

@@ -1,4 +1,4 @@
-import { CellError, foldText, type Cell } from './cell.js';
+import { CellError, foldCell, type Cell } from './cell.js';
 
 const CURRENCY_CODES = Intl.supportedValuesOf('currency').join('|').toLowerCase();
 const CURRENCY_PATTERN = new RegExp(
@@ -10,7 +10,7 @@ const AMOUNT_PATTERN =
   /^(?<units>\d+|[1-9]\d{0,2}(?<groupSeparator>[.,])\d{3}(?:\k<groupSeparator>\d{3})*)(?:(?<decimalSeparator>[.,])(?<decimals>\d{1,2}))?$/;
 
 function removeCurrency(text: string): string {
-  return foldText(text)
+  return foldCell(text)
     .replace(/(?<=\d)€(?=\d{2}$)/, ',')
     .replace(CURRENCY_PATTERN, '')
     .replace(/[\s'’]/g, '');

@@ -1,5 +1,5 @@
 import { DateTime, Info } from 'luxon';
-import { CellError, foldText, type Cell } from './cell.js';
+import { CellError, foldCell, type Cell } from './cell.js';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 
@@ -9,8 +9,8 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 type DateReadings = Record<DateOrder, string | undefined>;
 
 const LOCALES = ['en', 'fr'];
-const MONTH_NAMES = LOCALES.map((locale) => Info.months('long', { locale }).map(foldText));
-const WEEKDAY_NAMES = LOCALES.flatMap((locale) => Info.weekdays('long', { locale }).map(foldText));
+const MONTH_NAMES = LOCALES.map((locale) => Info.months('long', { locale }).map(foldCell));
+const WEEKDAY_NAMES = LOCALES.flatMap((locale) => Info.weekdays('long', { locale }).map(foldCell));
 const TRAILING_TIME_PATTERN = /(?<=\d)(?:t|,? (?:at |a |- )?)(\d{1,2}[:h].*)$/;
 const SERIAL_NUMBER_PATTERN = /^[3-6]\d{4}(\.\d+)?$/;
 const SERIAL_NUMBER_EPOCH = DateTime.utc(1899, 12, 30);
@@ -44,7 +44,7 @@ function createSingleReading(date: string | undefined): DateReadings {
 }
 
 function findDateReadings(cell: Cell): DateReadings {
-  const text = foldText(cell).replace(TRAILING_TIME_PATTERN, '');
+  const text = foldCell(cell).replace(TRAILING_TIME_PATTERN, '');
   if (SERIAL_NUMBER_PATTERN.test(text)) {
     const date = SERIAL_NUMBER_EPOCH.plus({ days: Math.floor(Number(text)) });
     return createSingleReading(date.toISODate() ?? undefined);
@@ -100,5 +100,5 @@ export function parseDate(cell: Cell, dateOrder: DateOrder | undefined): string 
 
 /** Returns the text of the time that follows a date, as in `12/06/2027 20:30`. */
 export function findTrailingTime(cell: Cell): string | undefined {
-  return TRAILING_TIME_PATTERN.exec(foldText(cell))?.[1];
+  return TRAILING_TIME_PATTERN.exec(foldCell(cell))?.[1];
 }

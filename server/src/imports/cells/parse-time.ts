@@ -1,4 +1,4 @@
-import { CellError, foldText, type Cell } from './cell.js';
+import { CellError, foldCell, type Cell } from './cell.js';
 import { findTrailingTime } from './parse-date.js';
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -23,7 +23,7 @@ export function parseTime(cell: Cell): string {
   }
   // A workbook stores the typed time 20.30 as the number 20.3.
   const typedText = typeof cell === 'number' && !Number.isInteger(cell) ? cell.toFixed(2) : cell;
-  const text = (findTrailingTime(typedText) ?? foldText(typedText)).replace(/\s/g, '');
+  const text = (findTrailingTime(typedText) ?? foldCell(typedText)).replace(/\s/g, '');
   const namedTime = NAMED_TIMES.get(text);
   if (namedTime) return namedTime;
 
@@ -38,7 +38,7 @@ export function parseTime(cell: Cell): string {
 
 /** Parses a start time that may be followed by an end time, as in `20h–2h`. */
 export function parseTimeRange(cell: Cell): { startTime: string; endTime?: string } {
-  const [start, end, ...otherParts] = foldText(cell).split(RANGE_SEPARATOR_PATTERN);
+  const [start, end, ...otherParts] = foldCell(cell).split(RANGE_SEPARATOR_PATTERN);
   if (!start || !end || otherParts.length > 0) return { startTime: parseTime(cell) };
   const startLacksMeridiem = /m\.?$/.test(end) && /^\d{1,2}[:.]\d{2} ?$/.test(start);
   const endLacksMeridiem = /m\.? ?$/.test(start) && /^ ?([1-9]|1[0-2])[:.]\d{2}$/.test(end);

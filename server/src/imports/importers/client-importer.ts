@@ -47,9 +47,11 @@ export const clientImporter: Importer<ContactField | 'notes'> = {
       const values = readClient(row, context.timeZone, row.readNotes('notes'));
       if (!values || isRepeat(values)) continue;
       const [storedClient] = directory.findMatches(values);
-      if (storedClient) directory.fillMissingDetails(storedClient, values);
-      else
+      if (storedClient) {
+        directory.fillMissingDetails(storedClient, values);
+      } else {
         records.push({ row: row.rowNumber, entityType: 'client', entityId: randomUUID(), values });
+      }
     }
     return { records, clientUpdates: directory.listUpdates() };
   },

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { equipmentItemValuesSchema } from '../../inventory/inventory.schemas.js';
 import { equipmentItems } from '../../inventory/inventory.table.js';
-import { CellError, createTextKey, foldText, type Cell } from '../cells/cell.js';
+import { CellError, createTextKey, foldCell, type Cell } from '../cells/cell.js';
 import { parseWholeNumber } from '../cells/parse-whole-number.js';
 import type { ImportRecord } from '../imports.schemas.js';
 import { createStoredKeyMatcher } from './duplicate-filters.js';
@@ -12,13 +12,14 @@ type EquipmentField = 'name' | 'brand' | 'category' | 'quantityOwned' | 'serial'
 
 function parseQuantity(cell: Cell): number {
   const quantity = parseWholeNumber(cell);
-  if (quantity === undefined)
+  if (quantity === undefined) {
     throw new CellError("isn't a quantity. Write a whole number, like 2.");
+  }
   return quantity;
 }
 
 function prependBrand(name: string, brand: string): string {
-  return name && !foldText(name).includes(foldText(brand)) ? `${brand} ${name}` : name;
+  return name && !foldCell(name).includes(foldCell(brand)) ? `${brand} ${name}` : name;
 }
 
 export const equipmentImporter: Importer<EquipmentField> = {

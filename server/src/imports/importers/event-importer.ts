@@ -67,14 +67,16 @@ export const eventImporter: Importer<EventField> = {
         continue;
       }
       const entry = match ?? directory.addClient(client);
-      if (match) directory.fillMissingDetails(match, client);
-      else
+      if (match) {
+        directory.fillMissingDetails(match, client);
+      } else {
         records.push({
           row: row.rowNumber,
           entityType: 'client',
           entityId: entry.id,
           values: client,
         });
+      }
 
       const values = { ...event, clientId: entry.id };
       records.push({ row: row.rowNumber, entityType: 'event', entityId: randomUUID(), values });

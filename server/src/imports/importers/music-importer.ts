@@ -3,7 +3,7 @@ import {
   CellError,
   createKeywordParser,
   createTextKey,
-  foldText,
+  foldCell,
   type Cell,
 } from '../cells/cell.js';
 import { parseWholeNumber } from '../cells/parse-whole-number.js';
@@ -30,14 +30,14 @@ function parseDurationSec(cell: Cell, header: string): number {
   }
   const duration = parseWholeNumber(cell);
   if (duration === undefined) throw new CellError("isn't a length. Write it like 3:35.");
-  return foldText(header).includes('(ms)') ? Math.round(duration / 1000) : duration;
+  return foldCell(header).includes('(ms)') ? Math.round(duration / 1000) : duration;
 }
 
 /** Exportify separates artists with a comma, and escapes a comma inside a name as `\,`. */
 function readArtist(row: RowReader<MusicField>): string {
   const artist = row.readText('artist');
   const header = row.getFilledCells('artist')[0]?.header ?? '';
-  if (!foldText(header).endsWith('(s)')) return artist;
+  if (!foldCell(header).endsWith('(s)')) return artist;
   return artist.replace(/(?<!\\)[,;] ?/g, ', ').replaceAll('\\,', ',');
 }
 

@@ -1,5 +1,5 @@
 import { clientValuesSchema, type ClientValues } from '../../clients/clients.schemas.js';
-import { foldText, type Cell } from '../cells/cell.js';
+import { foldCell, type Cell } from '../cells/cell.js';
 import { parsePhone } from '../cells/parse-phone.js';
 import type { RowReader } from './row-reader.js';
 
@@ -64,7 +64,7 @@ function readName(row: RowReader<ContactField>): string {
   const firstNames = row.getFilledCells('firstName').map(({ cell }) => String(cell));
   const lastName = row.readText('lastName');
   const isFullName =
-    lastName || ` ${foldText(name)} `.includes(` ${foldText(firstNames[0] ?? '')} `);
+    lastName || ` ${foldCell(name)} `.includes(` ${foldCell(firstNames[0] ?? '')} `);
   if (name && isFullName) return name;
   return [...firstNames, lastName || name].join(' ').trim();
 }

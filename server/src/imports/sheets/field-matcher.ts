@@ -1,4 +1,4 @@
-import { foldText, type Cell } from '../cells/cell.js';
+import { foldCell, type Cell } from '../cells/cell.js';
 
 export interface FieldDefinition {
   label: string;
@@ -14,7 +14,7 @@ const IGNORED_WORD_PATTERN = /^(\d+|of|the|value|d|de|des|du|l|la|le|en|eur|usd|
 
 /** Reduces `Phone 1 - Value` to `phone`, and `Montant de l'acompte (€)` to `montantacompte`. */
 export function createHeaderKey(header: Cell): string {
-  return foldText(String(header).slice(0, MAX_HEADER_LENGTH))
+  return foldCell(String(header).slice(0, MAX_HEADER_LENGTH))
     .replace(/\(?%\)?/, ' percent ')
     .replace(/\(.*?\)|\[.*?\]/g, ' ')
     .split(/[^\p{L}\d]+/u)
