@@ -1,12 +1,7 @@
 import { useTestServer } from './support/test-server.js';
-import { createMember, createMutation, createOwner } from './support/test-user.js';
+import { createMember, createMutation, createOwner, createTeam } from './support/test-user.js';
 
 const server = useTestServer();
-
-async function createTeam() {
-  const owner = await createOwner(server);
-  return { owner, member: await createMember(server, owner) };
-}
 
 async function getFeedPage(user, cursor?) {
   const response = await user.http.get('/activities').query({ cursor }).expect(200);
@@ -33,7 +28,7 @@ function markRead(user, sequence) {
 
 describe('GET /activities', () => {
   it('says who did what to which record', async () => {
-    const { owner, member } = await createTeam();
+    const { owner, member } = await createTeam(server);
     const eventId = await owner.createEvent({ title: 'Martin wedding', fee: '1200' });
 
     await member.updateRecord('event', eventId, { fee: '1300' });
@@ -96,7 +91,7 @@ describe('GET /activities', () => {
   });
 
   it('shows a conflict, with the overwritten value, only to the member who lost it', async () => {
-    const { owner, member } = await createTeam();
+    const { owner, member } = await createTeam(server);
     const eventId = await owner.createEvent({ fee: '1200' });
     await member.updateRecord('event', eventId, { fee: '1300' });
 
@@ -139,7 +134,7 @@ describe('bulk creates', () => {
 
 describe('unread entries', () => {
   it("counts colleagues' entries and not the member's own", async () => {
-    const { owner, member } = await createTeam();
+    const { owner, member } = await createTeam(server);
     await createClients(owner, 2);
     await createClients(member, 1);
 
@@ -159,14 +154,14 @@ describe('unread entries', () => {
   });
 
   it('stops counting at 100', async () => {
-    const { owner, member } = await createTeam();
+    const { owner, member } = await createTeam(server);
     await createClients(owner, 101);
 
     expect((await getFeedPage(member)).unreadCount).toBe(100);
   });
 
   it('leaves unread the entries after the one that was marked read', async () => {
-    const { owner, member } = await createTeam();
+    const { owner, member } = await createTeam(server);
     await createClients(owner, 3);
     const { activities } = await getFeedPage(member);
 
@@ -176,7 +171,7 @@ describe('unread entries', () => {
   });
 
   it("does not change a colleague's count", async () => {
-    const { owner, member } = await createTeam();
+    const { owner, member } = await createTeam(server);
     await createClients(member, 1);
     const { activities } = await getFeedPage(member);
 
@@ -186,7 +181,7 @@ describe('unread entries', () => {
   });
 
   it('ignores a receipt that is older than the marker', async () => {
-    const { owner, member } = await createTeam();
+    const { owner, member } = await createTeam(server);
     await createClients(owner, 2);
     const { activities } = await getFeedPage(member);
     await markRead(member, activities[0].sequence);
@@ -197,7 +192,7 @@ describe('unread entries', () => {
   });
 
   it('does not let a receipt cover future entries', async () => {
-    const { owner, member } = await createTeam();
+    const { owner, member } = await createTeam(server);
     await markRead(member, Number.MAX_SAFE_INTEGER);
 
     await createClients(owner, 1);

@@ -41,14 +41,14 @@ describe('the live socket', () => {
   });
 
   it("signals the writes of the device's organisation only", async () => {
-    const stranger = await createOwner(server);
-    const strangerDevice = await connectDevice(stranger);
+    const otherOwner = await createOwner(server);
+    const otherDevice = await connectDevice(otherOwner);
     const memberDevice = await connectDevice(member);
 
     await createClient(owner);
 
     await expect.poll(() => memberDevice.messages, POLL_OPTIONS).toContainEqual(PULL);
-    expect(strangerDevice.messages).toEqual([]);
+    expect(otherDevice.messages).toEqual([]);
   });
 
   it('delivers a notification to a registered device', async () => {

@@ -127,3 +127,9 @@ export async function createMember(server, owner, displayName = 'Sam Okafor') {
   member.orgId = owner.orgId;
   return member;
 }
+
+/** Signs up the Owner and one member of a new organisation. */
+export async function createTeam(server) {
+  const owner = await createOwner(server);
+  return { owner, member: await createMember(server, owner) };
+}
