@@ -1,5 +1,11 @@
 import { useTestServer } from './support/test-server.js';
-import { createMember, createOwner, createUser, signIn, TEST_PASSWORD } from './support/test-user.js';
+import {
+  createMember,
+  createOwner,
+  createUser,
+  signIn,
+  TEST_PASSWORD,
+} from './support/test-user.js';
 
 const server = useTestServer();
 

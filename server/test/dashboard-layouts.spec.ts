@@ -1,7 +1,6 @@
-import request from 'supertest';
 import { DASHBOARD_CARD_KEYS } from '../src/dashboard-layouts/dashboard-layouts.schemas.js';
 import { useTestServer } from './support/test-server.js';
-import { createMember, createOwner, TEST_PASSWORD, TestUser } from './support/test-user.js';
+import { createMember, createOwner, signIn, TestUser } from './support/test-user.js';
 
 const server = useTestServer();
 
@@ -9,13 +8,6 @@ async function createOwnerWithLayout() {
   const owner = await createOwner(server);
   const [layout] = await owner.listRecords('dashboardLayout');
   return { owner, layoutId: layout.id };
-}
-
-async function signIn(email) {
-  const response = await request(server.url)
-    .post('/auth/sign-in')
-    .send({ email, password: TEST_PASSWORD });
-  return new TestUser(server, response.body);
 }
 
 describe('dashboard layouts', () => {
@@ -71,7 +63,7 @@ describe('dashboard layouts', () => {
     await member.updateRecord('dashboardLayout', layout.id, { cards: [] });
     await owner.http.delete(`/members/${member.id}`).expect(204);
 
-    const returningMember = await signIn(member.email);
+    const returningMember = new TestUser(server, (await signIn(server, member.email)).body);
     const { body: invite } = await owner.http.post('/invites');
     await returningMember.http.post('/invites/accept').send({ code: invite.code }).expect(200);
 

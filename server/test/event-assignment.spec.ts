@@ -14,10 +14,10 @@ describe('assignedUserIds', () => {
 
   it("refuses another organisation's member", async () => {
     const owner = await createOwner(server);
-    const stranger = await createOwner(server);
+    const otherOwner = await createOwner(server);
     const eventId = await owner.createEvent();
 
-    const result = await owner.updateRecord('event', eventId, { assignedUserIds: [stranger.id] });
+    const result = await owner.updateRecord('event', eventId, { assignedUserIds: [otherOwner.id] });
 
     expect(result).toMatchObject({
       statusCode: 404,

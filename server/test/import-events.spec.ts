@@ -116,4 +116,3 @@ describe('payments of an imported event with a fee of 1200 and a deposit of 300'
     },
   );
 });
-

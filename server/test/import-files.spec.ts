@@ -1,4 +1,10 @@
-import { createWorkbookFile, encodeUtf16, previewFile, previewValues, requestPreview } from './support/import-files.js';
+import {
+  createWorkbookFile,
+  encodeUtf16,
+  previewFile,
+  previewValues,
+  requestPreview,
+} from './support/import-files.js';
 import { useTestServer } from './support/test-server.js';
 import { createOwner } from './support/test-user.js';
 
@@ -134,4 +140,3 @@ describe('a workbook with several sheets', () => {
     expect(values).toMatchObject([{ name: 'Tom' }]);
   });
 });
-

@@ -97,4 +97,3 @@ describe('ownership transfer', () => {
     expect(response.status).toBe(400);
   });
 });
-

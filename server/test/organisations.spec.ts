@@ -13,7 +13,9 @@ describe('organisation setup', () => {
 
     await user.http.post('/organisations').send(DETAILS).expect(201);
 
-    expect(await user.listRecords('membership')).toMatchObject([{ userId: user.id, role: 'owner' }]);
+    expect(await user.listRecords('membership')).toMatchObject([
+      { userId: user.id, role: 'owner' },
+    ]);
   });
 
   it('refuses a second organisation', async () => {

@@ -50,4 +50,3 @@ describe('profile', () => {
     expect((await user.http.patch('/me').send(update)).status).toBe(400);
   });
 });
-

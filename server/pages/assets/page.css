@@ -190,7 +190,7 @@ main.content {
   font-size: 0.875rem;
   font-weight: 500;
 }
-.field :is(input, select, textarea) {
+.field :is(input, textarea) {
   width: 100%;
   min-width: 0;
   min-height: 3rem;

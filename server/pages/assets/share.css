@@ -12,6 +12,7 @@
   display: flex;
   gap: 0.5rem;
   margin-top: 0.375rem;
+  text-wrap: balance;
 }
 .fact .icon {
   margin-top: 0.0625rem;

@@ -18,7 +18,7 @@ import { SubmissionsService } from './submissions.service.js';
 function sendUnavailablePage(response: Response): void {
   sendMessagePage(response, 410, {
     icon: 'unlink-outline',
-    tone: 'warning',
+    tone: 'info',
     title: 'This form is no longer available',
     text: 'Please contact your DJ directly, or ask them for their new link.',
   });
