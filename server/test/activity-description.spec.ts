@@ -1,7 +1,11 @@
-import { describeActivity, getActorName } from '../src/activities/activity-description.js';
+import {
+  describeActivity,
+  getActorName,
+  listDescriptionParts,
+} from '../src/activities/activity-description.js';
 
-function describeEntry(fields) {
-  const activity = {
+function createActivity(fields) {
+  return {
     action: 'update',
     actorId: 'user-1',
     entityType: 'event',
@@ -10,7 +14,10 @@ function describeEntry(fields) {
     createdAt: new Date('2027-06-09T10:00:00Z'),
     ...fields,
   };
-  return describeActivity(activity, 'EUR');
+}
+
+function describeEntry(fields) {
+  return describeActivity(createActivity(fields), 'EUR');
 }
 
 describe('describeActivity', () => {
@@ -75,6 +82,19 @@ describe('describeActivity', () => {
     expect(describeEntry({ action: 'create', entityType: 'request', actorId: null })).toBe(
       'sent this request through your form',
     );
+  });
+});
+
+describe('listDescriptionParts', () => {
+  it.each([
+    ['date', '2027-06-12', '2027-06-19', { format: 'dayAndMonth', value: '2027-06-19' }],
+    ['date', '2027-06-12', '2028-01-01', { format: 'date', value: '2028-01-01' }],
+    ['startTime', '18:00', '19:30', { format: 'time', value: '19:30' }],
+    ['balanceReceivedAmount', '100.10', '400.10', { format: 'amount', value: '300.00' }],
+  ])('ends a change of %s from %j to %j with the part %j', (field, from, to, expected) => {
+    const activity = createActivity({ changes: { [field]: { from, to } } });
+
+    expect(listDescriptionParts(activity, 'EUR').at(-1)).toMatchObject(expected);
   });
 });
 

@@ -6,6 +6,16 @@ import { ACTIVITY_ACTIONS } from './activities.table.js';
 /** Bounds the cost of counting; the app shows this value as "99+". */
 export const MAX_UNREAD_COUNT = 100;
 
+const descriptionPartSchema = z
+  .object({
+    text: z.string().describe('A date, time or amount is in British English format.'),
+    format: z.enum(['amount', 'date', 'dayAndMonth', 'time']).optional(),
+    value: z.string().optional().describe('With format: the API value, for the client to format.'),
+  })
+  .meta({ id: 'DescriptionPart' });
+
+export type DescriptionPart = z.output<typeof descriptionPartSchema>;
+
 const activityEntrySchema = z
   .object({
     id: idSchema,
@@ -15,6 +25,10 @@ const activityEntrySchema = z
     actorName: z.string(),
     action: z.enum(ACTIVITY_ACTIONS),
     description: z.string().describe('Follows actorName: "moved the date to 19 June".'),
+    descriptionParts: z
+      .array(descriptionPartSchema)
+      .optional()
+      .describe('The parts of description. Absent only from entries cached by version 1.0.'),
     entityType: z.enum(ENTITY_TYPES),
     entityId: idSchema,
     entityLabel: z.string(),

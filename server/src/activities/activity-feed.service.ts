@@ -18,7 +18,7 @@ import {
   type ActivityQuery,
 } from './activities.schemas.js';
 import { activities } from './activities.table.js';
-import { describeActivity, getActorName } from './activity-description.js';
+import { getActorName, joinParts, listDescriptionParts } from './activity-description.js';
 import { readMarkers } from './read-markers.table.js';
 
 const PAGE_SIZE = 30;
@@ -115,10 +115,12 @@ export class ActivityFeedService implements OnModuleInit {
 
     return rows.map(({ activity, displayName, currency, isUnread }) => {
       const { recipientId: _recipientId, recordCount: _recordCount, ...fields } = activity;
+      const descriptionParts = listDescriptionParts(activity, currency);
       return {
         ...fields,
         actorName: getActorName(activity.actorId, displayName),
-        description: describeActivity(activity, currency),
+        description: joinParts(descriptionParts),
+        descriptionParts,
         changes: activity.action === 'conflict' ? activity.changes : {},
         createdAt: activity.createdAt.toISOString(),
         isUnread,

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { formatActivityDescription } from '@/domain/activity-description';
 import { getRecordHref } from '@/domain/record-links';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import type { ActivityEntry } from '@/services/api/generated';
 import type { EntityType } from '@/services/api/records';
@@ -44,6 +46,7 @@ export function ActivityRow({ entry, timeLabel, isUnread = entry.isUnread }: Act
   const isOwnAction = useAppSelector((state) => state.identity.userId === entry.actorId);
   // The entry, not a flag: a list may recycle this row while the sheet is open.
   const [openConflict, setOpenConflict] = useState<ActivityEntry>();
+  const description = formatActivityDescription(entry, useFormatter());
   const isConflict = entry.action === 'conflict';
   const openRecord = href === undefined ? undefined : () => router.push(href);
 
@@ -51,7 +54,7 @@ export function ActivityRow({ entry, timeLabel, isUnread = entry.isUnread }: Act
     <>
       <ListRow
         title={entry.entityLabel}
-        subtitle={`${isOwnAction ? 'You' : entry.actorName} ${entry.description}`}
+        subtitle={`${isOwnAction ? 'You' : entry.actorName} ${description}`}
         leading={
           <IconTile
             {...(ACTION_TILES[entry.action] ?? ENTITY_TILES[entry.entityType] ?? EVENT_TILE)}
