@@ -6,27 +6,31 @@ import { EventDateIndex } from './event-date-index';
 const editArbitrary = fc.record({
   id: fc.constantFrom('aa1', 'aa2', 'bb1', 'cc1'),
   /** Null deletes the event. */
-  date: fc.constantFrom('2027-05-01', '2027-06-12', '2027-07-03', null),
+  date: fc.constantFrom('2027-05-01', '2027-05-31', '2027-06-12', '2027-07-03', null),
   startTime: fc.constantFrom('18:00', '22:00', null),
 });
 
-const createIndex = () => new EventDateIndex((event) => event.date);
+/** Lists the entries, because `toEqual` ignores the order of a map. */
+function listGroups(index, table) {
+  const { byDate, byMonth } = index.getGroups(table);
+  return { byDate: [...byDate], byMonth: [...byMonth] };
+}
 
 describe('EventDateIndex', () => {
-  it('orders dates, and the events of a date by start time', () => {
+  it.each(['byDate', 'byMonth'])('orders %s by date, then by start time', (grouping) => {
     const editor = new TableEditor('event');
-    editor.setRecord(createTestEvent({ id: 'aa1', date: '2027-07-03' }));
+    editor.setRecord(createTestEvent({ id: 'aa1', date: '2027-07-31' }));
     editor.setRecord(createTestEvent({ id: 'bb1', date: '2027-06-12', startTime: '22:00' }));
     editor.setRecord(createTestEvent({ id: 'cc1', date: '2027-06-12', startTime: '18:00' }));
 
-    const events = [...createIndex().getGroups(editor.table).values()].flat();
+    const events = [...new EventDateIndex().getGroups(editor.table)[grouping].values()].flat();
 
     expect(events.map((event) => event.id)).toEqual(['cc1', 'bb1', 'aa1']);
   });
 
   it('equals a new index after any sequence of edits', () => {
     const property = fc.property(fc.array(editArbitrary, { minLength: 1 }), (edits) => {
-      const index = createIndex();
+      const index = new EventDateIndex();
       let table = {};
       for (const edit of edits) {
         const editor = new TableEditor('event', table);
@@ -34,7 +38,7 @@ describe('EventDateIndex', () => {
         else editor.setRecord(createTestEvent(edit));
         table = editor.table;
 
-        expect([...index.getGroups(table)]).toEqual([...createIndex().getGroups(table)]);
+        expect(listGroups(index, table)).toEqual(listGroups(new EventDateIndex(), table));
       }
     });
 

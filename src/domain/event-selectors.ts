@@ -3,24 +3,25 @@ import type { EventRecord } from '@/services/api/generated';
 import { selectTable } from '@/store/record-selectors';
 import type { Identity, RootState } from '@/store/store';
 import { concatenateLists, groupByKey, memoiseByObject } from '@/utils/collections';
-import { addDays, getLocalDate, getMonth } from '@/utils/dates';
+import { addDays, getLocalDate } from '@/utils/dates';
 import { EventDateIndex } from './event-date-index';
 import { hasEventEnded } from './event-status';
 import { doRangesOverlap, getEventTimeRange, type EventSchedule } from './time-range';
 
-const getIndexes = memoiseByObject((_identity: Identity) => ({
-  byDate: new EventDateIndex((event) => event.date),
-  byMonth: new EventDateIndex((event) => getMonth(event.date)),
-}));
+const getIndex = memoiseByObject((_identity: Identity) => new EventDateIndex());
 
 /** Events by start date: the dates in order, and each list in time order. */
 export function selectEventsByDate(state: RootState): Map<string, EventRecord[]> {
-  return getIndexes(state.identity).byDate.getGroups(selectTable(state, 'event'));
+  return getIndex(state.identity).getGroups(selectTable(state, 'event')).byDate;
 }
 
 /** Months and their events, both in date order. */
 export function selectEventsByMonth(state: RootState): Map<string, EventRecord[]> {
-  return getIndexes(state.identity).byMonth.getGroups(selectTable(state, 'event'));
+  return getIndex(state.identity).getGroups(selectTable(state, 'event')).byMonth;
+}
+
+export function selectHasEvents(state: RootState): boolean {
+  return selectEventsByMonth(state).size > 0;
 }
 
 export const selectEventsInDateOrder = createSelector([selectEventsByMonth], (eventsByMonth) =>

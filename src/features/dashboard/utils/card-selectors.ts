@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getAppointmentDate } from '@/domain/appointments';
 import { selectHasClash } from '@/domain/equipment-clashes';
-import { findUpcomingEvents, selectEventsByMonth } from '@/domain/event-selectors';
+import { findUpcomingEvents, selectEventsByMonth, selectHasEvents } from '@/domain/event-selectors';
 import {
   calculateRevenue,
   listEventMargins,
@@ -26,8 +26,11 @@ export function selectOwnLayout(state: RootState): DashboardLayoutRecord | undef
 
 /** True until there is an event, a request or an appointment to show. */
 export function selectIsDashboardEmpty(state: RootState): boolean {
-  const entityTypes = ['event', 'request', 'appointment'] as const;
-  return entityTypes.every((entityType) => selectRecords(state, entityType).length === 0);
+  return (
+    !selectHasEvents(state) &&
+    selectRecords(state, 'request').length === 0 &&
+    selectRecords(state, 'appointment').length === 0
+  );
 }
 
 export const selectNextEvents = createSelector(

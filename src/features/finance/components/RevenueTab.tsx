@@ -11,8 +11,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { selectHasEvents } from '@/domain/event-selectors';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useRecords } from '@/hooks/useRecords';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import { joinDetails } from '@/utils/text';
@@ -49,7 +49,7 @@ function MonthRow({ month, revenue, previousRevenue }: MonthComparison) {
 export function RevenueTab() {
   const [year, setYear] = useState(() => new Date().getFullYear());
   const period = useAppSelector((state) => selectFinancePeriod(state, `${year}`));
-  const hasEvents = useRecords('event').length > 0;
+  const hasEvents = useAppSelector(selectHasEvents);
 
   if (!hasEvents) {
     return (
