@@ -11,7 +11,7 @@ import {
   signInAs,
 } from '@test/render-app';
 import { createServerWithMember, MEMBER_ACCOUNT } from '@test/team-factories';
-import { TEST_LOGIN } from '@test/test-server';
+import { createTestServer, TEST_LOGIN } from '@test/test-server';
 
 describe('sign-in and sign-up', () => {
   it('shows the server’s message for a wrong password', async () => {
@@ -61,6 +61,20 @@ describe('sign-in and sign-up', () => {
     await pressButton('Send the link');
 
     expect(screen.getByText(/If alex@example.com has an account/)).toBeOnTheScreen();
+  });
+});
+
+describe('before the first pull', () => {
+  it('opens a linked editor once its record has arrived', async () => {
+    const client = createTestClient({ name: 'Léa Martin' });
+    const server = createTestServer({ client: [client] });
+    server.isReachable = false;
+    await renderApp({ path: `/clients/${client.id}/edit`, server });
+
+    server.isReachable = true;
+    await pressButton('Retry');
+
+    expect(screen.getByDisplayValue('Léa Martin')).toBeOnTheScreen();
   });
 });
 
