@@ -53,8 +53,9 @@ export function createFormatter(region: Region, currency: string) {
     formatWeekdayAndDate: (date: string) => formatDate(date, 'dddd D MMMM', 'dddd, MMMM D'),
     /** `12 June` */
     formatDayAndMonth: (date: string) => formatDate(date, 'D MMMM', 'MMMM D'),
-    /** `12 Jun 2027` */
-    formatShortDate: (date: string) => formatDate(date, 'D MMM YYYY', 'MMM D, YYYY'),
+    /** `12 Jun 2027`, with non-breaking spaces. */
+    formatShortDate: (date: string) =>
+      formatDate(date, 'D\u00a0MMM\u00a0YYYY', 'MMM\u00a0D,\u00a0YYYY'),
     /** `June 2027`, from `YYYY-MM` or a date. */
     formatMonth: (month: string) => dayjs(month).format('MMMM YYYY'),
     formatTime,

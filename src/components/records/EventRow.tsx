@@ -11,7 +11,9 @@ interface EventRowProps {
   subtitle: string;
   /** Defaults to the date. */
   leading?: ReactNode;
-  /** Defaults to the status badge. */
+  /** Shown after the status badge. */
+  badge?: ReactNode;
+  /** Replaces the badges. */
   trailing?: ReactNode;
   actions?: ReactNode;
   /** Defaults to the event's Overview. */
@@ -19,7 +21,8 @@ interface EventRowProps {
 }
 
 /** A row for a `ListCard`. It opens the event. */
-export function EventRow({ event, subtitle, leading, trailing, actions, href }: EventRowProps) {
+export function EventRow(props: EventRowProps) {
+  const { event, subtitle, leading, badge, trailing, actions, href } = props;
   return (
     <ListRow
       title={event.title}
@@ -29,10 +32,18 @@ export function EventRow({ event, subtitle, leading, trailing, actions, href }: 
           <DateTile date={event.date} tone={event.status === 'cancelled' ? 'neutral' : 'info'} />
         )
       }
+      badges={
+        trailing === undefined && (
+          <>
+            <EventStatusBadge status={event.status} />
+            {badge}
+          </>
+        )
+      }
       trailing={
         <>
           <UnsyncedIcon recordId={event.id} />
-          {trailing === undefined ? <EventStatusBadge status={event.status} /> : trailing}
+          {trailing}
         </>
       }
       actions={actions}

@@ -67,7 +67,12 @@ function PresentedSheet({
       keyboardBehavior={isTall ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}
-      backgroundStyle={{ backgroundColor: colors.background, borderRadius: 24 }}
+      backgroundStyle={{
+        backgroundColor: colors.background,
+        borderRadius: 24,
+        // In the dark theme, the backdrop is as dark as the sheet.
+        boxShadow: `0 -1px 0 ${colors.border}`,
+      }}
       handleIndicatorStyle={{ backgroundColor: colors.secondary, opacity: 0.4, width: 40 }}
     >
       <IsInSheetContext value>{children}</IsInSheetContext>

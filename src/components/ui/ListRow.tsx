@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { Icon } from './Icon';
 import { Text, type TextColor } from './Text';
 
@@ -8,6 +9,8 @@ type ListRowProps = PropsWithChildren<{
   subtitle?: string | null;
   titleColor?: TextColor;
   leading?: ReactNode;
+  /** Shown beside the text, or under it on a narrow screen. */
+  badges?: ReactNode;
   /** Shown inside the pressable area. A pressable row defaults to a chevron; null hides it. */
   trailing?: ReactNode;
   /** Controls of their own, shown outside the pressable area. */
@@ -23,11 +26,13 @@ export function ListRow({
   subtitle,
   titleColor,
   leading,
+  badges,
   trailing,
   actions,
   onPress,
   children,
 }: ListRowProps) {
+  const isNarrow = useIsNarrowScreen();
   const hasChevron = onPress !== undefined && trailing === undefined && !actions;
   const content = (
     <>
@@ -42,7 +47,11 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
+        {badges && isNarrow ? (
+          <View className="mt-1 flex-row flex-wrap gap-1">{badges}</View>
+        ) : null}
       </View>
+      {badges && !isNarrow ? <View className="items-end gap-1">{badges}</View> : null}
       {hasChevron ? <Icon name="chevron-forward" size={18} /> : trailing}
     </>
   );

@@ -26,7 +26,7 @@ export function SegmentedControl<Value extends string>({
             hitSlop={3}
             onPress={() => onSelect(value)}
             style={isSelected ? SHADOWS.card : undefined}
-            className={`min-h-[38px] flex-1 items-center justify-center rounded-[10px] px-1 active:opacity-70 ${isSelected ? 'bg-surface' : ''}`}
+            className={`min-h-[38px] flex-1 items-center justify-center rounded-[10px] px-1 active:opacity-70 ${isSelected ? 'bg-raised' : ''}`}
           >
             <Text
               weight="medium"

@@ -39,10 +39,7 @@ export function MonthRevenueCard({ title, today }: CardProps) {
         <Card className="flex-row flex-wrap items-end justify-between gap-3 p-4">
           <View className="max-w-full grow gap-0.5 self-center">
             <Text variant="caption" color="secondary">
-              {joinDetails([
-                dayjs(currentMonth).format('MMMM'),
-                current.eventCount === 0 ? 'Nothing booked' : `${current.eventCount} booked`,
-              ])}
+              {joinDetails([dayjs(currentMonth).format('MMMM'), `${current.eventCount} booked`])}
             </Text>
             <AmountText cents={current.cents} variant="display" />
             <RevenueChangeBadge

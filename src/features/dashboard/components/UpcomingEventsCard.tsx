@@ -1,11 +1,9 @@
-import { View } from 'react-native';
 import { EventRow } from '@/components/records/EventRow';
-import { EventStatusBadge } from '@/components/records/EventStatusBadge';
 import { Badge } from '@/components/ui/Badge';
 import { ListCard } from '@/components/ui/Card';
 import { selectHasClash } from '@/domain/equipment-clashes';
+import { selectHasEvents } from '@/domain/event-selectors';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useRecords } from '@/hooks/useRecords';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import type { EventRecord } from '@/services/api/generated';
 import { addDays } from '@/utils/dates';
@@ -34,19 +32,14 @@ function UpcomingEventRow({ event, today }: { event: EventRecord; today: string 
         formatter.formatTimeRange(event.startTime, event.endTime),
         formatEventDate(formatter, event.date, today),
       ])}
-      trailing={
-        <View className="items-end gap-1">
-          <EventStatusBadge status={event.status} />
-          {hasClash && <Badge label="Clash" tone="danger" />}
-        </View>
-      }
+      badge={hasClash && <Badge label="Clash" tone="danger" />}
     />
   );
 }
 
 export function UpcomingEventsCard({ title, now, today }: CardProps) {
   const events = useAppSelector((state) => selectNextEvents(state, now));
-  const hasEvents = useRecords('event').length > 0;
+  const hasEvents = useAppSelector(selectHasEvents);
   return (
     <CardSection title={title} href="/events?segment=events">
       <ListCard>
