@@ -55,7 +55,8 @@ export function ActivityList({ entries }: { entries: ActivityEntry[] }) {
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       getItemType={(row) => typeof row}
       renderItem={({ item }) => renderRow(item)}
-      onEndReached={loadOlderEntries}
+      // After a failure only Retry loads again: scrolling to the notice would replace it.
+      onEndReached={error === undefined ? loadOlderEntries : undefined}
       ListFooterComponent={
         <View className="pt-3">
           {isLoading && <Skeleton rowCount={2} />}
