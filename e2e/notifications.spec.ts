@@ -44,3 +44,22 @@ test('Acceptance check 11: Member notification', async ({ server, openDevice }) 
   await pressButton(phoneB, 'Back');
   await expect(phoneB.getByRole('button', { name: /Alex Moreau .*fee/ })).toBeVisible();
 });
+
+test('a sheet is hidden while the screen of a tapped notification is in front', async ({
+  server,
+  openDevice,
+}) => {
+  const owner = await createOwner(server);
+  const member = await createMember(server, owner);
+  const phone = await openDevice({ user: owner, path: '/settings' });
+  await waitUntilListening(phone);
+  await pressButton(phone, 'Edit profile');
+  await fillField(phone, 'Your name', 'DJ Alex');
+  await member.createRecord('client', { name: 'Léa Martin' });
+
+  await phone.getByTestId('system-notification').click();
+  await expect(phone.getByRole('dialog')).toBeHidden();
+  await pressButton(phone, 'Back');
+
+  await expect(phone.getByRole('textbox', { name: 'Your name' })).toHaveValue('DJ Alex');
+});

@@ -29,3 +29,18 @@ test('first download', async ({ server, openDevice }) => {
   await page.getByText("Your records aren't here yet").waitFor();
   await captureScreen(page, 'shell-first-download-failed');
 });
+
+test('error boundary', async ({ server, openDevice }) => {
+  const { session } = await createOwner(server);
+  const page = await openDevice();
+  // An invalid currency code makes the formatter throw during render.
+  await page.route('**/sync/pull*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: (await response.text()).replace('"EUR"', '"?"') });
+  });
+  await page.evaluate((json) => localStorage.setItem('session-v1', json), JSON.stringify(session));
+  await page.goto('/');
+
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen(page, 'shell-error');
+});

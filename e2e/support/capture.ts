@@ -19,3 +19,11 @@ export async function captureScreen(page, name) {
   }
   await page.setViewportSize(originalViewport);
 }
+
+/** Scrolls the heading to the top first. */
+export async function captureFromHeading(page, heading, name) {
+  await page
+    .getByRole('heading', { name: heading })
+    .evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, name);
+}

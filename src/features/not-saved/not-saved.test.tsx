@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '@dev/api/route';
-import { createTestClient, createTestEvent, TEST_ORG_ID } from '@test/factories';
+import { createFakeServices } from '@dev/fake-services';
+import { createTestItem } from '@test/equipment-factories';
+import { createTestClient, createTestRunStep, createTestEvent, TEST_ORG_ID } from '@test/factories';
 import { fillField, pressButton, renderApp, setOnline } from '@test/render-app';
 import { interceptRouteOnce } from '@test/sync-fixture';
+import { createTestServer } from '@test/test-server';
 
 const client = createTestClient();
 
@@ -61,5 +65,70 @@ describe('"Not saved"', () => {
 
     expect(server.listRecords('event')).toMatchObject([{ title: 'Wedding', fee: '900.00' }]);
     expect(screen.queryByText(/not saved/)).not.toBeOnTheScreen();
+  });
+});
+
+describe('correcting a change that has no editor route', () => {
+  const event = createTestEvent();
+
+  /** Launches the app with `mutation` refused, and opens its correction. */
+  async function openCorrection(mutation, records = {}) {
+    const server = createTestServer({ event: [event], ...records });
+    const services = createFakeServices({ baseUrl: 'http://localhost', adapter: server.adapter });
+    const entry = {
+      sequence: 1,
+      mutation: { id: randomUUID(), entityId: randomUUID(), ...mutation },
+      status: 'refused',
+    };
+    await services.keyValueStore.write([
+      [`${server.owner.id}/${TEST_ORG_ID}/outbox-v1/1`, JSON.stringify(entry)],
+    ]);
+    await renderApp({ path: '/not-saved', server, services });
+    await pressButton('Correct');
+    return server;
+  }
+
+  it('saves the refused and the corrected fields of a step', async () => {
+    const step = createTestRunStep({ eventId: event.id });
+    const server = await openCorrection(
+      { operation: 'update', entityType: 'runStep', entityId: step.id, values: { time: '22:30' } },
+      { runStep: [step] },
+    );
+
+    await fillField('What happens', 'Cake');
+    await pressButton('Save');
+
+    expect(server.listRecords('runStep')).toMatchObject([{ label: 'Cake', time: '22:30' }]);
+  });
+
+  it('unlinks a renamed track from the catalogue', async () => {
+    const track = { kind: 'track', title: 'Get Lucky', artist: 'Daft Punk', catalogueId: '1' };
+    const server = await openCorrection({
+      operation: 'create',
+      entityType: 'musicEntry',
+      values: { eventId: event.id, list: 'wanted', ...track },
+    });
+
+    await fillField('Title', 'One More Time');
+    await pressButton('Save');
+
+    expect(server.listRecords('musicEntry')).toMatchObject([
+      { list: 'wanted', title: 'One More Time', catalogueId: null },
+    ]);
+  });
+
+  it('replaces the deleted item of an assignment', async () => {
+    const item = createTestItem({ name: 'Fog machine' });
+    const values = { eventId: event.id, itemId: randomUUID(), packId: null, quantity: 2 };
+    const server = await openCorrection(
+      { operation: 'create', entityType: 'assignment', values },
+      { equipmentItem: [item] },
+    );
+
+    await pressButton('Item: Choose one');
+    await pressButton('Fog machine');
+    await pressButton('Save');
+
+    expect(server.listRecords('assignment')).toMatchObject([{ itemId: item.id, quantity: 2 }]);
   });
 });
