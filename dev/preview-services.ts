@@ -8,9 +8,9 @@ import { BrowserNotifications } from './services/browser-notifications';
 import {
   browserKeyValueStore,
   browserNetwork,
+  browserPdfExporter,
   browserSecureStore,
 } from './services/browser-services';
-import { browserPdfExporter } from './services/fake-pdf-exporter';
 
 // The end-to-end tests point each browser at their own server through localStorage.
 const apiUrl = localStorage.getItem('apiUrl') ?? 'http://localhost:3000';

@@ -1,6 +1,7 @@
 import { delMany, getMany, keys, setMany } from 'idb-keyval';
 import type { KeyValuePair, KeyValueStore } from '@/services/device/key-value-store';
 import type { Network } from '@/services/device/network';
+import type { PdfExporter } from '@/services/device/pdf-exporter';
 import type { SecureStore } from '@/services/device/secure-store';
 
 /** IndexedDB, because localStorage holds only about 5 MB. */
@@ -31,5 +32,12 @@ export const browserNetwork: Network = {
     addEventListener('offline', reportState, { signal: subscription.signal });
     reportState();
     return () => subscription.abort();
+  },
+};
+
+/** Opens the document in a new tab, which the browser can print to a PDF. */
+export const browserPdfExporter: PdfExporter = {
+  async sharePdf({ html }) {
+    open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
   },
 };

@@ -7,10 +7,3 @@ export class FakePdfExporter implements PdfExporter {
     this.sharedDocuments.push(document);
   }
 }
-
-/** Opens the document in a new tab, which the browser can print to a PDF. */
-export const browserPdfExporter: PdfExporter = {
-  async sharePdf({ html }) {
-    open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
-  },
-};

@@ -13,6 +13,7 @@ import {
 import type { AppStore } from '@/store/store';
 import { RetryingTask } from './retrying-task';
 import type { ScopedStorage } from './scoped-storage';
+import { parseStoredJson } from './stored-json';
 
 const STORAGE_KEY = 'activity-feed-v1';
 const MAX_STORED_ENTRY_COUNT = 150;
@@ -34,12 +35,10 @@ export class ActivityFeed {
 
   async load(): Promise<void> {
     const { store, storage } = this.dependencies;
-    try {
-      const value = await storage.readValue(STORAGE_KEY);
-      if (value) store.dispatch(feedLoaded(JSON.parse(value) as ActivityFeedState));
-    } catch {
-      // An unreadable copy must not block the launch; the next refresh replaces it.
-    }
+    // An unreadable copy must not block the launch; the next refresh replaces it.
+    const json = await storage.readValue(STORAGE_KEY).catch(() => undefined);
+    const feed = json && parseStoredJson<ActivityFeedState>(json);
+    if (feed) store.dispatch(feedLoaded(feed));
   }
 
   /** Never rejects: a failure shows in `errorMessage` and is retried. */

@@ -1,5 +1,5 @@
 import { createTestClient, TEST_ORG_ID } from '@test/factories';
-import { createSyncedDevice } from '@test/sync-fixture';
+import { createSyncedDevice, runPendingTasks } from '@test/sync-fixture';
 import { checkForMissedNotification } from './background-notifications';
 
 const payload = { sequence: 7, title: 'Léa Martin', body: 'Sam added this client', record: null };
@@ -24,7 +24,7 @@ afterEach(() => {
 
 async function receiveMessage(message) {
   liveSocket.sendMessage(message);
-  await jest.advanceTimersByTimeAsync(0);
+  await runPendingTasks();
 }
 
 const receiveNotification = () => receiveMessage({ type: 'notification', payload });
@@ -61,7 +61,7 @@ describe('live connection', () => {
     server.database.accountsByToken.clear();
 
     liveSocket.dropConnections(4401);
-    await jest.advanceTimersByTimeAsync(0);
+    await runPendingTasks();
 
     expect(device.session.status).toBe('signedOut');
   });
@@ -108,12 +108,12 @@ describe('notifications', () => {
   it("registers the device once the permission is granted in the phone's settings", async () => {
     notifications.permission = 'denied';
     await device.restart();
-    await jest.advanceTimersByTimeAsync(0);
+    await runPendingTasks();
     expect(server.requestLog).not.toContain('POST /device-tokens');
 
     notifications.permission = 'granted';
     device.services.appLifecycle.isInForeground.setValue(true);
-    await jest.advanceTimersByTimeAsync(0);
+    await runPendingTasks();
 
     expect(server.requestLog).toContain('POST /device-tokens');
   });
