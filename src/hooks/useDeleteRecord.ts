@@ -14,7 +14,7 @@ interface RecordDeletion {
   successMessage: string;
 }
 
-/** The function confirms, deletes the record and leaves its detail screen. */
+/** The function confirms, leaves the record's detail screen and deletes the record. */
 export function useDeleteRecord(): (deletion: RecordDeletion) => Promise<void> {
   const confirmAction = useConfirm();
   const saveMutations = useSaveMutations();
@@ -22,8 +22,8 @@ export function useDeleteRecord(): (deletion: RecordDeletion) => Promise<void> {
   return async ({ entityType, recordId, title, message, successMessage }) => {
     const confirmation = { title, message, confirmLabel: 'Delete', isDestructive: true };
     if (!(await confirmAction(confirmation))) return;
-    if (!(await saveMutations([draftDelete(entityType, recordId)]))) return;
+    // Leaves first, or the screen would report the record as deleted while it animates away.
     navigateBack();
-    showToast(successMessage);
+    if (await saveMutations([draftDelete(entityType, recordId)])) showToast(successMessage);
   };
 }

@@ -9,7 +9,7 @@ import {
   pressControl,
   renderApp,
 } from '@test/render-app';
-import { createTestServer } from '@test/test-server';
+import { createServerWithMember } from '@test/team-factories';
 
 const client = createTestClient({ name: 'Léa Martin' });
 
@@ -23,12 +23,8 @@ function renderEvents(path, events) {
 
 /** Renders a two-person organisation. `createEvents` receives the user's and the colleague's ids. */
 function renderTeamEvents(path, createEvents) {
-  const server = createTestServer({ client: [client] });
-  const colleague = server.database.createAccount({
-    email: 'sam@example.com',
-    displayName: 'Sam Okafor',
-  });
-  server.database.addMember(colleague, TEST_ORG_ID, 'member');
+  const { server, member: colleague } = createServerWithMember();
+  server.database.setRecord(TEST_ORG_ID, 'client', client.id, client);
   for (const event of createEvents(server.owner.id, colleague.id)) {
     server.database.setRecord(TEST_ORG_ID, 'event', event.id, event);
   }
@@ -207,15 +203,41 @@ describe('event overview', () => {
 
     expect(server.listRecords('event')).toMatchObject([{ status: 'inquiry' }]);
   });
+});
 
-  it('deletes the event after confirmation', async () => {
-    const event = createEvent();
-    const { server } = await renderEvents(`/events/${event.id}`, [event]);
+describe('deleting an event', () => {
+  const event = createEvent();
+  const renderOverview = () => renderEvents(`/events/${event.id}`, [event]);
 
+  async function deleteEvent() {
     await pressButton('Event actions');
     await pressButton('Delete event');
     await answerDialog('Delete');
+  }
+
+  it('deletes it after confirmation', async () => {
+    const { server } = await renderOverview();
+
+    await deleteEvent();
 
     expect(server.listRecords('event')).toEqual([]);
+  });
+
+  it('leaves the screen before the deletion is stored', async () => {
+    const { services, getPathname } = await renderOverview();
+    jest.spyOn(services.keyValueStore, 'write').mockReturnValue(new Promise(() => {}));
+
+    await deleteEvent();
+
+    expect(getPathname()).toBe('/');
+  });
+
+  it('says so when the phone cannot store the deletion', async () => {
+    const { services } = await renderOverview();
+    services.keyValueStore.isFull = true;
+
+    await deleteEvent();
+
+    expect(screen.getByText(/couldn't save on this phone/)).toBeOnTheScreen();
   });
 });
