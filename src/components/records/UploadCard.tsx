@@ -7,26 +7,31 @@ import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFileOpener } from '@/hooks/useFileOpener';
+import { useRecord } from '@/hooks/useRecords';
 import { useAppSelector, useWorkspace } from '@/hooks/useWorkspace';
 import type { Upload } from '@/store/files-slice';
 import { selectIsOffline } from '@/store/sync-selectors';
-import { FileRow } from './FileRow';
+import { FileRow, type FileStatus } from './FileRow';
 
-function describeStatus({ status, progress = 0 }: Upload, isOffline: boolean): string {
-  return {
-    queued: isOffline ? 'Waiting for signal' : 'Waiting to upload',
-    uploading: `Uploading ${Math.round(progress * 100)}%`,
-    uploaded: 'Uploaded',
-    failed: 'Not uploaded',
-    cancelled: 'Upload cancelled',
-  }[status];
+function describeStatus({ status, progress = 0 }: Upload, isOffline: boolean): FileStatus {
+  const statuses: Record<Upload['status'], FileStatus> = {
+    queued: { label: isOffline ? 'Waiting for signal' : 'Waiting to upload', tone: 'warning' },
+    uploading: { label: `Uploading ${Math.round(progress * 100)}%`, tone: 'info' },
+    uploaded: { label: 'Uploaded', tone: 'success' },
+    failed: { label: 'Not uploaded', tone: 'danger' },
+    cancelled: { label: 'Upload cancelled', tone: 'neutral' },
+  };
+  return statuses[status];
 }
 
 export function UploadCard({ upload }: { upload: Upload }) {
   const { uploadQueue } = useWorkspace();
   const confirmAction = useConfirm();
   const isOffline = useAppSelector(selectIsOffline);
-  const { openFile } = useFileOpener(upload.fileName, () => uploadQueue.getFileUri(upload.id));
+  const hasEvent = useRecord('event', upload.eventId) !== undefined;
+  const { openFile, shareFile } = useFileOpener(upload.fileName, () =>
+    uploadQueue.getFileUri(upload.id),
+  );
   const { fileName, status, progress = 0, errorMessage } = upload;
   const isStopped = status === 'failed' || status === 'cancelled';
   const retryUpload = () => void uploadQueue.retryUpload(upload).catch(showErrorToast);
@@ -69,7 +74,8 @@ export function UploadCard({ upload }: { upload: Upload }) {
           <Notice
             tone="warning"
             icon="sync-outline"
-            message={`${errorMessage} Cuebook keeps trying.`}
+            title="Trying again soon"
+            message={errorMessage}
             action={{ label: 'Retry now', onPress: retryUpload }}
           />
         </View>
@@ -79,12 +85,17 @@ export function UploadCard({ upload }: { upload: Upload }) {
           {errorMessage !== undefined && (
             <Notice tone="danger" icon="alert-circle-outline" message={errorMessage} />
           )}
-          <View className="flex-row gap-3">
-            <Button label="Retry" variant="secondary" className="flex-1" onPress={retryUpload} />
+          <View className="flex-row flex-wrap gap-3">
+            <Button
+              label={hasEvent ? 'Retry' : 'Send a copy'}
+              variant="secondary"
+              className="grow"
+              onPress={hasEvent ? retryUpload : shareFile}
+            />
             <Button
               label="Remove"
               variant="danger"
-              className="flex-1"
+              className="grow"
               onPress={() => void removeUpload()}
             />
           </View>

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createTestEvent } from '@test/factories';
+import { createTestEvent, TEST_ORG_ID } from '@test/factories';
 import { storeTestAttachment } from '@test/file-factories';
 import {
   answerDialog,
@@ -60,6 +60,20 @@ describe('adding a file', () => {
     await pressButton('Retry');
 
     expect(app.server.listRecords('attachment')).toHaveLength(1);
+  });
+
+  it('offers to send a copy of a waiting file whose event was deleted', async () => {
+    const app = await renderFilesTab();
+    await setOnline(app, false);
+    await pickFile(app, 'Scan.pdf');
+    await pressButton('Upload');
+    app.server.database.setRecord(TEST_ORG_ID, 'event', event.id, null);
+    await setOnline(app, true);
+
+    await pressButton(/1 change not saved/);
+    await pressButton('Send a copy');
+
+    expect(app.services.shareSheet.sharedFiles).toMatchObject([{ fileName: 'Scan.pdf' }]);
   });
 
   it('says how to allow the camera when it is denied', async () => {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { FileRow } from '@/components/records/FileRow';
+import { FileRow, type FileStatus } from '@/components/records/FileRow';
 import { UnsyncedIcon } from '@/components/records/UnsyncedBadge';
 import { ActionSheet } from '@/components/sheets/ActionSheet';
 import { ListCard } from '@/components/ui/Card';
@@ -17,6 +17,9 @@ import { draftDelete, draftUpdate } from '@/sync/mutation-drafts';
 import { showToast } from '@/utils/toast';
 import { FileDetailsSheet } from './FileDetailsSheet';
 
+const DOWNLOADED_STATUS: FileStatus = { label: 'Opens offline', tone: 'success' };
+const UNAVAILABLE_STATUS: FileStatus = { label: 'Needs signal', tone: 'warning' };
+
 export function AttachmentCard({ attachment }: { attachment: AttachmentRecord }) {
   const { id, fileName } = attachment;
   const { attachmentCache, outbox } = useWorkspace();
@@ -27,8 +30,8 @@ export function AttachmentCard({ attachment }: { attachment: AttachmentRecord })
   const [editedAttachment, setEditedAttachment] = useState<AttachmentRecord>();
   const opener = useFileOpener(fileName, () => attachmentCache.getFileUri(id));
   const availability = useAppSelector((state) => {
-    if (state.files.downloadedIds.includes(id)) return 'Opens offline';
-    return selectIsOffline(state) ? 'Needs a connection' : undefined;
+    if (state.files.downloadedIds.includes(id)) return DOWNLOADED_STATUS;
+    return selectIsOffline(state) ? UNAVAILABLE_STATUS : undefined;
   });
 
   async function deleteAttachment() {

@@ -47,7 +47,7 @@ export function EventFilesScreen() {
           <EmptyView
             icon="document-text"
             title="Keep the paperwork here"
-            message="Contracts, riders and floor plans stay with the event, and open without signal in the week before it."
+            message="Contracts, riders and floor plans stay with the event. On the day, they open without signal."
           >
             <Button label="Add a file" icon="add" onPress={sourceSheet.open} />
           </EmptyView>
