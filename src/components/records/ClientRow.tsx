@@ -7,7 +7,7 @@ import { UnsyncedIcon } from './UnsyncedBadge';
 
 interface ClientRowProps {
   client: ClientRecord;
-  /** Replaces the phone number or e-mail address. */
+  /** Follows the company. Without either, the row shows the phone number or e-mail address. */
   detail?: string;
   onPress: () => void;
 }
@@ -16,7 +16,7 @@ export function ClientRow({ client, detail, onPress }: ClientRowProps) {
   return (
     <ListRow
       title={client.name}
-      subtitle={joinDetails([client.company, detail ?? client.phone ?? client.email])}
+      subtitle={joinDetails([client.company, detail]) || (client.phone ?? client.email)}
       leading={<Avatar name={client.name} />}
       trailing={
         <>

@@ -10,6 +10,7 @@ import { useContactsSync, useContactsSyncStatus } from '@/hooks/useContactsSync'
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import type { ContactsSync } from '@/sync/contacts-sync';
+import { formatNumber } from '@/utils/text';
 
 function ContactsSyncControls({ contactsSync }: { contactsSync: ContactsSync }) {
   const { links } = useServices();
@@ -34,7 +35,7 @@ function ContactsSyncControls({ contactsSync }: { contactsSync: ContactsSync }) 
           <View className="gap-1.5 pb-3">
             <ProgressBar label="Syncing contacts" fraction={status.doneCount / status.totalCount} />
             <Text variant="caption" color="secondary">
-              {status.doneCount} of {status.totalCount} synced
+              {formatNumber(status.doneCount)} of {formatNumber(status.totalCount)} synced
             </Text>
           </View>
         )}

@@ -3,12 +3,37 @@ import { UnsyncedBadge } from '@/components/records/UnsyncedBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import type { ClientRecord } from '@/services/api/generated';
+import type { Tone } from '@/theme/colors';
 import { createEmailUrl, createPhoneUrl } from '@/utils/contact-urls';
+
+interface ContactDetailProps {
+  label: string;
+  value: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+/** Unlike a `ListRow`, it shows `value` in full and lets the user copy it. */
+function ContactDetail({ label, value, icon, tone }: ContactDetailProps) {
+  return (
+    <View className="flex-row items-center gap-3 py-3">
+      <IconTile icon={icon} tone={tone} />
+      <View className="flex-1">
+        <Text selectable variant="row">
+          {value}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
 
 export function ClientProfile({ client }: { client: ClientRecord }) {
   const openLink = useOpenLink();
@@ -55,18 +80,10 @@ export function ClientProfile({ client }: { client: ClientRecord }) {
       {hasContactDetails && (
         <ListCard>
           {phone ? (
-            <ListRow
-              title={phone}
-              subtitle="Phone"
-              leading={<IconTile icon="call-outline" tone="success" />}
-            />
+            <ContactDetail label="Phone" value={phone} icon="call-outline" tone="success" />
           ) : null}
           {email ? (
-            <ListRow
-              title={email}
-              subtitle="E-mail address"
-              leading={<IconTile icon="mail-outline" />}
-            />
+            <ContactDetail label="E-mail address" value={email} icon="mail-outline" tone="info" />
           ) : null}
         </ListCard>
       )}

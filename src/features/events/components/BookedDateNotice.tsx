@@ -5,7 +5,6 @@ import { formatAvailability, selectIsTeam, selectMembers } from '@/domain/staffi
 import type { EventSchedule } from '@/domain/time-range';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useAppSelector } from '@/hooks/useWorkspace';
-import { joinDetails } from '@/utils/text';
 
 interface BookedDateNoticeProps {
   eventId: string;
@@ -24,15 +23,13 @@ export function BookedDateNotice({ eventId, schedule }: BookedDateNoticeProps) {
   ].filter((event) => event.id !== eventId && event.status !== 'cancelled');
   if (otherEvents.length === 0) return null;
 
+  const bookings = describeBookings(formatter, otherEvents);
   return (
     <Notice
       tone="warning"
       icon="calendar-outline"
-      title={joinDetails([
-        'This date is already booked',
-        isTeam && formatAvailability(members, otherEvents),
-      ])}
-      message={describeBookings(formatter, otherEvents)}
+      title="This date is already booked"
+      message={isTeam ? `${bookings}\nTeam: ${formatAvailability(members, otherEvents)}` : bookings}
     />
   );
 }

@@ -28,8 +28,9 @@ export function EventCard({ event }: { event: EventRecord }) {
       <Card className="flex-row gap-3 p-4">
         <DateTile date={event.date} tone={event.status === 'cancelled' ? 'neutral' : 'info'} />
         <View className="flex-1">
-          <View className="flex-row gap-2">
-            <Text variant="row" numberOfLines={3} className="flex-1">
+          {/* A fee wider than a third of the row wraps under the title. */}
+          <View className="flex-row flex-wrap gap-x-2">
+            <Text variant="row" numberOfLines={3} className="grow basis-2/3">
               {event.title}
             </Text>
             {feeCents > 0 && <Text weight="bold">{formatShortAmount(feeCents)}</Text>}

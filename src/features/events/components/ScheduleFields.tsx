@@ -5,6 +5,7 @@ import { TimeField } from '@/components/form/TimeField';
 import { ClashNotices } from '@/components/records/ClashNotices';
 import { Badge } from '@/components/ui/Badge';
 import { endsOnNextDay } from '@/domain/time-range';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { EventForm } from '../hooks/useEventForm';
 import { useFormSchedule } from '../hooks/useFormSchedule';
 import { BookedDateNotice } from './BookedDateNotice';
@@ -18,6 +19,8 @@ export function ScheduleFields({ form, eventId }: ScheduleFieldsProps) {
   const { control } = form;
   const schedule = useFormSchedule(form);
   const status = useWatch({ control, name: 'status' });
+  const isNarrowScreen = useIsNarrowScreen();
+  const isOvernight = endsOnNextDay(schedule);
 
   return (
     <>
@@ -30,7 +33,8 @@ export function ScheduleFields({ form, eventId }: ScheduleFieldsProps) {
           label="Ends"
           suggestedTime="01:00"
           isOptional
-          badge={endsOnNextDay(schedule) && <Badge label="Next day" tone="info" />}
+          hint={isOvernight && isNarrowScreen ? 'Next day' : undefined}
+          badge={isOvernight && !isNarrowScreen && <Badge label="Next day" tone="info" />}
         />
       </FieldRow>
       {schedule.date !== '' && <BookedDateNotice eventId={eventId} schedule={schedule} />}

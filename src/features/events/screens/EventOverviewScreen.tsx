@@ -1,5 +1,6 @@
 import { LiveModeBanner } from '@/components/records/LiveModeBanner';
 import { NotesCard } from '@/components/records/NotesCard';
+import { Text } from '@/components/ui/Text';
 import { useCurrentEvent } from '@/hooks/useCurrentEvent';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import { BalanceCard } from '../components/BalanceCard';
@@ -8,10 +9,14 @@ import { EventDetailsCard } from '../components/EventDetailsCard';
 import { EventStatusSection } from '../components/EventStatusSection';
 import { VenueCard } from '../components/VenueCard';
 
+/** The header can cut a longer title short, so Overview repeats it in full. */
+const MAX_HEADER_TITLE_LENGTH = 36;
+
 export function EventOverviewScreen() {
   const event = useCurrentEvent();
   return (
     <ScrollContent>
+      {event.title.length > MAX_HEADER_TITLE_LENGTH && <Text variant="heading">{event.title}</Text>}
       <LiveModeBanner eventId={event.id} />
       <EventStatusSection event={event} />
       <BalanceCard event={event} />

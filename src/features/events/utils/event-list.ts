@@ -71,5 +71,6 @@ export function createEventListRows(
   const currentRows = createMonthRows(items.filter((item) => item.month >= currentMonth));
   const pastRows = createMonthRows(items.filter((item) => item.month < currentMonth).reverse());
   if (pastRows.length === 0) return currentRows;
+  if (currentRows.length === 0) return pastRows;
   return currentRows.concat({ type: 'past', key: 'past' }, pastRows);
 }

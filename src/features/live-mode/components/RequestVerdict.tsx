@@ -32,7 +32,7 @@ export function RequestVerdict({ request, entries, requestedEntries }: RequestVe
       <VerdictCard
         tone="warning"
         icon="help-circle-outline"
-        title="Not on the Avoid list"
+        title="Not on Avoid"
         lines={[`Unless it's by ${names}.`]}
       />
     );
@@ -42,7 +42,7 @@ export function RequestVerdict({ request, entries, requestedEntries }: RequestVe
     <VerdictCard
       tone="success"
       icon="checkmark-circle-outline"
-      title="Not on the Avoid list"
+      title="Not on Avoid"
       lines={tracks.slice(0, 1).map((track) => formatEntry({ ...track, kind: 'track' }))}
     />
   );

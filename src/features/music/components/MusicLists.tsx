@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { findAvoidedArtist, MUSIC_LIST_STYLES, type MusicList } from '@/domain/music-entries';
 import { ListContent } from '@/layouts/ListContent';
 import type { MusicEntryRecord } from '@/services/api/generated';
+import { formatNumber } from '@/utils/text';
 import { createMusicRows, type MusicRow } from '../utils/music-rows';
 
 const EMPTY_MESSAGES: Record<MusicList, string> = {
@@ -34,7 +35,7 @@ export function MusicLists({ entries, footer, onAddManually, onPressEntry }: Mus
         return (
           <View className="py-3">
             <SectionHeader
-              title={`${label} · ${row.entryCount}`}
+              title={`${label} · ${formatNumber(row.entryCount)}`}
               action={{
                 label: 'Add manually',
                 accessibilityLabel: `Add manually to ${label}`,
@@ -61,7 +62,7 @@ export function MusicLists({ entries, footer, onAddManually, onPressEntry }: Mus
         return (
           <CardSegment isFirst={false} isLast>
             <Button
-              label={`Show all ${row.entryCount}`}
+              label={`Show all ${formatNumber(row.entryCount)}`}
               variant="plain"
               onPress={() => setExpandedLists([...expandedLists, row.list])}
             />

@@ -11,6 +11,7 @@ import { useSaveMutations } from '@/hooks/useSaveMutations';
 import { useServices } from '@/hooks/useServices';
 import type { MusicEntryRecord } from '@/services/api/generated';
 import { draftCreate, draftDelete, draftUpdate, type MutationDraft } from '@/sync/mutation-drafts';
+import { formatNumber } from '@/utils/text';
 import { showToast } from '@/utils/toast';
 import type { ListedIdentity } from '../utils/entry-form';
 import type { Candidate } from '../utils/search-candidates';
@@ -74,7 +75,7 @@ export function useMusicEditor(eventId: string, entries: MusicEntryRecord[]) {
     if (duplicate?.list === values.list) return showRefusal(describeDuplicate(duplicate));
     if (duplicate) return offerMove(duplicate, values.list);
     if (entries.length >= MAX_MUSIC_ENTRIES_PER_EVENT) {
-      const limit = MAX_MUSIC_ENTRIES_PER_EVENT.toLocaleString('en');
+      const limit = formatNumber(MAX_MUSIC_ENTRIES_PER_EVENT);
       return showRefusal(`An event can have up to ${limit} tracks and artists.`);
     }
     if (!(await confirmAvoidedArtist(values))) return false;

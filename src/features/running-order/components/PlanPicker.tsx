@@ -50,7 +50,7 @@ export function PlanPicker({ event, onSelect, onClose }: PlanPickerProps) {
 
   return (
     <ListSheet
-      title="Start from a template or an event"
+      title="Use a template or an event"
       onClose={onClose}
       header={
         <>
