@@ -34,4 +34,11 @@ previewServices.biometrics.enrolledMethod = 'faceId';
 if (localStorage.getItem('deniesPermissions')) {
   previewServices.notifications.permission = 'denied';
   previewServices.phoneContacts.isPermitted = false;
+  previewServices.filePicker.isCameraDenied = true;
+}
+
+// The screenshots set this key to show contacts sync in progress, or after a failure.
+const contactsFault = localStorage.getItem('contactsFault');
+if (contactsFault === 'hangs' || contactsFault === 'fails') {
+  previewServices.phoneContacts.fault = contactsFault;
 }

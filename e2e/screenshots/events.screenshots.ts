@@ -75,6 +75,21 @@ test('event editor', async ({ server, openDevice }) => {
   await captureScreen(page, 'events-editor-deposit-error');
 });
 
+test('duplicate event', async ({ server, openDevice }) => {
+  const owner = await signInAsDemoOwner(server);
+  const { id, date } = (await owner.listRecords('event')).find(
+    (event) => event.title === 'Martin wedding',
+  );
+  const page = await openDevice({ user: owner, path: `/events/${id}` });
+  await pressButton(page, 'Event actions');
+  await pressButton(page, 'Duplicate event');
+  await captureScreen(page, 'events-duplicate');
+
+  await pickValue(page, 'New date', date);
+  await getVisibleText(page, /\d short$/).waitFor();
+  await captureScreen(page, 'events-duplicate-clash');
+});
+
 test('event states', async ({ server, openDevice }) => {
   const owner = await createOwner(server);
   const page = await openDevice({ user: owner, path: '/events' });

@@ -8,7 +8,7 @@ test('files', async ({ server, openDevice }) => {
   const owner = await signInAsDemoOwner(server);
   const eventId = await owner.findEventId('Martin wedding');
   const page = await openDevice({ user: owner, path: `/events/${eventId}/files` });
-  await page.getByText('Contract.pdf').waitFor();
+  await page.getByText('Opens offline').nth(2).waitFor();
   await captureScreen(page, 'files-list');
 
   await pressButton(page, 'Actions for Contract.pdf');
@@ -46,6 +46,41 @@ test('uploads', async ({ server, openDevice }) => {
   await page.context().setOffline(false);
   await pressButton(page, /not saved/);
   await captureScreen(page, 'files-not-saved');
+});
+
+test('upload problems', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const eventId = await owner.createEvent();
+  const page = await openDevice({ user: owner, path: `/events/${eventId}/files` });
+  await pickFile(page, 'Rehearsal recording.wav', Buffer.alloc(26 * 1024 * 1024));
+  await page.getByText('Too large to add').waitFor();
+  await captureScreen(page, 'files-too-large');
+
+  await answerDialog(page, 'OK');
+  await page.route('**/attachments', (route) => route.fulfill({ status: 413 }), { times: 1 });
+  await pickFile(page, 'Signed contract with the rider and both annexes, version 12.pdf');
+  await pressButton(page, /^Upload$/);
+  await page.getByText('Not uploaded').waitFor();
+  await captureScreen(page, 'files-failed');
+
+  await page.route('**/attachments', (route) => route.fulfill({ status: 503 }));
+  await pressButton(page, /^Retry$/);
+  await page.getByText('Trying again soon').waitFor();
+  await captureScreen(page, 'files-retrying');
+});
+
+test('denied camera', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const eventId = await owner.createEvent();
+  const page = await openDevice({ user: owner, path: `/events/${eventId}/files` });
+  await page.evaluate(() => localStorage.setItem('deniesPermissions', 'true'));
+  await page.reload();
+  await pressButton(page, 'Add a file');
+  await captureScreen(page, 'files-sources');
+
+  await pressButton(page, /^Take a photo/);
+  await page.getByText("can't use the camera").waitFor();
+  await captureScreen(page, 'files-camera-denied');
 });
 
 test('share tab and share page', async ({ server, openDevice, page: clientPage }) => {

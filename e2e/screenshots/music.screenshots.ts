@@ -45,3 +45,26 @@ test('empty music lists', async ({ server, openDevice }) => {
   await page.getByText('Wanted · 0').waitFor();
   await captureScreen(page, 'music-empty');
 });
+
+test('music with long text', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const eventId = await owner.createEvent();
+  await owner.createRecord('musicEntry', {
+    eventId,
+    list: 'wanted',
+    kind: 'track',
+    title: "I'd Do Anything for Love (But I Won't Do That) - Single Edit",
+    artist: 'Meat Loaf feat. Lorraine Crosby',
+    durationSec: 318,
+    played: true,
+  });
+  await owner.createRecord('musicEntry', {
+    eventId,
+    list: 'avoid',
+    kind: 'artist',
+    artist: 'Meat Loaf',
+  });
+  const page = await openDevice({ user: owner, path: `/events/${eventId}/music` });
+  await page.getByText('Artist is on Avoid').waitFor();
+  await captureScreen(page, 'music-long-values');
+});

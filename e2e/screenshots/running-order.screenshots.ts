@@ -24,10 +24,6 @@ test('running order', async ({ server, openDevice }) => {
 
   await pressButton(page, 'Move up');
   await captureScreen(page, 'running-order-out-of-order');
-
-  await pressButton(page, 'Event actions');
-  await pressButton(page, 'Duplicate event');
-  await captureScreen(page, 'events-duplicate');
 });
 
 test('empty running order', async ({ server, openDevice }) => {
@@ -36,4 +32,19 @@ test('empty running order', async ({ server, openDevice }) => {
   const page = await openDevice({ user: owner, path: `/events/${eventId}/running-order` });
   await page.getByText('Plan the night').waitFor();
   await captureScreen(page, 'running-order-empty');
+});
+
+test('running order with long text', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const eventId = await owner.createEvent();
+  await owner.createRecord('runStep', {
+    eventId,
+    time: '18:00',
+    label: 'Champagne reception and acknowledgements in the conservatory',
+    note: 'Fade the music and hand the microphone to the host. '.repeat(4),
+  });
+  await owner.createRecord('runStep', { eventId, position: 1, label: 'Speeches' });
+  const page = await openDevice({ user: owner, path: `/events/${eventId}/running-order` });
+  await page.getByText('2 steps').waitFor();
+  await captureScreen(page, 'running-order-long-values');
 });
