@@ -95,3 +95,39 @@ test('no equipment', async ({ server, openDevice }) => {
   await pressButton(page, 'Assign');
   await captureScreen(page, 'equipment-picker-empty');
 });
+
+test('equipment with long names and large amounts', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const eventId = await owner.createEvent();
+  const itemId = await owner.createRecord('equipmentItem', {
+    name: 'Battery-powered wireless RGBWA+UV uplight with charging case',
+    category: 'Architectural and decorative outdoor lighting',
+    serial: 'UPL-2027-RGBWAUV-000184-EU-REV-B',
+    quantityOwned: 1200,
+  });
+  await owner.createRecord('assignment', { eventId, itemId, quantity: 2500 });
+  await owner.createRecord('subRental', {
+    eventId,
+    description: 'Line array with flying frames, amplifiers and system engineer',
+    supplier: 'Rhône-Alpes Professional Sound and Lighting Hire',
+    quantity: 2,
+    supplierCost: '125000.00',
+    clientPrice: '125000.00',
+  });
+  const page = await openDevice({ user: owner, path: `/inventory/items/${itemId}` });
+  await getVisibleText(page, 'Serial number').waitFor();
+  await captureScreen(page, 'inventory-item-long-values');
+
+  await page.goto(`/events/${eventId}/equipment`);
+  await pressButton(page, /^Assign$/);
+  await captureScreen(page, 'equipment-picker-long-values');
+
+  await pressButton(page, 'Close');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await getVisibleText(page, 'Client pays').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'equipment-tab-long-values');
+
+  await pressButton(page, /Line array/);
+  await page.getByRole('button', { name: 'Delete sub-rental' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'equipment-sub-rental-long-values');
+});

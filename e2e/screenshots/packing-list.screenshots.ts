@@ -22,6 +22,7 @@ test('packing list with long names and large quantities', async ({ server, openD
     supplier: 'Rhône-Alpes Professional Sound and Lighting Hire',
     quantity: 120,
   });
+  await owner.createRecord('packingCheck', { eventId, itemId, stage: 'loaded', quantity: 8000 });
   const path = `/events/${eventId}/packing`;
   const page = await openDevice({ user: owner, path, now: '2027-06-12T12:00' });
   await page.getByText('0 of 2 loaded').waitFor();

@@ -8,7 +8,7 @@ import {
   createTestSubRental,
 } from '@test/equipment-factories';
 import { createTestEvent, createTestState } from '@test/factories';
-import { isLineChecked, selectPackingList } from './packing-list';
+import { describeQuantityChange, isLineChecked, selectPackingList } from './packing-list';
 
 const event = createTestEvent();
 const speaker = createTestItem({ name: 'Speaker', category: 'Sound' });
@@ -72,14 +72,58 @@ describe('selectPackingList', () => {
       { kind: 'subRental', quantity: 1 },
     ]);
   });
+});
 
-  it('checks a line only for the stage of its checks', () => {
-    const [group] = createPackingList({
-      assignment: [createItemAssignment(event, speaker)],
-      packingCheck: [createTestPackingCheck(event, { itemId: speaker.id, stage: 'loaded' })],
-    });
+/** Creates a line of `quantity` speakers, with a `loaded` check for each of `checkedQuantities`. */
+function createLoadedLine(quantity, checkedQuantities) {
+  const [group] = createPackingList({
+    assignment: [createItemAssignment(event, speaker, quantity)],
+    packingCheck: checkedQuantities.map((checkedQuantity) =>
+      createTestPackingCheck(event, {
+        itemId: speaker.id,
+        stage: 'loaded',
+        quantity: checkedQuantity,
+      }),
+    ),
+  });
+  return group.entries[0];
+}
 
-    expect(isLineChecked(group.entries[0], 'loaded')).toBe(true);
-    expect(isLineChecked(group.entries[0], 'returned')).toBe(false);
+describe('isLineChecked', () => {
+  it('is true only for the stage of the check', () => {
+    const line = createLoadedLine(2, [2]);
+
+    expect(isLineChecked(line, 'loaded')).toBe(true);
+    expect(isLineChecked(line, 'returned')).toBe(false);
+  });
+
+  it('is false after the quantity is raised', () => {
+    expect(isLineChecked(createLoadedLine(3, [2]), 'loaded')).toBe(false);
+  });
+
+  it('is true after the quantity is lowered', () => {
+    expect(isLineChecked(createLoadedLine(1, [2]), 'loaded')).toBe(true);
+  });
+
+  it("does not add up two colleagues' checks", () => {
+    expect(isLineChecked(createLoadedLine(4, [2, 2]), 'loaded')).toBe(false);
+  });
+
+  it.each([null, undefined])('is true for a check whose quantity is %s', (checkedQuantity) => {
+    expect(isLineChecked(createLoadedLine(3, [checkedQuantity]), 'loaded')).toBe(true);
+  });
+});
+
+describe('describeQuantityChange', () => {
+  it('counts the units that were added after loading', () => {
+    expect(describeQuantityChange(createLoadedLine(5, [3]), 'loaded')).toBe('3 loaded, 2 to go');
+  });
+
+  it('says on return how many were loaded, after the quantity is lowered', () => {
+    expect(describeQuantityChange(createLoadedLine(3, [5]), 'returned')).toBe('5 loaded');
+  });
+
+  it('is empty for an unchanged quantity', () => {
+    expect(describeQuantityChange(createLoadedLine(3, [3]), 'returned')).toBe('');
   });
 });

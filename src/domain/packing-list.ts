@@ -3,11 +3,12 @@ import type { PackingCheckRecord } from '@/services/api/generated';
 import { findEventChildren, selectEventChildren } from '@/store/record-selectors';
 import type { RootState } from '@/store/store';
 import { groupByKey } from '@/utils/collections';
+import { formatNumber } from '@/utils/text';
 import { groupByCategory, type CategoryGroup } from './equipment-categories';
 import { calculateDemand, selectEquipmentTables, type EquipmentTables } from './equipment-demand';
 
 /** The heading of sub-rentals that are not linked to an owned item. */
-export const SUB_RENTAL_CATEGORY = 'Sub-rentals';
+const SUB_RENTAL_CATEGORY = 'Sub-rentals';
 
 export type PackingStage = PackingCheckRecord['stage'];
 
@@ -25,8 +26,27 @@ export interface PackingLine {
 
 export type PackingList = CategoryGroup<PackingLine>[];
 
+/** Each check records the line's total, so checks do not add up. One without it covers the line. */
+function countCheckedUnits(line: PackingLine, stage: PackingStage): number {
+  const stageChecks = line.checks.filter((check) => check.stage === stage);
+  return Math.max(0, ...stageChecks.map((check) => check.quantity ?? line.quantity));
+}
+
+/** False again once the line's quantity is raised above what was checked. */
 export function isLineChecked(line: PackingLine, stage: PackingStage): boolean {
-  return line.checks.some((check) => check.stage === stage);
+  return countCheckedUnits(line, stage) >= line.quantity;
+}
+
+/** Says how the line's quantity differs from what was checked earlier. Empty if it does not. */
+export function describeQuantityChange(line: PackingLine, stage: PackingStage): string {
+  const checkedCount = countCheckedUnits(line, stage);
+  if (checkedCount > 0 && checkedCount < line.quantity) {
+    return `${formatNumber(checkedCount)} ${stage}, ${formatNumber(line.quantity - checkedCount)} to go`;
+  }
+  const loadedCount = countCheckedUnits(line, 'loaded');
+  return loadedCount > 0 && loadedCount !== line.quantity
+    ? `${formatNumber(loadedCount)} loaded`
+    : '';
 }
 
 /** Says where a sub-rented line comes from. Empty for an owned item. */

@@ -217,6 +217,16 @@ it('warns in the event editor, saves anyway and flags both events', async () => 
 });
 
 describe('packing list', () => {
+  it("records the line's quantity in its check", async () => {
+    const { server } = await renderWithInventory(`/events/${wedding.id}/packing`, {
+      assignment: [createPackAssignment(wedding, pack)],
+    });
+
+    await pressControl('checkbox', /Speaker/);
+
+    expect(server.listRecords('packingCheck')).toMatchObject([{ stage: 'loaded', quantity: 3 }]);
+  });
+
   it("deletes both colleagues' checks when a line is unchecked", async () => {
     const createCheck = () => createTestPackingCheck(wedding, { itemId: speaker.id });
     const { server } = await renderWithInventory(`/events/${wedding.id}/packing`, {

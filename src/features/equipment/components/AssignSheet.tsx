@@ -6,7 +6,7 @@ import { DISCARD_CHANGES_CONFIRMATION, useConfirm } from '@/hooks/useConfirm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import type { EventRecord } from '@/services/api/generated';
-import { formatCount, joinDetails } from '@/utils/text';
+import { formatCount, formatNumber, joinDetails } from '@/utils/text';
 import { useAssignments } from '../hooks/useAssignments';
 import {
   countFreePacks,
@@ -66,7 +66,7 @@ export function AssignSheet({ event, onClose }: AssignSheetProps) {
       renderPack={(summary) => (
         <QuantityRow
           {...getRowProps(summary.pack)}
-          subtitle={`${formatCount(summary.unitCount, 'item')} · ${countFreePacks(availability, summary)} free`}
+          subtitle={`${formatCount(summary.unitCount, 'item')} · ${formatNumber(countFreePacks(availability, summary))} free`}
           warning={
             quantities[summary.pack.id] ? describePackShortfall(availability, summary) : undefined
           }
@@ -77,8 +77,8 @@ export function AssignSheet({ event, onClose }: AssignSheetProps) {
         return (
           <QuantityRow
             {...getRowProps(item)}
-            subtitle={`${countFreeUnits(availability, item)} of ${item.quantityOwned} free`}
-            warning={shortfall > 0 ? `${shortfall} short` : undefined}
+            subtitle={`${formatNumber(countFreeUnits(availability, item))} of ${formatNumber(item.quantityOwned)} free`}
+            warning={shortfall > 0 ? `${formatNumber(shortfall)} short` : undefined}
           />
         );
       }}

@@ -5,13 +5,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import type { EventRecord } from '@/services/api/generated';
-import { formatCount, joinDetails } from '@/utils/text';
+import { formatCount, formatNumber, joinDetails } from '@/utils/text';
 import { getCategoryStyle, PACK_STYLE } from '../constants/equipment-styles';
 import { useAssignments } from '../hooks/useAssignments';
 import { countFreeUnits, countShortUnits, describePackShortfall } from '../utils/availability';
 import { selectItemGroups, selectPackSummaries } from '../utils/inventory-selectors';
 import { AssignmentSheet } from './AssignmentSheet';
-import { RowWarning } from './QuantityRow';
+import { RowWarning } from './RowWarning';
 import { QuantityText } from './QuantityText';
 
 export function AssignedList({ event }: { event: EventRecord }) {
@@ -29,7 +29,7 @@ export function AssignedList({ event }: { event: EventRecord }) {
       tileStyle: PACK_STYLE,
       subtitle: `Pack · ${formatCount(summary.unitCount, 'item')}`,
       description: summary.contents
-        .map(({ item, quantity }) => `${quantity} × ${item.name}`)
+        .map(({ item, quantity }) => `${formatNumber(quantity)} × ${item.name}`)
         .join('\n'),
       warning: describePackShortfall(availability, summary),
       shortfall: 0,
@@ -38,7 +38,8 @@ export function AssignedList({ event }: { event: EventRecord }) {
     .filter((item) => item.id in quantities)
     .map((item) => {
       const shortfall = countShortUnits(availability, item);
-      const freeText = shortfall === 0 && `${countFreeUnits(availability, item)} left`;
+      const freeText =
+        shortfall === 0 && `${formatNumber(countFreeUnits(availability, item))} left`;
       return {
         record: item,
         tileStyle: getCategoryStyle(item.category),

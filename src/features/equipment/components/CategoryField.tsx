@@ -1,23 +1,24 @@
 import { useState } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import type { FormFieldProps } from '@/components/form/field-props';
-import { SelectField } from '@/components/form/SelectField';
+import { PickerField } from '@/components/form/PickerField';
 import { ListSheet } from '@/components/sheets/ListSheet';
+import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
-import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import { filterByQuery, normaliseText } from '@/utils/search';
 import { getCategoryStyle, SUGGESTED_CATEGORIES } from '../constants/equipment-styles';
 import { selectItemGroups } from '../utils/inventory-selectors';
 
 interface CategoryPickerProps {
+  selectedCategory: string;
   onSelect: (category: string) => void;
   onClose: () => void;
 }
 
-function CategoryPicker({ onSelect, onClose }: CategoryPickerProps) {
+function CategoryPicker({ selectedCategory, onSelect, onClose }: CategoryPickerProps) {
   const usedNames = useAppSelector(selectItemGroups).map((group) => group.category);
   const [query, setQuery] = useState('');
   const knownNames = [...usedNames, ...SUGGESTED_CATEGORIES.map(({ name }) => name)];
@@ -46,7 +47,7 @@ function CategoryPicker({ onSelect, onClose }: CategoryPickerProps) {
           title={name}
           subtitle={knownNames.includes(name) ? undefined : 'New category'}
           leading={<IconTile {...getCategoryStyle(name)} />}
-          trailing={null}
+          trailing={name === selectedCategory ? <Icon name="checkmark" color="info" /> : null}
           onPress={() => {
             onSelect(name);
             onClose();
@@ -58,30 +59,18 @@ function CategoryPicker({ onSelect, onClose }: CategoryPickerProps) {
 }
 
 /** The value is the category's name, or empty. */
-export function CategoryField<Values extends FieldValues>({
-  control,
-  name,
-  label,
-}: FormFieldProps<Values, string>) {
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
-  const picker = useDisclosure();
-
+export function CategoryField<Values extends FieldValues>(props: FormFieldProps<Values, string>) {
+  const category = useWatch({ control: props.control, name: props.name });
   return (
-    <>
-      <SelectField
-        ref={ref}
-        label={label}
-        errorMessage={error?.message}
-        icon={getCategoryStyle(value).icon}
-        valueText={value || undefined}
-        placeholder="Choose a category"
-        onPress={picker.open}
-        onClear={() => onChange('')}
-      />
-      {picker.isOpen && <CategoryPicker onSelect={onChange} onClose={picker.close} />}
-    </>
+    <PickerField
+      {...props}
+      isOptional
+      icon={getCategoryStyle(category).icon}
+      placeholder="Choose a category"
+      formatValue={(value) => value}
+      renderPicker={({ value, onChange, onClose }) => (
+        <CategoryPicker selectedCategory={value} onSelect={onChange} onClose={onClose} />
+      )}
+    />
   );
 }

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import type { EquipmentItemRecord } from '@/services/api/generated';
-import { formatCount } from '@/utils/text';
+import { formatCount, formatNumber } from '@/utils/text';
 import { selectItemGroups } from '../utils/inventory-selectors';
 import type { Quantities } from '../utils/quantity-links';
 import { InventoryPicker } from './InventoryPicker';
@@ -30,8 +30,10 @@ export function PackContentsField({ quantities, onChange }: PackContentsFieldPro
       <QuantityRow
         key={id}
         name={name}
-        subtitle={`You own ${quantityOwned}`}
-        warning={quantity > quantityOwned ? `${quantity - quantityOwned} short` : undefined}
+        subtitle={`You own ${formatNumber(quantityOwned)}`}
+        warning={
+          quantity > quantityOwned ? `${formatNumber(quantity - quantityOwned)} short` : undefined
+        }
         quantity={quantity}
         onChange={(newQuantity) => onChange({ ...quantities, [id]: newQuantity })}
       />

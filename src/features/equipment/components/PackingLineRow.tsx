@@ -3,6 +3,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import {
   describeLineSource,
+  describeQuantityChange,
   isLineChecked,
   type PackingLine,
   type PackingStage,
@@ -18,9 +19,11 @@ interface PackingLineRowProps {
 
 export function PackingLineRow({ line, stage, onChange }: PackingLineRowProps) {
   const isChecked = isLineChecked(line, stage);
+  const quantityChange = describeQuantityChange(line, stage);
+  const hasLoadingCheck = line.checks.some((check) => check.stage === 'loaded');
   const subtitle = joinDetails([
     describeLineSource(line),
-    stage === 'returned' && !isLineChecked(line, 'loaded') && 'Not ticked as loaded',
+    stage === 'returned' && !hasLoadingCheck && 'Not ticked as loaded',
   ]);
   return (
     <Pressable
@@ -41,6 +44,11 @@ export function PackingLineRow({ line, stage, onChange }: PackingLineRowProps) {
         {subtitle ? (
           <Text variant="caption" color="secondary">
             {subtitle}
+          </Text>
+        ) : null}
+        {quantityChange ? (
+          <Text variant="caption" weight="medium" color="warning">
+            {quantityChange}
           </Text>
         ) : null}
       </View>

@@ -1,6 +1,7 @@
 import { convertToCents } from '@/domain/money';
 import { calculateMarginCents, type SubRentalPricing } from '@/domain/sub-rental-margin';
 import { useFormatter } from '@/hooks/useFormatter';
+import { formatNumber } from '@/utils/text';
 import { Figures } from './Figures';
 
 export function PricingFigures({ pricing }: { pricing: SubRentalPricing }) {
@@ -11,7 +12,7 @@ export function PricingFigures({ pricing }: { pricing: SubRentalPricing }) {
       figures={[
         {
           label: 'Supplier cost',
-          value: `${pricing.quantity} × ${formatAmount(convertToCents(pricing.supplierCost))}`,
+          value: `${formatNumber(pricing.quantity)} × ${formatAmount(convertToCents(pricing.supplierCost))}`,
         },
         { label: 'Client pays', value: formatAmount(convertToCents(pricing.clientPrice)) },
         {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { FormFieldProps } from '@/components/form/field-props';
 import { TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/ui/IconButton';
-import { MAX_QUANTITY } from '../utils/equipment-forms';
+import { MAX_QUANTITY } from '@/domain/quantity-field';
 
 /** The value is the typed text. */
 export function QuantityField<Values extends FieldValues>(props: FormFieldProps<Values, string>) {

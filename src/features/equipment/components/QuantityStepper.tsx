@@ -5,7 +5,7 @@ import { IsInSheetContext } from '@/components/ui/Input';
 import { useServices } from '@/hooks/useServices';
 import { COMPACT_FONT_SCALE_LIMIT, REGULAR_FONT_FAMILY } from '@/theme/fonts';
 import { useColors } from '@/theme/ThemeScope';
-import { MAX_QUANTITY } from '../utils/equipment-forms';
+import { MAX_QUANTITY } from '@/domain/quantity-field';
 
 interface QuantityStepperProps {
   /** What is counted, for screen readers. */

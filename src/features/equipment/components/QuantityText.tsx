@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
+import { formatNumber } from '@/utils/text';
 
 interface QuantityTextProps {
   quantity: number;
@@ -12,9 +13,9 @@ export function QuantityText({ quantity, shortfall = 0 }: QuantityTextProps) {
   return (
     <View className="items-end gap-0.5">
       <Text variant="row" weight="bold">
-        {`× ${quantity}`}
+        {`× ${formatNumber(quantity)}`}
       </Text>
-      {shortfall > 0 && <Badge label={`${shortfall} short`} tone="danger" />}
+      {shortfall > 0 && <Badge label={`${formatNumber(shortfall)} short`} tone="danger" />}
     </View>
   );
 }

@@ -12,7 +12,7 @@ import { useEventChildren, useRecord } from '@/hooks/useRecords';
 import type { SubRentalRecord } from '@/services/api/generated';
 import { sortByKey } from '@/utils/collections';
 import { normaliseText } from '@/utils/search';
-import { joinDetails } from '@/utils/text';
+import { formatNumber, joinDetails } from '@/utils/text';
 import { SUB_RENTAL_STYLE } from '../constants/equipment-styles';
 import { PricingFigures } from './PricingFigures';
 
@@ -22,7 +22,7 @@ function SubRentalCard({ subRental }: { subRental: SubRentalRecord }) {
   return (
     <Card className="px-4 pb-3">
       <ListRow
-        title={`${description} × ${quantity}`}
+        title={`${description} × ${formatNumber(quantity)}`}
         subtitle={joinDetails([supplier, item && `In place of your ${item.name}`])}
         leading={<IconTile {...SUB_RENTAL_STYLE} />}
         trailing={

@@ -16,13 +16,13 @@ export function usePackingList(eventId: string) {
   const allLines = groups.flatMap((group) => group.entries);
 
   function checkLines(lines: PackingLine[], stage: PackingStage): void {
-    const drafts = lines.map(({ id, kind }) =>
+    const drafts = lines.map(({ id, kind, quantity }) =>
       draftCreate('packingCheck', generateId(), {
         eventId,
         itemId: kind === 'item' ? id : null,
         subRentalId: kind === 'subRental' ? id : null,
         stage,
-        quantity: null,
+        quantity,
       }),
     );
     haptics.playSelection();

@@ -7,6 +7,7 @@ import { UNCATEGORISED } from '@/domain/equipment-categories';
 import { useRecord } from '@/hooks/useRecords';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import { MissingRecordLayout } from '@/layouts/MissingRecordLayout';
+import { formatNumber } from '@/utils/text';
 import { Figures } from '../components/Figures';
 import { InventoryDetailLayout } from '../components/InventoryDetailLayout';
 import { PackRow } from '../components/InventoryRows';
@@ -20,7 +21,7 @@ export function ItemDetailScreen() {
   const packs = findPacksContaining(useAppSelector(selectPackSummaries), itemId);
   if (!item) return <MissingRecordLayout recordName="item" />;
 
-  const figures = [{ label: 'You own', value: String(item.quantityOwned) }];
+  const figures = [{ label: 'You own', value: formatNumber(item.quantityOwned) }];
   if (item.serial) figures.push({ label: 'Serial number', value: item.serial });
 
   return (

@@ -5,7 +5,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import { MissingRecordLayout } from '@/layouts/MissingRecordLayout';
-import { formatCount, joinDetails } from '@/utils/text';
+import { formatCount, formatNumber, joinDetails } from '@/utils/text';
 import { InventoryDetailLayout } from '../components/InventoryDetailLayout';
 import { ItemRow } from '../components/InventoryRows';
 import { UpcomingEvents } from '../components/UpcomingEvents';
@@ -38,7 +38,7 @@ export function PackDetailScreen() {
             <ItemRow
               key={item.id}
               item={item}
-              subtitle={joinDetails([item.category, `You own ${item.quantityOwned}`])}
+              subtitle={joinDetails([item.category, `You own ${formatNumber(item.quantityOwned)}`])}
               quantity={quantity}
             />
           ))}

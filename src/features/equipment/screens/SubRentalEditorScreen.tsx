@@ -28,9 +28,11 @@ export function SubRentalEditorScreen() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    const typedValues = form.getValues();
     // A clean form closes without asking about unsaved changes.
     form.reset();
     if (await saveMutations([draftDelete('subRental', editor.recordId)])) navigateBack();
+    else form.reset(typedValues, { keepDefaultValues: true });
   }
 
   const { control } = form;

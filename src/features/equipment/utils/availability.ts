@@ -1,5 +1,6 @@
 import type { ItemQuantities } from '@/domain/equipment-demand';
 import type { EquipmentItemRecord } from '@/services/api/generated';
+import { formatNumber } from '@/utils/text';
 import type { PackSummary } from './inventory-selectors';
 
 export interface Availability {
@@ -40,6 +41,6 @@ export function describePackShortfall(
 ): string {
   return contents
     .filter(({ item }) => countShortUnits(availability, item) > 0)
-    .map(({ item }) => `${item.name}: ${countShortUnits(availability, item)} short`)
+    .map(({ item }) => `${item.name}: ${formatNumber(countShortUnits(availability, item))} short`)
     .join(', ');
 }

@@ -1,27 +1,14 @@
 import { z } from 'zod';
 import { formatAmountInput } from '@/domain/amount-input';
 import { createAmountField, createTextField } from '@/domain/form-fields';
+import { quantityField } from '@/domain/quantity-field';
 import {
-  zAssignmentRecord,
   zEquipmentItemRecord,
   zPackRecord,
   zSubRentalRecord,
 } from '@/services/api/generated/zod.gen';
 import type { ValuesOf } from '@/services/api/records';
 import type { Region } from '@/utils/formatter';
-
-const apiQuantitySchema = zAssignmentRecord.shape.quantity.unwrap();
-
-export const MAX_QUANTITY = apiQuantitySchema.maxValue ?? Infinity;
-
-const quantityField = z
-  .string()
-  .trim()
-  .refine(
-    (text) => /^\d+$/.test(text) && apiQuantitySchema.safeParse(Number(text)).success,
-    `Enter a whole number from 1 to ${MAX_QUANTITY.toLocaleString('en')}.`,
-  )
-  .transform(Number);
 
 export const assignmentFormSchema = z.object({ quantity: quantityField });
 
