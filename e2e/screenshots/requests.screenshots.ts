@@ -28,6 +28,23 @@ test('request list and detail', async ({ server, openDevice }) => {
   await captureScreen(page, 'requests-convert-editor');
 });
 
+test('request with long values', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  await owner.createRecord('request', {
+    contactName: 'Marie-Charlotte de La Rochefoucauld-Montmorency',
+    phone: '+33 6 39 98 52 36',
+    email: 'marie-charlotte.delarochefoucauld@example.com',
+    eventType: 'Annual gala of the regional chamber of commerce and industry',
+    wishedDate: '2099-09-30',
+  });
+  const page = await openDevice({ user: owner, path: REQUESTS_PATH });
+  await getVisibleText(page, 'Annual gala').waitFor();
+  await captureScreen(page, 'requests-list-long-values');
+
+  await pressButton(page, /Annual gala/);
+  await captureScreen(page, 'requests-detail-long-values');
+});
+
 test('request editor and public form', async ({ server, openDevice }) => {
   const page = await openDevice({ user: await createOwner(server), path: REQUESTS_PATH });
   await page.getByText('No requests yet').waitFor();

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { answerDialog, pressButton, renderApp } from '@test/render-app';
 
 describe('calendar feed', () => {
@@ -9,6 +11,28 @@ describe('calendar feed', () => {
 
     const feed = server.database.calendarFeedsByUserId.get(server.owner.id);
     expect(services.clipboard.text).toBe(feed.url);
+  });
+
+  it("copies the link and opens Google Calendar's subscription page", async () => {
+    const { server, services } = await renderApp({ path: '/settings/calendar-feed' });
+    await pressButton('Create my link');
+
+    await pressButton(/Add to Google Calendar/);
+
+    const feed = server.database.calendarFeedsByUserId.get(server.owner.id);
+    expect(services.clipboard.text).toBe(feed.url);
+    expect(services.links.openedUrls).toEqual([
+      'https://calendar.google.com/calendar/u/0/r/settings/addbyurl',
+    ]);
+  });
+
+  it('offers Apple Calendar on iOS only', async () => {
+    await renderApp({ path: '/settings/calendar-feed' });
+
+    await pressButton('Create my link');
+
+    const expectedCount = Platform.OS === 'ios' ? 1 : 0;
+    expect(screen.queryAllByText('Add to Apple Calendar')).toHaveLength(expectedCount);
   });
 
   it('turns off after a confirmation', async () => {

@@ -81,6 +81,18 @@ describe('request editor', () => {
 });
 
 describe('request detail', () => {
+  it.each([
+    [/Call/, 'tel:0639985236'],
+    [/E-mail/, 'mailto:nora@example.com'],
+  ])('opens the row %s as %s', async (rowName, expectedUrl) => {
+    const request = createTestRequest({ phone: '06 39 98 52 36', email: 'nora@example.com' });
+    const { services } = await renderRequest(request);
+
+    await pressButton(rowName);
+
+    expect(services.links.openedUrls).toEqual([expectedUrl]);
+  });
+
   it('marks a request in progress', async () => {
     const { server } = await renderRequest(createTestRequest());
 

@@ -6,7 +6,7 @@ import {
   revokeCalendarFeed,
 } from '@/services/api/generated';
 
-export interface CalendarFeed {
+interface CalendarFeed {
   /** Null while the feed is off. */
   createdAt: string | null;
   /** Known only just after the link was created. */
@@ -20,12 +20,14 @@ export function useCalendarFeed() {
   const [isSaving, setIsSaving] = useState(false);
 
   const loadFeed = useCallback(() => {
-    getCalendarFeedStatus({ client }).then(({ data }) => {
-      setFeed(data);
-      setError(undefined);
-    }, setError);
+    getCalendarFeedStatus({ client }).then(({ data }) => setFeed(data), setError);
   }, [client]);
   useEffect(loadFeed, [loadFeed]);
+
+  function retryLoad(): void {
+    setError(undefined);
+    loadFeed();
+  }
 
   async function saveFeed(request: Promise<CalendarFeed>): Promise<void> {
     setIsSaving(true);
@@ -38,7 +40,7 @@ export function useCalendarFeed() {
     feed,
     error,
     isSaving,
-    loadFeed,
+    retryLoad,
     createLink: () => saveFeed(createCalendarFeed({ client }).then(({ data }) => data)),
     revokeLink: () => saveFeed(revokeCalendarFeed({ client }).then(() => ({ createdAt: null }))),
   };

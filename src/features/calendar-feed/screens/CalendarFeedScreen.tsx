@@ -1,3 +1,4 @@
+import { LinkCard } from '@/components/records/LinkCard';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyView } from '@/components/ui/EmptyView';
@@ -5,13 +6,15 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
 import { useConfirm, type Confirmation } from '@/hooks/useConfirm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { DetailLayout } from '@/layouts/DetailLayout';
 import { ScrollContent } from '@/layouts/ScrollContent';
+import { isConnectionError } from '@/services/api/api-errors';
 import { getErrorMessage } from '@/services/error-message';
 import { getLocalDate } from '@/utils/dates';
-import { FeedLinkCard } from '../components/FeedLinkCard';
+import { CalendarAppList } from '../components/CalendarAppList';
 import { useCalendarFeed } from '../hooks/useCalendarFeed';
 
 const REPLACE_CONFIRMATION: Confirmation = {
@@ -28,7 +31,7 @@ const REVOKE_CONFIRMATION: Confirmation = {
 };
 
 function CalendarFeedContent() {
-  const { feed, error, isSaving, loadFeed, createLink, revokeLink } = useCalendarFeed();
+  const { feed, error, isSaving, retryLoad, createLink, revokeLink } = useCalendarFeed();
   const { formatShortDate } = useFormatter();
   const confirmAction = useConfirm();
 
@@ -41,10 +44,10 @@ function CalendarFeedContent() {
     return (
       <EmptyView
         icon="cloud-offline-outline"
-        title="This needs a connection"
+        title={isConnectionError(error) ? 'This needs a connection' : "Your feed didn't load"}
         message={getErrorMessage(error)}
       >
-        <Button label="Retry" onPress={loadFeed} />
+        <Button label="Retry" onPress={retryLoad} />
       </EmptyView>
     );
   }
@@ -67,14 +70,33 @@ function CalendarFeedContent() {
   }
   return (
     <>
-      <ListCard>
-        <ListRow
-          title="Your feed is on"
-          subtitle={`Since ${formatShortDate(getLocalDate(new Date(feed.createdAt)))}. Calendar apps can take up to a day to show a change.`}
-          leading={<IconTile icon="checkmark-circle-outline" tone="success" />}
-        />
-      </ListCard>
-      {feed.url !== undefined && <FeedLinkCard url={feed.url} />}
+      {feed.url === undefined ? (
+        <ListCard>
+          <ListRow
+            title="Your feed is on"
+            subtitle={`Since ${formatShortDate(getLocalDate(new Date(feed.createdAt)))}. Calendar apps can take up to a day to show a change.`}
+            leading={<IconTile icon="checkmark-circle-outline" tone="success" />}
+          />
+          <ListRow
+            title="The link is hidden"
+            subtitle="It is shown only once. To add another calendar, create a new link."
+            leading={<IconTile icon="eye-off-outline" tone="neutral" />}
+          />
+        </ListCard>
+      ) : (
+        <>
+          <CalendarAppList feedUrl={feed.url} />
+          <LinkCard
+            title="Your private link"
+            description="It is shown only now. Anyone who has it can see your bookings."
+            url={feed.url}
+          />
+          <Text variant="caption" color="secondary" className="px-1">
+            You can also share the link to your computer, and add a calendar from a URL in Google
+            Calendar or Outlook there.
+          </Text>
+        </>
+      )}
       <ErrorNotice error={error} />
       {feed.url === undefined && (
         <Button
