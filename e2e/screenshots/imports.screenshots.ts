@@ -33,7 +33,12 @@ test('event import', async ({ server, openDevice }) => {
 
   await chooseFile(page, 'Choose a file', 'Contract.pdf', '%PDF-1.7');
   await captureWhenVisible(page, "can't read this file", 'import-unreadable');
-  await chooseFile(page, 'Choose a file', 'Bookings 2023-24.csv', EVENT_FILE);
+  await chooseFile(
+    page,
+    'Choose a file',
+    'Northlight_Sound_bookings_2023-24_final.csv',
+    EVENT_FILE,
+  );
   await captureWhenVisible(page, 'Which date is', 'import-date-order');
   await pressButton(page, '6 May');
   await captureWhenVisible(page, 'Dubois wedding', 'import-records');
@@ -60,7 +65,20 @@ test('event import after a colleague deletes its client', async ({ server, openD
   await getVisibleText(page, 'Import 1 event').waitFor();
   await user.pushMutation({ entityType: 'client', entityId, operation: 'delete' });
   await pressButton(page, 'Import 1 event');
-  await captureWhenVisible(page, 'Imported in part', 'import-refused');
+  await captureWhenVisible(page, 'Nothing was imported', 'import-refused');
+});
+
+test('import of 20,000 rows', async ({ server, openDevice }) => {
+  const page = await openDevice({ user: await createOwner(server), path: '/import/event' });
+  const rows = Array.from({ length: 20_000 }, (_, index) => `Client ${index},2027-06-12,1200`);
+  const file = ['Client,Date,Fee', ...rows].join('\n');
+  await chooseFile(page, 'Choose a file', 'Agency.csv', file);
+  await captureWhenVisible(page, 'Import 20,000 events', 'import-large');
+
+  // A route that never answers keeps the next preview loading.
+  await page.route('**/imports/preview', () => {});
+  await chooseFile(page, 'Change file', 'Agency.csv', file);
+  await captureWhenVisible(page, /Sending your file|Checking every row/, 'import-loading');
 });
 
 test('client and equipment import', async ({ server, openDevice }) => {

@@ -94,6 +94,19 @@ describe('spreadsheet import', () => {
     expect(requests.at(-1).dateOrder).toBe('monthFirst');
   });
 
+  it('says that the rows are being checked once the file is uploaded', async () => {
+    const { services } = await renderApp({ path: '/import/client' });
+    jest.spyOn(services.fileTransfer, 'upload').mockImplementation(({ onProgress }) => {
+      onProgress(1);
+      return new Promise(() => {});
+    });
+    await services.filePicker.stageFile('Clients.csv', 'Name');
+
+    await pressButton('Choose a file');
+
+    expect(screen.getByRole('button', { name: 'Checking every row…' })).toBeBusy();
+  });
+
   it('refuses a file above 10 MB without uploading it', async () => {
     const app = await renderApp({ path: '/import/client' });
 
@@ -139,6 +152,15 @@ describe('playlist import', () => {
     await setOnline(app, true);
 
     expect(app.server.listRecords('musicEntry')).toMatchObject([{ id: halo.id, list: 'wanted' }]);
+  });
+
+  it('refuses a list of more than 2,000 tracks without listing them', async () => {
+    const titles = Array.from({ length: 2_001 }, (_, index) => `Track ${index}`);
+
+    await previewPastedText(titles.join('\n'));
+
+    expect(screen.getByText(/holds up to 2,000 tracks/)).toBeOnTheScreen();
+    expect(screen.queryByText('Track 0')).not.toBeOnTheScreen();
   });
 
   it('returns to the pasted text on Back', async () => {

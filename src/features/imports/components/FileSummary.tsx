@@ -21,7 +21,8 @@ export function FileSummary({ fileImport, loadedFile, summary }: FileSummaryProp
       <SourceCard
         icon="grid-outline"
         title={loadedFile.file.name}
-        summary={fileImport.isLoading ? 'Reading your file…' : summary}
+        summary={fileImport.progressText ?? summary}
+        isLoading={fileImport.isLoading}
         action={{
           label: 'Change',
           accessibilityLabel: 'Change file',

@@ -2,10 +2,14 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { ScrollContent } from '@/layouts/ScrollContent';
+import { formatCount } from '@/utils/text';
 import type { SpreadsheetType } from '../constants/spreadsheet-types';
 import type { FileImport } from '../hooks/useFileImport';
 import { ExampleTable } from './ExampleTable';
 import { FileErrorNotice } from './FileErrorNotice';
+
+/** The server enforces this limit. */
+const MAX_ROW_COUNT = 20_000;
 
 interface ImportIntroductionProps {
   spreadsheetType: SpreadsheetType;
@@ -28,13 +32,13 @@ export function ImportIntroduction({ spreadsheetType, fileImport }: ImportIntrod
         <View className="gap-3">
           <FileErrorNotice fileImport={fileImport} />
           <Button
-            label={fileImport.isLoading ? 'Reading your file…' : 'Choose a file'}
+            label={fileImport.progressText ?? 'Choose a file'}
             icon="folder-open-outline"
             isLoading={fileImport.isLoading}
             onPress={fileImport.chooseFile}
           />
           <Text variant="caption" color="secondary" className="text-center">
-            Excel or CSV, up to 10 MB and 20,000 rows
+            Excel or CSV, up to 10 MB and {formatCount(MAX_ROW_COUNT, 'row')}
           </Text>
         </View>
       </View>

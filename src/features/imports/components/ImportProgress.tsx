@@ -11,7 +11,7 @@ import { ScrollContent } from '@/layouts/ScrollContent';
 import type { ImportPreview } from '@/services/api/generated';
 import type { OutboxEntry } from '@/store/outbox-slice';
 import { selectPendingEntries, selectRefusedEntries } from '@/store/sync-selectors';
-import { formatCount } from '@/utils/text';
+import { formatCount, formatNumber } from '@/utils/text';
 import { SPREADSHEET_TYPES, type SpreadsheetEntityType } from '../constants/spreadsheet-types';
 
 interface ImportProgressProps {
@@ -46,7 +46,7 @@ export function ImportProgress({ entityType, preview, onRestart }: ImportProgres
     refusedCount > 0
       ? ({
           icon: 'alert-circle-outline',
-          title: 'Imported in part',
+          title: refusedCount < entityIds.size ? 'Imported in part' : 'Nothing was imported',
           message: `${formatCount(refusedCount, 'record')} couldn't be saved. Tap Review above to see why.`,
         } as const)
       : ({
@@ -66,7 +66,7 @@ export function ImportProgress({ entityType, preview, onRestart }: ImportProgres
         {pendingCount > 0 && (
           <Card className="mb-2 gap-2 p-4">
             <Text weight="medium">
-              {sentCount} of {formatCount(entityIds.size, 'record')} synced
+              {formatNumber(sentCount)} of {formatCount(entityIds.size, 'record')} synced
             </Text>
             <ProgressBar label="Import progress" fraction={sentCount / entityIds.size} />
           </Card>

@@ -11,7 +11,7 @@ import { calculateRemainingCents } from '@/domain/payments';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecord } from '@/hooks/useRecords';
 import type { ImportRecord } from '@/services/api/generated';
-import { joinDetails } from '@/utils/text';
+import { formatNumber, joinDetails } from '@/utils/text';
 
 type EventValues = Extract<ImportRecord, { entityType: 'event' }>['values'];
 
@@ -37,9 +37,12 @@ function ImportedEventRow({
   return (
     <ListRow
       title={event.title}
-      subtitle={`${joinDetails([newClientName ?? client?.name, event.venueName])}\n${joinDetails(schedule)}`}
+      subtitle={joinDetails([newClientName ?? client?.name, event.venueName])}
       leading={<DateTile date={event.date} />}
     >
+      <Text variant="caption" color="secondary">
+        {joinDetails(schedule)}
+      </Text>
       <View className="mt-1.5 flex-row flex-wrap items-center gap-1.5">
         <EventStatusBadge status={event.status} />
         {isPaid && <Badge label="Paid" tone="neutral" />}
@@ -69,7 +72,7 @@ export function ImportRecordRow({ record, newClientNames }: ImportRecordRowProps
           title={name}
           subtitle={joinDetails([category, serial])}
           leading={<IconTile icon="cube-outline" />}
-          trailing={<Text weight="bold">× {quantityOwned}</Text>}
+          trailing={<Text weight="bold">× {formatNumber(quantityOwned)}</Text>}
         />
       );
     }

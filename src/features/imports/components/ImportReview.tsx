@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { CardSegment } from '@/components/ui/CardSegment';
@@ -60,20 +60,19 @@ export function ImportReview<Item>(props: ImportReviewProps<Item>) {
   const defaultTab = records.length === 0 && validationErrors.length > 0 ? 'errors' : 'records';
   const availableTab = tabs.find(({ value }) => value === chosenTab)?.value ?? defaultTab;
   const tab = isMappingIncomplete ? 'columns' : availableTab;
-  const itemsByTab: Record<ReviewTab, ReviewItem<Item>[]> = {
-    records: records.map((record) => ({ record })),
-    errors: validationErrors.map((error) => ({ error })),
-    columns: [],
-  };
+  const items = useMemo((): ReviewItem<Item>[] => {
+    if (tab === 'records') return records.map((record) => ({ record }));
+    return tab === 'errors' ? validationErrors.map((error) => ({ error })) : [];
+  }, [tab, records, validationErrors]);
 
   return (
     <>
       <ListContent
-        data={itemsByTab[tab]}
+        data={items}
         ItemSeparatorComponent={null}
         getItemType={() => tab}
         renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === itemsByTab[tab].length - 1}>
+          <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
             {'error' in item ? (
               <ValidationErrorRow error={item.error} />
             ) : (

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { MusicEntryRow } from '@/components/records/MusicEntryRow';
 import { ListCard } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import {
@@ -11,12 +10,14 @@ import {
   MUSIC_LIST_STYLES,
   MUSIC_LISTS,
 } from '@/domain/music-entries';
+import { ScrollContent } from '@/layouts/ScrollContent';
 import { formatCount } from '@/utils/text';
 import type { FileImport } from '../hooks/useFileImport';
 import { useImportSubmission } from '../hooks/useImportSubmission';
 import { usePlaylistReview } from '../hooks/usePlaylistReview';
 import type { Playlist } from '../utils/playlist-entry';
 import { ImportReview } from './ImportReview';
+import { PlaylistLimitNotice } from './PlaylistLimitNotice';
 
 const MAX_NAMED_CONFLICT_COUNT = 5;
 const LIST_OPTIONS = MUSIC_LISTS.map((list) => ({
@@ -32,7 +33,7 @@ interface PlaylistReviewProps {
   onImported: (changeCount: number) => void;
 }
 
-export function PlaylistReview({
+function PlaylistPlanReview({
   eventId,
   playlist,
   renderSource,
@@ -41,7 +42,8 @@ export function PlaylistReview({
 }: PlaylistReviewProps) {
   const review = usePlaylistReview(eventId, playlist.entries);
   const { isSubmitting, submitDrafts } = useImportSubmission();
-  const { conflicts, duplicateCount, changeCount, isOverLimit } = review;
+  const { conflicts, duplicateCount, changeCount, resultingEntryCount } = review;
+  const isOverLimit = resultingEntryCount > MAX_MUSIC_ENTRIES_PER_EVENT;
   const conflictNames = conflicts.slice(0, MAX_NAMED_CONFLICT_COUNT).map(getEntryName).join(', ');
 
   const header = (
@@ -68,14 +70,7 @@ export function PlaylistReview({
           />
         </ListCard>
       )}
-      {isOverLimit && (
-        <Notice
-          tone="danger"
-          icon="alert-circle-outline"
-          title="This playlist is too long"
-          message={`An event holds up to ${MAX_MUSIC_ENTRIES_PER_EVENT} tracks and artists, and this one has ${review.eventEntries.length}.`}
-        />
-      )}
+      {isOverLimit && <PlaylistLimitNotice resultingEntryCount={resultingEntryCount} />}
     </>
   );
 
@@ -98,5 +93,18 @@ export function PlaylistReview({
       isSubmitting={isSubmitting}
       onSubmit={() => void submitDrafts(review.createDrafts(), () => onImported(changeCount))}
     />
+  );
+}
+
+export function PlaylistReview(props: PlaylistReviewProps) {
+  const entryCount = props.playlist.entries.length;
+  if (entryCount <= MAX_MUSIC_ENTRIES_PER_EVENT) return <PlaylistPlanReview {...props} />;
+
+  // Planning the import of a whole music library would block the JavaScript thread for seconds.
+  return (
+    <ScrollContent>
+      {props.renderSource(formatCount(entryCount, 'track'))}
+      <PlaylistLimitNotice />
+    </ScrollContent>
   );
 }

@@ -36,7 +36,7 @@ export function PlaylistSourceForm({ form, fileImport, onPreview }: PlaylistSour
       <SectionHeader title="Or use a file" />
       <ListCard>
         <ListRow
-          title={fileImport.isLoading ? 'Reading your file…' : 'Choose a playlist file'}
+          title={fileImport.progressText ?? 'Choose a playlist file'}
           subtitle="From Exportify (Spotify), TuneMyMusic, Apple Music, rekordbox or a spreadsheet"
           leading={<IconTile icon="folder-open-outline" />}
           trailing={fileImport.isLoading ? <ActivityIndicator /> : undefined}

@@ -20,7 +20,10 @@ export function SpreadsheetReview(props: SpreadsheetReviewProps) {
   const { entityType, fileImport, loadedFile, isSubmitting, onSubmit } = props;
   const { preview, options } = loadedFile;
   const { ambiguousDate, clientUpdates, duplicateCount, validationErrors } = preview;
-  const records = preview.records.filter((record) => record.entityType === entityType);
+  const records = useMemo(
+    () => preview.records.filter((record) => record.entityType === entityType),
+    [preview, entityType],
+  );
   const newClientCount = preview.records.length - records.length;
   const newClientNames = useMemo(
     () =>

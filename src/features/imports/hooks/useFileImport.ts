@@ -34,6 +34,12 @@ interface Failure {
 
 export type FileImport = ReturnType<typeof useFileImport>;
 
+function describeProgress(uploadedPercentage: number): string {
+  return uploadedPercentage < 100
+    ? `Sending your file… ${uploadedPercentage}%`
+    : 'Checking every row…';
+}
+
 /** Picks a file and previews it on the server, again after each correction. */
 export function useFileImport(entityType: PreviewBody['entityType']) {
   const { filePicker, fileTransfer } = useServices();
@@ -42,10 +48,12 @@ export function useFileImport(entityType: PreviewBody['entityType']) {
   const [loadedFile, setLoadedFile] = useState<LoadedFile>();
   const [failure, setFailure] = useState<Failure>();
   const [isLoading, setIsLoading] = useState(false);
+  const [uploadedPercentage, setUploadedPercentage] = useState(0);
 
   async function requestPreview(
     file: PickedFile,
     options: PreviewOptions,
+    onProgress: (progress: number) => void,
   ): Promise<LoadedFile | Failure> {
     const retryPreview = () => void loadPreview(file, options);
     if (file.sizeBytes > MAX_FILE_BYTES) {
@@ -63,7 +71,7 @@ export function useFileImport(entityType: PreviewBody['entityType']) {
       const { data: preview } = await previewImport({
         client: workspace.client,
         body: { entityType, ...options },
-        ...createFileUploadOptions({ fileTransfer, fileUri: file.uri }),
+        ...createFileUploadOptions({ fileTransfer, fileUri: file.uri, onProgress }),
       });
       return { file, options, preview };
     } catch (error) {
@@ -76,10 +84,14 @@ export function useFileImport(entityType: PreviewBody['entityType']) {
 
   async function loadPreview(file: PickedFile, options: PreviewOptions): Promise<void> {
     const requestId = ++latestRequestIdRef.current;
+    const isLatestRequest = () => requestId === latestRequestIdRef.current;
     setIsLoading(true);
+    setUploadedPercentage(0);
     setFailure(undefined);
-    const result = await requestPreview(file, options);
-    if (requestId !== latestRequestIdRef.current) return;
+    const result = await requestPreview(file, options, (progress) => {
+      if (isLatestRequest()) setUploadedPercentage(Math.floor(progress * 100));
+    });
+    if (!isLatestRequest()) return;
     if ('preview' in result) setLoadedFile(result);
     else setFailure(result);
     setIsLoading(false);
@@ -100,6 +112,8 @@ export function useFileImport(entityType: PreviewBody['entityType']) {
     loadedFile,
     failure,
     isLoading,
+    /** Undefined unless a preview is loading. */
+    progressText: isLoading ? describeProgress(uploadedPercentage) : undefined,
     chooseFile,
     clearFile: () => setLoadedFile(undefined),
     selectSheet: (sheetName: string) => reloadPreview({ sheetName }),

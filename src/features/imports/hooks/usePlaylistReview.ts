@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { MAX_MUSIC_ENTRIES_PER_EVENT, type MusicList } from '@/domain/music-entries';
+import type { MusicList } from '@/domain/music-entries';
 import { useEventChildren } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { draftCreate, draftUpdate, type MutationDraft } from '@/sync/mutation-drafts';
@@ -41,7 +41,7 @@ export function usePlaylistReview(eventId: string, playlistEntries: PlaylistEntr
     shouldMoveConflicts,
     setShouldMoveConflicts,
     changeCount: plan.additions.length + movedEntries.length,
-    isOverLimit: eventEntries.length + plan.additions.length > MAX_MUSIC_ENTRIES_PER_EVENT,
+    resultingEntryCount: eventEntries.length + plan.additions.length,
     createDrafts,
   };
 }

@@ -1,6 +1,6 @@
 import type { ImportPreview } from '@/services/api/generated';
 
-export type ImportField = ImportPreview['fields'][number];
+type ImportField = ImportPreview['fields'][number];
 
 export type ColumnMapping = ImportPreview['columnMapping'];
 

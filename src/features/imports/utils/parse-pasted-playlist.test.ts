@@ -59,10 +59,10 @@ describe('parsePastedPlaylist', () => {
 
     expect(validationErrors).toMatchObject([{ row: 2, cause: expect.stringContaining('links') }]);
   });
-});
 
-it('reads a heading that is on the same line as its track', () => {
-  const { entries } = parsePastedPlaylist('Do not play: Macarena', 'artistFirst');
+  it('reads a heading that is on the same line as its track', () => {
+    const { entries } = parsePastedPlaylist('Do not play: Macarena', 'artistFirst');
 
-  expect(entries).toMatchObject([{ title: 'Macarena', list: 'avoid' }]);
+    expect(entries).toMatchObject([{ title: 'Macarena', list: 'avoid' }]);
+  });
 });

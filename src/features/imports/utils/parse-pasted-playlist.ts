@@ -3,7 +3,7 @@ import { normaliseText } from '@/utils/search';
 import type { Playlist, PlaylistEntry } from './playlist-entry';
 
 /** Which name precedes the dash. `Title by Artist` reads the same under both. */
-export type LineOrder = 'artistFirst' | 'titleFirst';
+type LineOrder = 'artistFirst' | 'titleFirst';
 
 const MAX_NAME_LENGTH = 200;
 const DASH_PATTERN = /\s[-–—]\s|[–—\t]/;

@@ -2,9 +2,9 @@ import { findMatchingEntry, type MusicList } from '@/domain/music-entries';
 import type { MusicEntryRecord } from '@/services/api/generated';
 import type { PlaylistEntry } from './playlist-entry';
 
-export type ListedEntry = PlaylistEntry & { list: MusicList };
+type ListedEntry = PlaylistEntry & { list: MusicList };
 
-export interface PlaylistPlan {
+interface PlaylistPlan {
   additions: ListedEntry[];
   /** The event's entries that the playlist puts on the other list. */
   conflicts: MusicEntryRecord[];
