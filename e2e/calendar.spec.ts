@@ -79,3 +79,12 @@ test('a swipe to the left shows the next month', async ({ server, openDevice }) 
 
   await expect(getVisibleText(page, 'July 2027')).toBeVisible();
 });
+
+test('the month is abbreviated on a narrow phone', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const page = await openDevice({ user: owner, path: '/calendar', now: '2027-09-09T12:00' });
+
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await expect(getVisibleText(page, 'Sep 2027')).toBeVisible();
+});

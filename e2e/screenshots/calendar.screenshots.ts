@@ -49,3 +49,28 @@ test('empty calendar', async ({ server, openDevice }) => {
   await pressButton(page, 'Save appointment');
   await captureScreen(page, 'appointments-editor-required');
 });
+
+test('calendar with long names', async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const date = '2027-11-30';
+  const title = 'Annual gala of the regional chamber of commerce and industry';
+  await owner.createEvent({ title, date, startTime: '18:00', endTime: '03:00' });
+  await owner.createEvent({ title: 'Trade fair', date, startTime: null, endTime: null });
+  await owner.createEvent({ title: 'Shop opening', date, startTime: null, endTime: null });
+  await owner.createRecord('appointment', {
+    title: 'Technical walk-through with the venue manager and the caterer',
+    contactName: 'Marie-Charlotte de La Rochefoucauld-Montmorency',
+    location: 'Centre international des congrès, 50 quai Charles de Gaulle, Lyon',
+    start: `${date}T14:00`,
+    end: `${date}T16:00`,
+  });
+  const page = await openDevice({ user: owner, path: '/calendar', now: `${date}T12:00` });
+  await page.getByRole('tab', { name: 'Week' }).click();
+  await captureScreen(page, 'calendar-week-long-values');
+
+  await page.getByRole('tab', { name: 'Agenda' }).click();
+  await captureScreen(page, 'calendar-agenda-long-values');
+
+  await pressButton(page, /Technical walk-through/);
+  await captureScreen(page, 'appointments-detail-long-values');
+});

@@ -3,9 +3,9 @@ import { Platform } from 'react-native';
 import { ContactButtons } from '@/components/records/ContactButtons';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListCard } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { TextButton } from '@/components/ui/TextButton';
 import { getAppointmentSchedule } from '@/domain/appointments';
 import { endsOnNextDay } from '@/domain/time-range';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -21,6 +21,7 @@ export function AppointmentDetailsCard({ appointment }: { appointment: Appointme
   const openLink = useOpenLink();
   const schedule = getAppointmentSchedule(appointment);
   const timeText = formatTimeRange(schedule.startTime, schedule.endTime);
+  const [placeName = '', ...addressParts] = location.split(', ');
 
   return (
     <ListCard>
@@ -43,11 +44,13 @@ export function AppointmentDetailsCard({ appointment }: { appointment: Appointme
       ) : null}
       {location ? (
         <ListRow
-          title={location}
-          subtitle="Location"
+          title={placeName}
+          subtitle={addressParts.join(', ') || 'Location'}
           leading={<IconTile icon="location-outline" />}
           actions={
-            <TextButton
+            <IconButton
+              icon="navigate-outline"
+              tone="info"
               label="Directions"
               onPress={() => openLink(createMapsUrl(location, Platform.OS))}
             />

@@ -19,6 +19,7 @@ const LATEST_DATE = '9999-12-31';
 export function AgendaView({ navigation, records }: CalendarViewProps) {
   const { date: firstDate, today, moveByMonth } = navigation;
   const formatter = useFormatter();
+  const firstDateText = formatter.formatShortDate(firstDate);
   const days = useMemo(
     () => [...groupEntriesByDate(records, { firstDate, lastDate: LATEST_DATE })],
     [records, firstDate],
@@ -27,7 +28,8 @@ export function AgendaView({ navigation, records }: CalendarViewProps) {
   return (
     <View className="flex-1 pt-1">
       <PeriodHeader
-        title={`From ${firstDate === today ? 'today' : formatter.formatShortDate(firstDate)}`}
+        title={firstDate === today ? 'From today' : `From ${firstDateText}`}
+        shortTitle={firstDate === today ? 'From today' : firstDateText}
         unit="month"
         navigation={navigation}
       />

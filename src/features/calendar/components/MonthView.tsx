@@ -7,7 +7,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import { ENTRY_STYLES } from '../constants/entry-styles';
 import { groupEntriesByDate } from '../utils/calendar-entries';
-import { getMonthRange, getMonthStart } from '../utils/periods';
+import { formatShortMonths, getMonthRange, getMonthStart } from '../utils/periods';
 import type { CalendarViewProps } from './calendar-view-props';
 import { DayHeading } from './DayHeading';
 import { DaySheet } from './DaySheet';
@@ -53,7 +53,12 @@ export function MonthView({ navigation, records }: CalendarViewProps) {
   return (
     <ScrollContent ref={scrollViewRef}>
       <Card className="-mt-1 pt-1">
-        <PeriodHeader title={formatter.formatMonth(date)} unit="month" navigation={navigation} />
+        <PeriodHeader
+          title={formatter.formatMonth(date)}
+          shortTitle={formatShortMonths(getMonthRange(date))}
+          unit="month"
+          navigation={navigation}
+        />
         <SwipeArea onSwipe={moveByMonth}>
           <MonthGrid
             selectedDate={date}

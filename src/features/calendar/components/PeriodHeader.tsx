@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { PickerPanel } from '@/components/form/PickerPanel';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,14 +9,20 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { getLocalDate } from '@/utils/dates';
 import type { CalendarNavigation } from '../hooks/useCalendarNavigation';
 
+/** The narrowest window in which `September 2027` fits beside the buttons. */
+const MIN_FULL_TITLE_WINDOW_WIDTH = 375;
+
 interface PeriodHeaderProps {
   title: string;
+  /** Replaces `title` on a narrow phone. */
+  shortTitle: string;
   unit: 'month' | 'week';
   navigation: CalendarNavigation;
 }
 
 /** The title opens the date picker, because bookings are often more than a year ahead. */
-export function PeriodHeader({ title, unit, navigation }: PeriodHeaderProps) {
+export function PeriodHeader({ title, shortTitle, unit, navigation }: PeriodHeaderProps) {
+  const { width } = useWindowDimensions();
   const picker = useDisclosure();
   const movePeriod = unit === 'month' ? navigation.moveByMonth : navigation.moveByWeek;
   return (
@@ -27,8 +33,14 @@ export function PeriodHeader({ title, unit, navigation }: PeriodHeaderProps) {
         onPress={picker.open}
         className="min-h-11 flex-1 flex-row items-center gap-1 active:opacity-60"
       >
-        <Text aria-live="polite" variant="heading" className="shrink">
-          {title}
+        <Text
+          aria-live="polite"
+          variant="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="shrink"
+        >
+          {width < MIN_FULL_TITLE_WINDOW_WIDTH ? shortTitle : title}
         </Text>
         <Icon name="chevron-down" size={14} color="info" />
       </Pressable>

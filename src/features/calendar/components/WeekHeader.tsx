@@ -44,7 +44,12 @@ export function WeekHeader({ dates, today, entriesByDate, onOpenDate }: WeekProp
             </Pressable>
             {allDayEntry && <WeekEntry entry={allDayEntry} height={HOUR_HEIGHT} />}
             {hiddenEntries.length > 0 && (
-              <Pressable role="button" hitSlop={12} onPress={() => onOpenDate(date)}>
+              <Pressable
+                role="button"
+                hitSlop={12}
+                onPress={() => onOpenDate(date)}
+                className="active:opacity-60"
+              >
                 <Text color="info" style={SMALL_TEXT_STYLE} className="py-1 text-center">
                   {hiddenEntries.length} more
                 </Text>

@@ -1,10 +1,9 @@
-import dayjs from 'dayjs';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useFormatter } from '@/hooks/useFormatter';
 import { addDays, getMonth } from '@/utils/dates';
 import { groupEntriesByDate } from '../utils/calendar-entries';
-import { DAYS_PER_WEEK, getWeekStart, listWeekDates } from '../utils/periods';
+import { DAYS_PER_WEEK, formatShortMonths, getWeekStart, listWeekDates } from '../utils/periods';
 import type { CalendarViewProps } from './calendar-view-props';
 import { DaySheet } from './DaySheet';
 import { PeriodHeader } from './PeriodHeader';
@@ -25,14 +24,12 @@ export function WeekView({ navigation, records }: CalendarViewProps) {
   );
 
   const week = { dates: listWeekDates(weekStart), today, entriesByDate, onOpenDate: setOpenDate };
-  const title =
-    getMonth(weekStart) === getMonth(lastDate)
-      ? formatMonth(weekStart)
-      : `${dayjs(weekStart).format('MMM')} – ${dayjs(lastDate).format('MMM YYYY')}`;
+  const shortTitle = formatShortMonths({ firstDate: weekStart, lastDate });
+  const title = getMonth(weekStart) === getMonth(lastDate) ? formatMonth(weekStart) : shortTitle;
 
   return (
     <View className="mt-3 flex-1 rounded-t-card bg-surface pt-1">
-      <PeriodHeader title={title} unit="week" navigation={navigation} />
+      <PeriodHeader title={title} shortTitle={shortTitle} unit="week" navigation={navigation} />
       <SwipeArea onSwipe={moveByWeek}>
         <WeekHeader {...week} />
         <WeekTimeline key={weekStart} {...week} />

@@ -1,4 +1,4 @@
-import { getMonthRange, getMonthStart, getWeekStart } from './periods';
+import { formatShortMonths, getMonthRange, getMonthStart, getWeekStart } from './periods';
 
 describe('getMonthStart', () => {
   it('does not skip February from 31 January', () => {
@@ -13,6 +13,15 @@ describe('getMonthStart', () => {
 describe('getMonthRange', () => {
   it('includes a leap day', () => {
     expect(getMonthRange('2028-02-10').lastDate).toBe('2028-02-29');
+  });
+});
+
+describe('formatShortMonths', () => {
+  it.each([
+    ['2027-09-06', '2027-09-12', 'Sep 2027'],
+    ['2027-08-30', '2027-09-05', 'Aug – Sep 2027'],
+  ])('formats %s to %s as %s', (firstDate, lastDate, expected) => {
+    expect(formatShortMonths({ firstDate, lastDate })).toBe(expected);
   });
 });
 

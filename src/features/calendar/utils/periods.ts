@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { addDays, addMonths, getMonth } from '@/utils/dates';
 
 export const DAYS_PER_WEEK = 7;
@@ -21,6 +22,13 @@ export function getMonthRange(date: string): DateRange {
 export function getWeekStart(date: string, firstWeekday: number): string {
   const weekdayIndex = (new Date(date).getUTCDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return addDays(date, -weekdayIndex);
+}
+
+/** `Jun 2027`, or `Jun – Jul 2027` for a range that spans two months. */
+export function formatShortMonths({ firstDate, lastDate }: DateRange): string {
+  const lastMonth = dayjs(lastDate).format('MMM YYYY');
+  if (getMonth(firstDate) === getMonth(lastDate)) return lastMonth;
+  return `${dayjs(firstDate).format('MMM')} – ${lastMonth}`;
 }
 
 export function listWeekDates(weekStart: string): string[] {
