@@ -73,7 +73,8 @@ test('import of 20,000 rows', async ({ server, openDevice }) => {
   const rows = Array.from({ length: 20_000 }, (_, index) => `Client ${index},2027-06-12,1200`);
   const file = ['Client,Date,Fee', ...rows].join('\n');
   await chooseFile(page, 'Choose a file', 'Agency.csv', file);
-  await captureWhenVisible(page, 'Import 20,000 events', 'import-large');
+  await getVisibleText(page, 'Import 20,000 events').waitFor({ timeout: 60_000 });
+  await captureScreen(page, 'import-large');
 
   // A route that never answers keeps the next preview loading.
   await page.route('**/imports/preview', () => {});

@@ -1,16 +1,14 @@
 import dayjs from 'dayjs';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { PickerPanel } from '@/components/form/PickerPanel';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { getLocalDate } from '@/utils/dates';
 import type { CalendarNavigation } from '../hooks/useCalendarNavigation';
-
-/** The narrowest window in which `September 2027` fits beside the buttons. */
-const MIN_FULL_TITLE_WINDOW_WIDTH = 375;
 
 interface PeriodHeaderProps {
   title: string;
@@ -22,7 +20,7 @@ interface PeriodHeaderProps {
 
 /** The title opens the date picker, because bookings are often more than a year ahead. */
 export function PeriodHeader({ title, shortTitle, unit, navigation }: PeriodHeaderProps) {
-  const { width } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const picker = useDisclosure();
   const movePeriod = unit === 'month' ? navigation.moveByMonth : navigation.moveByWeek;
   return (
@@ -40,7 +38,7 @@ export function PeriodHeader({ title, shortTitle, unit, navigation }: PeriodHead
           adjustsFontSizeToFit
           className="shrink"
         >
-          {width < MIN_FULL_TITLE_WINDOW_WIDTH ? shortTitle : title}
+          {isNarrowScreen ? shortTitle : title}
         </Text>
         <Icon name="chevron-down" size={14} color="info" />
       </Pressable>

@@ -13,6 +13,7 @@ import { selectItemGroups, selectPackSummaries } from '../utils/inventory-select
 import { AssignmentSheet } from './AssignmentSheet';
 import { RowWarning } from './RowWarning';
 import { QuantityText } from './QuantityText';
+import { ShortfallBadge } from './ShortfallBadge';
 
 export function AssignedList({ event }: { event: EventRecord }) {
   const { quantities, calculateAvailability, saveQuantities } = useAssignments(event);
@@ -73,7 +74,8 @@ export function AssignedList({ event }: { event: EventRecord }) {
                 tone={warning || shortfall > 0 ? 'danger' : tileStyle.tone}
               />
             }
-            trailing={<QuantityText quantity={quantities[record.id] ?? 0} shortfall={shortfall} />}
+            badges={shortfall > 0 && <ShortfallBadge shortfall={shortfall} />}
+            trailing={<QuantityText quantity={quantities[record.id] ?? 0} />}
             onPress={() => setEditedId(record.id)}
           >
             <RowWarning text={warning} />

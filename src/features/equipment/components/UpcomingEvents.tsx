@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { EventRow } from '@/components/records/EventRow';
 import { Button } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
@@ -14,6 +15,7 @@ import { useAppSelector } from '@/hooks/useWorkspace';
 import { joinDetails } from '@/utils/text';
 import { findEventUsages, type EventUsage } from '../utils/equipment-usage';
 import { QuantityText } from './QuantityText';
+import { ShortfallBadge } from './ShortfallBadge';
 
 const PAGE_SIZE = 10;
 
@@ -26,7 +28,12 @@ function UsageRow({ event, quantity, targetId }: EventUsage & { targetId: string
     <EventRow
       event={event}
       subtitle={joinDetails([formatMonth(event.date), EVENT_STATUS_STYLES[event.status].label])}
-      trailing={<QuantityText quantity={quantity} shortfall={clash?.shortfall} />}
+      trailing={
+        <View className="items-end gap-0.5">
+          <QuantityText quantity={quantity} />
+          {clash && <ShortfallBadge shortfall={clash.shortfall} />}
+        </View>
+      }
     />
   );
 }
