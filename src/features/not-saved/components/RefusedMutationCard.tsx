@@ -19,10 +19,12 @@ export function RefusedMutationCard({ entry, onOpenCorrectionSheet }: RefusedMut
   return (
     <Card className="gap-3 p-4">
       <View>
-        <Text variant="caption" color="secondary">
-          {action}
-        </Text>
-        {entry.recordLabel ? <Text variant="heading">{entry.recordLabel}</Text> : null}
+        {entry.recordLabel ? (
+          <Text variant="caption" color="secondary">
+            {action}
+          </Text>
+        ) : null}
+        <Text variant="heading">{entry.recordLabel || action}</Text>
       </View>
       <Notice tone="danger" icon="alert-circle-outline" message={entry.refusalMessage} />
       {fields.map(({ label, text }) => (

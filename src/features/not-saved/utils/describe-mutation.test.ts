@@ -5,8 +5,15 @@ import { describeMutation } from './describe-mutation';
 
 const event = createTestEvent({ title: 'Martin wedding' });
 
-function describeChange(operation, entityType, values) {
-  const mutation = { id: 'mutation-1', entityId: randomUUID(), operation, entityType, values };
+function describeChange(operation, entityType, values, paymentAmount = undefined) {
+  const mutation = {
+    id: 'mutation-1',
+    entityId: randomUUID(),
+    operation,
+    entityType,
+    values,
+    paymentAmount,
+  };
   const state = createTestState({ event: [event] });
   return describeMutation(state, mutation, createFormatter(TEST_REGION, 'EUR'));
 }
@@ -20,6 +27,17 @@ describe('describeMutation', () => {
       { label: 'Item', text: 'A deleted item' },
       { label: 'Quantity', text: '2' },
     ]);
+  });
+
+  it("shows a payment's amount and not the new total", () => {
+    const { fields } = describeChange(
+      'update',
+      'event',
+      { balanceReceivedAmount: '500.00' },
+      '200.00',
+    );
+
+    expect(fields).toEqual([{ label: 'Payment amount', text: '€200.00' }]);
   });
 
   it.each([

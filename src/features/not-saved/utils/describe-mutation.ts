@@ -56,9 +56,10 @@ function isBlank(value: unknown): boolean {
   return BLANK_VALUES.includes(value) || (Array.isArray(value) && value.length === 0);
 }
 
-/** A create carries every field, including those that the user left blank. */
-function getEnteredValues({ operation, values = {} }: Mutation): FieldValues {
+function getEnteredValues({ operation, values = {}, paymentAmount }: Mutation): FieldValues {
+  if (paymentAmount) return { paymentAmount };
   if (operation !== 'create') return values;
+  // A create carries every field, including those that the user left blank.
   return Object.fromEntries(Object.entries(values).filter(([, value]) => !isBlank(value)));
 }
 
