@@ -1,5 +1,5 @@
 import { fillField, getVisibleText, pickValue, pressButton } from './support/actions';
-import { createOwner, signIn } from '@test/real-server/accounts';
+import { createMember, createOwner, signIn } from '@test/real-server/accounts';
 import { expect, test } from './support/fixtures';
 
 async function fillNewEvent(page, { fee, deposit }) {
@@ -54,4 +54,26 @@ test('an event created while the server is stopped survives a restart and reache
 
   const secondPage = await openDevice({ user: await signIn(server, owner.session.user.email) });
   await expect(getVisibleText(secondPage, 'Martin wedding')).toBeVisible();
+});
+
+test("a payment recorded offline adds to a colleague's", async ({ server, openDevice }) => {
+  const owner = await createOwner(server);
+  const colleague = await createMember(server, owner);
+  const eventId = await owner.createEvent({ fee: '1200' });
+  const page = await openDevice({ user: owner, path: `/events/${eventId}` });
+  await page.getByText('Balance due').waitFor();
+  await page.context().setOffline(true);
+  await pressButton(page, 'Record payment');
+  await fillField(page, 'Amount', '100');
+  await pressButton(page, 'Save payment');
+  await colleague.pushMutation({
+    entityType: 'event',
+    entityId: eventId,
+    operation: 'update',
+    paymentAmount: '100.00',
+  });
+
+  await page.context().setOffline(false);
+
+  await expect(page.getByText('Received €200.00')).toBeVisible();
 });
