@@ -1,7 +1,7 @@
 import { answerDialog, pressButton } from '../support/actions';
 import { createOwner, signInAsDemoOwner } from '@test/real-server/accounts';
 import { captureScreen } from '../support/capture';
-import { createSharePage, pickFile, submitPin, submitWrongPins } from '../support/files';
+import { pickFile } from '../support/files';
 import { test } from '../support/fixtures';
 
 test('files', async ({ server, openDevice }) => {
@@ -30,6 +30,7 @@ test('uploads', async ({ server, openDevice }) => {
     uploadThroughput: 200_000,
   });
   await pickFile(page, 'Signed contract with both annexes.pdf', Buffer.alloc(3_000_000));
+  await page.getByText('The name ends in').waitFor();
   await captureScreen(page, 'files-new');
   await pressButton(page, /^Upload$/);
   await page.getByText(/Uploading [1-9]\d%/).waitFor();
@@ -81,54 +82,4 @@ test('denied camera', async ({ server, openDevice }) => {
   await pressButton(page, /^Take a photo/);
   await page.getByText("can't use the camera").waitFor();
   await captureScreen(page, 'files-camera-denied');
-});
-
-test('share tab and share page', async ({ server, openDevice, page: clientPage }) => {
-  const owner = await signInAsDemoOwner(server);
-  const eventId = await owner.findEventId('Martin wedding');
-  const phone = await openDevice({ user: owner, path: `/events/${eventId}/share` });
-  await phone.getByText('Show your client the plan').waitFor();
-  await captureScreen(phone, 'share-tab-new');
-
-  await pressButton(phone, 'Create share page');
-  const url = await phone.getByText(/\/share\//).innerText();
-  const pin = await phone.getByText(/^\d{6}$/).innerText();
-  await captureScreen(phone, 'share-tab-created');
-
-  await clientPage.goto(url);
-  await captureScreen(clientPage, 'share-page-pin');
-  await submitWrongPins(clientPage, pin, 1);
-  await captureScreen(clientPage, 'share-page-wrong-pin');
-  await submitPin(clientPage, pin);
-  await captureScreen(clientPage, 'share-page');
-  await clientPage.setViewportSize({ width: 1200, height: 800 });
-  await clientPage.screenshot({ path: 'screenshots/share-page.desktop.png', fullPage: true });
-  await clientPage.pdf({ path: 'screenshots/share-page.print.pdf' });
-
-  await clientPage.context().clearCookies();
-  await clientPage.goto(url);
-  await submitWrongPins(clientPage, pin, 5);
-  await captureScreen(clientPage, 'share-page-locked');
-  await phone.reload();
-  await phone.getByText('Locked until').waitFor();
-  await captureScreen(phone, 'share-tab-locked');
-
-  await pressButton(phone, 'Revoke');
-  await answerDialog(phone, 'Revoke');
-  await phone.getByText('Show your client the plan').waitFor();
-  await clientPage.goto(url);
-  await captureScreen(clientPage, 'share-page-unavailable');
-
-  await phone.reload();
-  await phone.getByText('Show your client the plan').waitFor();
-  await phone.context().setOffline(true);
-  await captureScreen(phone, 'share-tab-offline');
-});
-
-test('empty share page', async ({ server, page }) => {
-  const owner = await createOwner(server);
-  const { url, pin } = await createSharePage(owner, await owner.createEvent());
-  await page.goto(url);
-  await submitPin(page, pin);
-  await captureScreen(page, 'share-page-empty');
 });

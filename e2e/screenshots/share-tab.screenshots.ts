@@ -23,6 +23,9 @@ test('new share page', async ({ server, openDevice }) => {
   await page.context().setOffline(true);
   await page.getByText('A connection is needed').waitFor();
   await captureScreen(page, 'share-tab-created-offline');
+
+  // Other tests use the same demo event, and expect it without a share page.
+  await owner.sendRequest('DELETE', `/events/${eventId}/share-page`);
 });
 
 test('locked share page', async ({ server, openDevice, page: clientPage }) => {
