@@ -38,7 +38,7 @@ describe('sign-up', () => {
   });
 
   it('stores the password as an Argon2id hash', async () => {
-    const user = await createUser(server);
+    const { user } = (await signUp({ email: 'hashed@example.com' })).body;
 
     const [row] = await server.database.select().from(users).where(eq(users.id, user.id));
 

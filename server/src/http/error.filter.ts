@@ -56,7 +56,7 @@ function sendErrorPage(response: Response, { statusCode, message }: ErrorBody): 
     icon: 'alert-circle-outline',
     tone: 'warning',
     title: statusCode === 404 ? 'Page not found' : "That didn't work",
-    text: message,
+    text: statusCode === 404 ? 'Check the link, or ask your DJ for a new one.' : message,
   });
 }
 

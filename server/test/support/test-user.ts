@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import request from 'supertest';
+import { SessionsService } from '../../src/auth/sessions.service.js';
+import { hashSecret } from '../../src/security/secrets.js';
+import { users } from '../../src/users/users.table.js';
 
 export const TEST_PASSWORD = 'correct horse battery';
+const TEST_PASSWORD_HASH = await hashSecret(TEST_PASSWORD);
 
 /** Completes a mutation with a new id and the current time. */
 export function createMutation(fields) {
@@ -99,16 +103,17 @@ export function signIn(server, email, password = TEST_PASSWORD) {
   return request(server.url).post('/auth/sign-in').send({ email, password });
 }
 
-/** Signs up a user who has no organisation. */
+/** Inserts a signed-in user who has no organisation. A sign-up would hash the password each time. */
 export async function createUser(server, displayName = 'Alex Moreau') {
-  const response = await request(server.url)
-    .post('/auth/sign-up')
-    .send({ email: `${randomUUID()}@example.com`, password: TEST_PASSWORD, displayName })
-    .expect(201);
-  return new TestUser(server, response.body);
+  const [user] = await server.database
+    .insert(users)
+    .values({ email: `${randomUUID()}@example.com`, displayName, passwordHash: TEST_PASSWORD_HASH })
+    .returning();
+  const token = await server.application.get(SessionsService).createSession(user.id);
+  return new TestUser(server, { token, user });
 }
 
-/** Signs up the Owner of a new organisation. */
+/** Creates the Owner of a new organisation. */
 export async function createOwner(server, details = {}) {
   const owner = await createUser(server);
   const response = await owner.http
@@ -119,7 +124,7 @@ export async function createOwner(server, details = {}) {
   return owner;
 }
 
-/** Signs up a member of the Owner's organisation. */
+/** Creates a member of the Owner's organisation. */
 export async function createMember(server, owner, displayName = 'Sam Okafor') {
   const member = await createUser(server, displayName);
   const { body: invite } = await owner.http.post('/invites').expect(201);
@@ -128,7 +133,7 @@ export async function createMember(server, owner, displayName = 'Sam Okafor') {
   return member;
 }
 
-/** Signs up the Owner and one member of a new organisation. */
+/** Creates the Owner and one member of a new organisation. */
 export async function createTeam(server) {
   const owner = await createOwner(server);
   return { owner, member: await createMember(server, owner) };
