@@ -5,7 +5,6 @@ import { createFakeServices } from '@dev/fake-services';
 import { createTestItem } from '@test/equipment-factories';
 import { createTestClient, createTestRunStep, createTestEvent, TEST_ORG_ID } from '@test/factories';
 import { fillField, pressButton, renderApp, setOnline } from '@test/render-app';
-import { interceptRouteOnce } from '@test/sync-fixture';
 import { createTestServer } from '@test/test-server';
 
 const client = createTestClient();
@@ -47,7 +46,7 @@ describe('"Not saved"', () => {
       path: `/events/new?clientId=${client.id}&date=2027-06-12`,
       records: { client: [client] },
     });
-    interceptRouteOnce(server, 'POST /sync/push', ({ body }) => ({
+    jest.spyOn(server.routes, 'POST /sync/push').mockImplementationOnce(({ body }) => ({
       results: [
         {
           mutationId: body.mutations[0].id,
