@@ -3,6 +3,7 @@ import type { ImportRecord } from '../imports.schemas.js';
 import { ClientDirectory } from './client-directory.js';
 import { createRepeatDetector } from './duplicate-filters.js';
 import { NOTES_HEADERS, type Importer } from './importer.js';
+import { iterateInBatches } from './iterate-in-batches.js';
 import { CONTACT_HEADERS, readClient, type ContactField } from './read-client.js';
 
 export const clientImporter: Importer<ContactField | 'notes'> = {
@@ -43,7 +44,7 @@ export const clientImporter: Importer<ContactField | 'notes'> = {
     const isRepeat = createRepeatDetector();
     const records: ImportRecord[] = [];
 
-    for (const row of rows) {
+    for await (const row of iterateInBatches(rows)) {
       const values = readClient(row, context.timeZone, row.readNotes('notes'));
       if (!values || isRepeat(values)) continue;
       const [storedClient] = directory.findMatches(values);

@@ -11,6 +11,7 @@ import { ClientDirectory } from './client-directory.js';
 import { createRepeatDetector, createStoredKeyMatcher } from './duplicate-filters.js';
 import { EVENT_FIELDS, type EventField } from './event-fields.js';
 import type { ImportContext, Importer } from './importer.js';
+import { iterateInBatches } from './iterate-in-batches.js';
 import { AMOUNT_FIELDS } from './read-event-payment.js';
 import { readEvent } from './read-event.js';
 import type { RowReader } from './row-reader.js';
@@ -52,7 +53,7 @@ export const eventImporter: Importer<EventField> = {
     const isRepeat = createRepeatDetector();
     const records: ImportRecord[] = [];
 
-    for (const row of rows) {
+    for await (const row of iterateInBatches(rows)) {
       const eventRow = readEvent(row, settings);
       if (!eventRow || isRepeat(eventRow)) continue;
       const { event, client } = eventRow;
