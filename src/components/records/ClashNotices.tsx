@@ -6,7 +6,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useAppSelector } from '@/hooks/useWorkspace';
 import type { Formatter } from '@/utils/formatter';
-import { formatCount } from '@/utils/text';
+import { formatCount, formatNumber } from '@/utils/text';
 
 /** An over-booked pack causes one clash per item, which would fill the screen. */
 const COLLAPSED_CLASH_COUNT = 2;
@@ -26,10 +26,10 @@ function describeClash(
     const timeText = formatter
       .formatTimeRange(event.startTime, event.endTime)
       .toLocaleLowerCase('en');
-    return `${event.title} (${event.status}) needs ${reservedQuantity}, ${dateText}${timeText}.`;
+    return `${event.title} (${event.status}) needs ${formatNumber(reservedQuantity)}, ${dateText}${timeText}.`;
   });
   return [
-    `You own ${item.quantityOwned} and this event needs ${quantity}.`,
+    `You own ${formatNumber(item.quantityOwned)} and this event needs ${formatNumber(quantity)}.`,
     ...otherEventLines,
   ].join('\n');
 }
@@ -48,7 +48,7 @@ export function ClashNotices({ event, onSubRent }: ClashNoticesProps) {
           key={clash.item.id}
           tone="danger"
           icon="warning-outline"
-          title={`${clash.item.name}: ${clash.shortfall} short`}
+          title={`${clash.item.name}: ${formatNumber(clash.shortfall)} short`}
           message={describeClash(clash, event.date, formatter)}
           action={
             onSubRent && {

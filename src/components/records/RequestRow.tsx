@@ -27,8 +27,8 @@ export function RequestRow({ request, detail }: RequestRowProps) {
     <ListRow
       title={getRequestTitle(request)}
       subtitle={joinDetails([
-        eventType && contactName,
         detail ?? (wishedDate && formatShortDate(wishedDate)),
+        eventType && contactName,
       ])}
       leading={
         <IconTile icon={REQUEST_STYLE.icon} tone={isOpen ? REQUEST_STYLE.tone : 'neutral'} />
