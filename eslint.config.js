@@ -49,12 +49,20 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
+    settings: { 'import/internal-regex': '^@(dev|test)?/' },
     rules: {
       // TypeScript checks these, without parsing every dependency again.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // React Native shows text literally, so an apostrophe needs no entity.
       'react/no-unescaped-entities': 'off',
     },

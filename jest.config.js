@@ -1,3 +1,6 @@
+// The workers inherit this locale, in which the tests' expected numbers are written.
+process.env.LC_ALL = 'C.UTF-8';
+
 const ES_MODULE_PACKAGES = [
   '@?react-native',
   '@?expo',

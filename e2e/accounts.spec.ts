@@ -1,5 +1,5 @@
-import { fillField, getVisibleText, pressButton } from './support/actions';
 import { createUser, signIn, TEST_PASSWORD } from '@test/real-server/accounts';
+import { fillField, getVisibleText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('Acceptance check 1: New account', async ({ server, openDevice }) => {

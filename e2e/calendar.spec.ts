@@ -1,5 +1,5 @@
-import { getVisibleText, pressButton } from './support/actions';
 import { createOwner } from '@test/real-server/accounts';
+import { getVisibleText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 // Each clock change is early on the Sunday after `saturday`.

@@ -1,5 +1,5 @@
-import { pressButton } from './support/actions';
 import { createMember, createOwner } from '@test/real-server/accounts';
+import { pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 /** Longer than the handle's long-press delay. */

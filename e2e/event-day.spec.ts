@@ -1,5 +1,5 @@
-import { answerDialog, getVisibleText, pressButton } from './support/actions';
 import { createMember, createOwner } from '@test/real-server/accounts';
+import { answerDialog, getVisibleText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const AFTERNOON = new Date('2027-06-12T15:00Z');

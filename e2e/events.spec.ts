@@ -1,5 +1,5 @@
-import { fillField, getVisibleText, pickValue, pressButton } from './support/actions';
 import { createMember, createOwner, signIn } from '@test/real-server/accounts';
+import { fillField, getVisibleText, pickValue, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function fillNewEvent(page, { fee, deposit }) {

@@ -1,5 +1,5 @@
-import { getVisibleText, pressButton } from './support/actions';
 import { createOwner } from '@test/real-server/accounts';
+import { getVisibleText, pressButton } from './support/actions';
 import { chooseFile } from './support/choose-file';
 import { expect, test } from './support/fixtures';
 

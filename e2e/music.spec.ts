@@ -1,5 +1,5 @@
-import { fillField, pressButton } from './support/actions';
 import { createOwner } from '@test/real-server/accounts';
+import { fillField, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function openMusicTab(server, openDevice) {

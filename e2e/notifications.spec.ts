@@ -1,6 +1,6 @@
+import { createMember, createOwner } from '@test/real-server/accounts';
 import { fillField, getVisibleText, pressButton } from './support/actions';
 import { ApiServer } from './support/api-server';
-import { createMember, createOwner } from '@test/real-server/accounts';
 import { expect, test } from './support/fixtures';
 
 /** Resolves once the phone can receive notifications: it is registered and its socket is open. */

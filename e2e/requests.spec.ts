@@ -1,5 +1,5 @@
-import { fillField, getVisibleText, pressButton } from './support/actions';
 import { createOwner } from '@test/real-server/accounts';
+import { fillField, getVisibleText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('a request from the public form becomes a confirmed event on the calendar', async ({

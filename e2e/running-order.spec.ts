@@ -1,5 +1,5 @@
-import { pickValue, pressButton } from './support/actions';
 import { createOwner } from '@test/real-server/accounts';
+import { pickValue, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('dragging a step by its handle reorders the running order', async ({ server, openDevice }) => {

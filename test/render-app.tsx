@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { createFakeServices } from '@dev/fake-services';
-import { DialogHost } from '@dev/services/fake-dialogs';
 import { AppProvider } from '@/components/providers/AppProvider';
 import { writeStoredSession } from '@/sync/stored-session';
+import { createFakeServices } from '@dev/fake-services';
+import { DialogHost } from '@dev/services/fake-dialogs';
 import { createTestServer } from './test-server';
 
 /** Runs the pending promises and short timers: storage writes, requests and a sync cycle. */

@@ -1,8 +1,8 @@
 import { setMaxListeners } from 'node:events';
-import { createFakeWorkspaceServices } from '@dev/services/fake-workspace-services';
-import { MemoryKeyValueStore, MemorySecureStore } from '@dev/services/memory-stores';
 import { selectRecord, selectRecords } from '@/store/record-selectors';
 import { SessionManager } from '@/sync/session-manager';
+import { createFakeWorkspaceServices } from '@dev/services/fake-workspace-services';
+import { MemoryKeyValueStore, MemorySecureStore } from '@dev/services/memory-stores';
 
 // A session's parts and requests all listen to its abort signal, which passes Node's default of 10.
 setMaxListeners(30);

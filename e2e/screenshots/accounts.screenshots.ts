@@ -1,10 +1,10 @@
-import { answerDialog, fillField, getVisibleText, pressButton } from '../support/actions';
 import {
   createMember,
   createOwner,
   signInAsDemoOwner,
   TEST_PASSWORD,
 } from '@test/real-server/accounts';
+import { answerDialog, fillField, getVisibleText, pressButton } from '../support/actions';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 

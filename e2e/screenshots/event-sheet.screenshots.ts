@@ -1,5 +1,5 @@
-import { pressButton } from '../support/actions';
 import { createOwner, signInAsDemoOwner } from '@test/real-server/accounts';
+import { pressButton } from '../support/actions';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 

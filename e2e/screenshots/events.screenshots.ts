@@ -1,3 +1,4 @@
+import { createOwner, signInAsDemoOwner } from '@test/real-server/accounts';
 import {
   answerDialog,
   fillField,
@@ -5,7 +6,6 @@ import {
   pickValue,
   pressButton,
 } from '../support/actions';
-import { createOwner, signInAsDemoOwner } from '@test/real-server/accounts';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 

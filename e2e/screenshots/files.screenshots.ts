@@ -1,5 +1,5 @@
-import { answerDialog, pressButton } from '../support/actions';
 import { createOwner, signInAsDemoOwner } from '@test/real-server/accounts';
+import { answerDialog, pressButton } from '../support/actions';
 import { captureScreen } from '../support/capture';
 import { pickFile } from '../support/files';
 import { test } from '../support/fixtures';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { fillField, getVisibleText, pressButton } from '../support/actions';
 import { createMember, createOwner, signInAsDemoOwner } from '@test/real-server/accounts';
+import { fillField, getVisibleText, pressButton } from '../support/actions';
 import { captureScreen } from '../support/capture';
 import { chooseFile } from '../support/choose-file';
 import { test } from '../support/fixtures';

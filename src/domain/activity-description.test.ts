@@ -1,5 +1,5 @@
-import { TEST_REGION } from '@test/factories';
 import { createFormatter } from '@/utils/formatter';
+import { TEST_REGION } from '@test/factories';
 import { formatActivityDescription } from './activity-description';
 
 describe('formatActivityDescription', () => {

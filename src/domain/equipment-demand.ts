@@ -63,7 +63,7 @@ export const selectEquipmentTables = createSelector(
 );
 
 /** Replaces each pack with its items, and adds up the quantities per item. */
-export function expandAssignments(
+function expandAssignments(
   { itemsById, contentsByPackId }: EquipmentTables,
   assignments: AssignedTarget[],
 ): ItemQuantities {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { createTestEvent } from '@test/factories';
 import { TableEditor } from '@/store/record-tables';
+import { createTestEvent } from '@test/factories';
 import { EventDateIndex } from './event-date-index';
 
 const editArbitrary = fc.record({

@@ -1,5 +1,5 @@
-import { TEST_REGION } from '@test/factories';
 import { createFormatter } from '@/utils/formatter';
+import { TEST_REGION } from '@test/factories';
 import { formatFieldValues } from './field-text';
 
 const formatter = createFormatter({ ...TEST_REGION, uses24HourClock: false }, 'EUR');

@@ -14,7 +14,7 @@ export function selectMembership(
   return selectRecords(state, 'membership').find((membership) => membership.userId === userId);
 }
 
-export function selectOwnMembership(state: RootState): MembershipRecord | undefined {
+function selectOwnMembership(state: RootState): MembershipRecord | undefined {
   return selectMembership(state, state.identity.userId);
 }
 

@@ -25,7 +25,7 @@ export function getRunningTimeRange(event: EventSchedule): TimeRange {
 }
 
 /** Returns the minute number of `time` on the day that is nearest to the event's time range. */
-export function getStepMinuteNumber(event: EventSchedule, time: string): number {
+function getStepMinuteNumber(event: EventSchedule, time: string): number {
   const { start, end } = getRunningTimeRange(event);
   const getDistance = (minuteNumber: number) =>
     Math.max(start - minuteNumber, minuteNumber - end, 0);

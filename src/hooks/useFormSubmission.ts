@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 const CLOSE_ANIMATION_MS = 500;
 

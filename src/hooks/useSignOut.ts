@@ -1,6 +1,6 @@
+import { showErrorToast } from '@/components/ui/error-toast';
 import { selectUploads } from '@/store/files-slice';
 import { selectPendingEntries, selectRefusedEntries } from '@/store/sync-selectors';
-import { showErrorToast } from '@/components/ui/error-toast';
 import { formatCount } from '@/utils/text';
 import { useConfirm, type Confirmation } from './useConfirm';
 import { useSessionManager } from './useSession';

@@ -1,9 +1,9 @@
+import { createApiClient } from '@/services/api/api-client';
+import { createStore } from '@/store/store';
 import { MemoryKeyValueStore } from '@dev/services/memory-stores';
 import { addTestActivity } from '@test/activity-factories';
 import { TEST_ORG_ID } from '@test/factories';
 import { createTestServer } from '@test/test-server';
-import { createApiClient } from '@/services/api/api-client';
-import { createStore } from '@/store/store';
 import { ActivityFeed } from './activity-feed';
 import { ScopedStorage } from './scoped-storage';
 

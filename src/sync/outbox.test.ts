@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { createTestClient, createTestEvent, TEST_ORG_ID } from '@test/factories';
-import { createSyncedDevice, interceptRouteOnce, recordPushes } from '@test/sync-fixture';
 import { StorageError } from '@/services/error-message';
 import {
   selectIsUnsynced,
   selectNotSavedCount,
   selectRefusedEntries,
 } from '@/store/sync-selectors';
+import { createTestClient, createTestEvent, TEST_ORG_ID } from '@test/factories';
+import { createSyncedDevice, interceptRouteOnce, recordPushes } from '@test/sync-fixture';
 import { draftCreate, draftDelete, draftUpdate } from './mutation-drafts';
 
 const client = createTestClient({ name: 'Léa Martin' });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { selectEventChildren } from '@/store/record-selectors';
 import { createTestClient, createTestEvent, createTestRecord, TEST_ORG_ID } from '@test/factories';
 import { createSyncedDevice, interceptRoute } from '@test/sync-fixture';
-import { selectEventChildren } from '@/store/record-selectors';
 import { draftUpdate } from './mutation-drafts';
 
 const ANDROID_MAX_VALUE_BYTES = 2_000_000;

@@ -1,3 +1,4 @@
+import { selectIsOffline } from '@/store/sync-selectors';
 import { Refusal } from '@dev/api/route';
 import { createTestClient, TEST_ORG_ID } from '@test/factories';
 import {
@@ -6,7 +7,6 @@ import {
   interceptRouteOnce,
   runPendingTasks,
 } from '@test/sync-fixture';
-import { selectIsOffline } from '@/store/sync-selectors';
 import { draftUpdate } from './mutation-drafts';
 
 const client = createTestClient({ name: 'Léa Martin' });

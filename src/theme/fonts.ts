@@ -1,7 +1,7 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { KantumruyPro_400Regular } from '@expo-google-fonts/kantumruy-pro/400Regular';
 import { KantumruyPro_500Medium } from '@expo-google-fonts/kantumruy-pro/500Medium';
 import { KantumruyPro_700Bold } from '@expo-google-fonts/kantumruy-pro/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 
 export const FONTS = {
   KantumruyPro_400Regular,

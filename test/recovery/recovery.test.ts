@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { createOwner } from '@test/real-server/accounts';
-import { runServerCommand } from '@test/real-server/server-process';
-import { expectNoLostWrite, runUnderLoad } from '@test/reliability/run-under-load';
-import { setUpRealServer } from '@test/reliability/real-server-fixture';
-import { signInOnDevice } from '@test/test-device';
 import { selectRefusedEntries } from '@/store/sync-selectors';
 import { draftCreate, draftUpdate } from '@/sync/mutation-drafts';
+import { createOwner } from '@test/real-server/accounts';
+import { runServerCommand } from '@test/real-server/server-process';
+import { setUpRealServer } from '@test/reliability/real-server-fixture';
+import { expectNoLostWrite, runUnderLoad } from '@test/reliability/run-under-load';
+import { signInOnDevice } from '@test/test-device';
 import { setUpPostgresCluster } from './postgres-cluster';
 
 const cluster = setUpPostgresCluster();

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import path from 'node:path';
+import { draftCreate } from '@/sync/mutation-drafts';
 import { createOwner } from '@test/real-server/accounts';
 import { createMutation } from '@test/real-server/api-user';
 import { signInOnDevice } from '@test/test-device';
-import { draftCreate } from '@/sync/mutation-drafts';
-import { expectNoLostWrite, runUnderLoad } from './run-under-load';
 import { setUpRealServer } from './real-server-fixture';
+import { expectNoLostWrite, runUnderLoad } from './run-under-load';
 import { waitUntil } from './wait-until';
 
 const context = setUpRealServer();

@@ -1,5 +1,3 @@
-import { createTestState } from '@test/factories';
-import { createOwner } from '@test/real-server/accounts';
 import { sumCents } from '@/domain/finance';
 import {
   calculateDepositDueCents,
@@ -12,6 +10,8 @@ import {
 } from '@/features/dashboard/utils/card-selectors';
 import { selectFinancePeriod } from '@/features/finance/utils/period-selectors';
 import { getLocalDate, getMonth } from '@/utils/dates';
+import { createTestState } from '@test/factories';
+import { createOwner } from '@test/real-server/accounts';
 import { generateOrganisation } from '../../benchmark/data/generate-organisation';
 import { insertOrganisation } from '../../benchmark/data/insert-organisation';
 import { setUpRealServer } from './real-server-fixture';

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { createWorkspaceStorage } from '@/sync/workspace';
 import { createFakeServices } from '@dev/fake-services';
 import { createTestClient, TEST_ORG_ID } from '@test/factories';
 import {
@@ -12,7 +13,6 @@ import {
   signInAs,
 } from '@test/render-app';
 import { createTestServer, TEST_LOGIN } from '@test/test-server';
-import { createWorkspaceStorage } from '@/sync/workspace';
 
 const MINUTE_MS = 60_000;
 

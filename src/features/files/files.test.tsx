@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { MAX_FILE_BYTES } from '@/domain/files';
 import { createTestEvent, TEST_ORG_ID } from '@test/factories';
 import { storeTestAttachment } from '@test/file-factories';
 import {
@@ -10,7 +11,6 @@ import {
   setOnline,
 } from '@test/render-app';
 import { createTestServer } from '@test/test-server';
-import { MAX_FILE_BYTES } from '@/domain/files';
 
 const event = createTestEvent();
 

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { screen } from '@testing-library/react-native';
 import { Refusal } from '@dev/api/route';
 import { createFakeServices } from '@dev/fake-services';
 import { createTestItem } from '@test/equipment-factories';

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { sortRunSteps } from '@/domain/run-steps';
 import { createTestEvent, createTestRunStep } from '@test/factories';
 import {
   answerDialog,
@@ -8,7 +9,6 @@ import {
   pressButton,
   renderApp,
 } from '@test/render-app';
-import { sortRunSteps } from '@/domain/run-steps';
 
 const wedding = createTestEvent({ startTime: '18:00', endTime: '03:00' });
 const dinner = createTestRunStep({

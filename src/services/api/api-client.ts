@@ -3,7 +3,7 @@ import { getRefusal } from './api-errors';
 import type { ErrorBody } from './generated';
 import { createClient, type Client } from './generated/client';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = Client;
 

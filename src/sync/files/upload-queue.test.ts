@@ -1,3 +1,5 @@
+import { UPLOAD_STALL_TIMEOUT_MS } from '@/services/api/file-upload';
+import { StorageError } from '@/services/error-message';
 import { getStoredFiles } from '@dev/api/file-routes';
 import { Refusal } from '@dev/api/route';
 import { createTestEvent, TEST_ORG_ID } from '@test/factories';
@@ -9,8 +11,6 @@ import {
   runPendingTasks,
   setOnline,
 } from '@test/sync-fixture';
-import { UPLOAD_STALL_TIMEOUT_MS } from '@/services/api/file-upload';
-import { StorageError } from '@/services/error-message';
 import { draftCreate } from '../mutation-drafts';
 
 const UPLOAD_ROUTE = 'POST /events/:eventId/attachments';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { ENTITY_MODELS } from './entity-models';
 import { CONNECTION_MODES } from './faulty-device';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 const MAX_CLOCK_OFFSET_MS = 24 * 60 * 60 * 1000;
 

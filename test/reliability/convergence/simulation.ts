@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { createMember, createOwner } from '@test/real-server/accounts';
-import { createMutation } from '@test/real-server/api-user';
 import { draftPayment } from '@/domain/payments';
 import { selectRefusedEntries } from '@/store/sync-selectors';
 import { draftDelete, draftUpdate } from '@/sync/mutation-drafts';
+import { createMember, createOwner } from '@test/real-server/accounts';
+import { createMutation } from '@test/real-server/api-user';
 import { createRecordDraft, ENTITY_MODELS, generateValues } from './entity-models';
 import { FaultyDevice } from './faulty-device';
 

@@ -1,5 +1,5 @@
-import { createTestEvent } from '@test/factories';
 import { convertMinutesToTime } from '@/utils/dates';
+import { createTestEvent } from '@test/factories';
 import { groupEntriesByDate } from './calendar-entries';
 import { layOutTimeBlocks } from './day-layout';
 import { getMonthRange } from './periods';

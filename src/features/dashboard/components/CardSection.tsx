@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
-import { IconTile } from '@/components/ui/IconTile';
 import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 

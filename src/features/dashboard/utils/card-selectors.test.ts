@@ -1,3 +1,4 @@
+import { selectEventsWithDepositDue } from '@/domain/payments';
 import { createTestAppointment } from '@test/calendar-factories';
 import {
   createItemAssignment,
@@ -5,7 +6,6 @@ import {
   createTestSubRental,
 } from '@test/equipment-factories';
 import { createTestEvent, createTestState } from '@test/factories';
-import { selectEventsWithDepositDue } from '@/domain/payments';
 import {
   selectAppointmentsOnDate,
   selectClashingEvents,

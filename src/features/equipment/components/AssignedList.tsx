@@ -11,8 +11,8 @@ import { useAssignments } from '../hooks/useAssignments';
 import { countFreeUnits, countShortUnits, describePackShortfall } from '../utils/availability';
 import { selectItemGroups, selectPackSummaries } from '../utils/inventory-selectors';
 import { AssignmentSheet } from './AssignmentSheet';
-import { RowWarning } from './RowWarning';
 import { QuantityText } from './QuantityText';
+import { RowWarning } from './RowWarning';
 import { ShortfallBadge } from './ShortfallBadge';
 
 export function AssignedList({ event }: { event: EventRecord }) {

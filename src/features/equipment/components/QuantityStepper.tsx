@@ -2,10 +2,10 @@ import { use, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { IsInSheetContext } from '@/components/ui/Input';
+import { MAX_QUANTITY } from '@/domain/quantity-field';
 import { useServices } from '@/hooks/useServices';
 import { COMPACT_FONT_SCALE_LIMIT, REGULAR_FONT_FAMILY } from '@/theme/fonts';
 import { useColors } from '@/theme/ThemeScope';
-import { MAX_QUANTITY } from '@/domain/quantity-field';
 
 interface QuantityStepperProps {
   /** What is counted, for screen readers. */

@@ -1,3 +1,4 @@
+import { createFormatter } from '@/utils/formatter';
 import {
   createItemAssignment,
   createTestItem,
@@ -13,7 +14,6 @@ import {
   TEST_ORG_ID,
   TEST_REGION,
 } from '@test/factories';
-import { createFormatter } from '@/utils/formatter';
 import { createSheetDocument } from './sheet-document';
 
 const SHARE_PAGE_FIELDS = [

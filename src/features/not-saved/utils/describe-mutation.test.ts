@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createTestEvent, createTestState, TEST_REGION } from '@test/factories';
 import { createFormatter } from '@/utils/formatter';
+import { createTestEvent, createTestState, TEST_REGION } from '@test/factories';
 import { describeMutation } from './describe-mutation';
 
 const event = createTestEvent({ title: 'Martin wedding' });
