@@ -5,7 +5,7 @@ const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const GOOGLE_MAPS_IOS_API_KEY = process.env.GOOGLE_MAPS_IOS_API_KEY;
 
 /** Both stores require a higher number with each upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 const APPLICATION_ID = 'app.cuebook';
 
@@ -21,7 +21,7 @@ const config: ExpoConfig = {
   name: 'Cuebook',
   slug: 'cuebook',
   scheme: 'cuebook',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -19,7 +19,7 @@ const application = await NestFactory.create(rootModule, { preview: true, logger
 
 const documentConfig = new DocumentBuilder()
   .setTitle('Cuebook API')
-  .setVersion('1.0.0')
+  .setVersion('1.1.0')
   .addBearerAuth()
   .addSecurityRequirements('bearer')
   .addGlobalResponse({ status: 'default', description: 'Refusal', standardSchema: errorBodySchema })

@@ -8,7 +8,7 @@ const event = createTestEvent({ title: 'Martin wedding' });
 function describeChange(operation, entityType, values, paymentAmount = undefined) {
   const mutation = {
     id: 'mutation-1',
-    entityId: randomUUID(),
+    entityId: paymentAmount ? event.id : randomUUID(),
     operation,
     entityType,
     values,
@@ -38,6 +38,12 @@ describe('describeMutation', () => {
     );
 
     expect(fields).toEqual([{ label: 'Payment amount', text: '€200.00' }]);
+  });
+
+  it('offers no editor for a payment', () => {
+    const values = { balanceReceivedAmount: '500.00' };
+
+    expect(describeChange('update', 'event', values, '200.00').editor).toBeUndefined();
   });
 
   it.each([

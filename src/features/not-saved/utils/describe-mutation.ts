@@ -41,6 +41,8 @@ function findEditor(state: RootState, mutation: Mutation): MutationDescription['
   const { id, entityType, entityId, operation } = mutation;
   const record = selectRecord(state, entityType, entityId);
   if (operation === 'delete' || (operation === 'update' && !record)) return undefined;
+  // An editor would save the payment's previewed total over a colleague's later payment.
+  if (mutation.paymentAmount) return undefined;
 
   const editorPath = EDITOR_PATHS[entityType];
   if (editorPath) {
