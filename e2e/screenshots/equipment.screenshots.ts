@@ -1,6 +1,6 @@
 import { createOwner, signInAsDemoOwner } from '@test/real-server/accounts';
 import { answerDialog, fillField, getVisibleText, pressButton } from '../support/actions';
-import { captureScreen } from '../support/capture';
+import { captureFromHeading, captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 
 test('inventory', async ({ server, openDevice }) => {
@@ -63,8 +63,8 @@ test('equipment tab', async ({ server, openDevice }) => {
   await captureScreen(page, 'equipment-sub-rental');
 
   await page.goto(`${eventPath}/edit`);
-  await page.getByText(/1 short/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'equipment-editor-clash');
+  await page.getByText(/1 short/).waitFor();
+  await captureFromHeading(page, 'When and where', 'equipment-editor-clash');
 
   await page.goto(`${eventPath}/packing`);
   await getVisibleText(page, /of \d+ loaded/).waitFor();

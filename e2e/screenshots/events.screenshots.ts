@@ -6,7 +6,7 @@ import {
   pickValue,
   pressButton,
 } from '../support/actions';
-import { captureScreen } from '../support/capture';
+import { captureFromHeading, captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 
 test('event list and overview', async ({ server, openDevice }) => {
@@ -48,7 +48,7 @@ test('event editor', async ({ server, openDevice }) => {
   await pickValue(page, 'Date', wedding.date);
   await pickValue(page, 'Starts', '18:00');
   await pickValue(page, 'Ends', '03:00');
-  await captureScreen(page, 'events-editor-date-booked');
+  await captureFromHeading(page, 'When and where', 'events-editor-date-booked');
 
   await pressButton(page, 'Find a venue');
   await captureScreen(page, 'events-venue-earlier');

@@ -3,17 +3,19 @@ const VIEWPORTS = [
   { width: 430, height: 932 },
 ];
 
-/** Lets sheets and lists lay out after a resize or a change of theme. */
-const LAYOUT_DELAY_MS = 300;
+/** Lets sheets and lists lay out again. */
+const RESIZE_DELAY_MS = 800;
+const THEME_DELAY_MS = 200;
 
 /** Writes `screenshots/<name>.<width>-<colorScheme>.png` for each width, dark and light. */
 export async function captureScreen(page, name) {
   const originalViewport = page.viewportSize();
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
+    await page.waitForTimeout(RESIZE_DELAY_MS);
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.waitForTimeout(THEME_DELAY_MS);
       await page.screenshot({ path: `screenshots/${name}.${viewport.width}-${colorScheme}.png` });
     }
   }

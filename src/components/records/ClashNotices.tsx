@@ -62,7 +62,7 @@ export function ClashNotices({ event, onSubRent }: ClashNoticesProps) {
       {hiddenCount > 0 && (
         <Button
           label={`Show ${formatCount(hiddenCount, 'more clash', 'more clashes')}`}
-          variant="danger"
+          variant="secondary"
           onPress={fullList.open}
         />
       )}

@@ -20,7 +20,7 @@ type ListRowProps = PropsWithChildren<{
 
 const CONTENT_CLASSES = 'min-h-14 flex-1 flex-row items-center gap-3 py-3';
 
-/** `children` go under the subtitle. */
+/** `children` go under the subtitle. A row that opens nothing shows its whole title. */
 export function ListRow({
   title,
   subtitle,
@@ -38,7 +38,7 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <Text variant="row" color={titleColor} numberOfLines={2}>
+        <Text variant="row" color={titleColor} numberOfLines={onPress ? 2 : undefined}>
           {title}
         </Text>
         {subtitle ? (

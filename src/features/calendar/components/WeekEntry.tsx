@@ -12,6 +12,8 @@ import { openEntry } from '../utils/entry-navigation';
 const ICON_SIZE = 11;
 /** The height of the padding and the icon above the title. */
 const TITLE_OFFSET = 16;
+/** A day's column fits no long word, so the title of a block with this much room runs downwards. */
+const MIN_VERTICAL_TITLE_HEIGHT = 48;
 /** Extends a one-hour block's touch target to 44 points. */
 const HIT_SLOP = { top: 4, bottom: 4 };
 
@@ -28,6 +30,7 @@ export function WeekEntry({ entry, height, isNarrow = false, position }: WeekEnt
   const colors = useColors();
   const { icon, tone } = ENTRY_STYLES[entry.category];
   const titleHeight = height - TITLE_OFFSET;
+  const isVertical = isNarrow || titleHeight >= MIN_VERTICAL_TITLE_HEIGHT;
   const rotatedStyle = { width: titleHeight, transform: [{ rotate: '90deg' }] };
 
   return (
@@ -41,15 +44,15 @@ export function WeekEntry({ entry, height, isNarrow = false, position }: WeekEnt
     >
       <View
         style={{ backgroundColor: colors[tone] }}
-        className={`flex-1 overflow-hidden rounded-md px-0.5 pt-[3px] ${isNarrow ? 'items-center' : ''}`}
+        className={`flex-1 overflow-hidden rounded-md px-0.5 pt-[3px] ${isVertical ? 'items-center' : ''}`}
       >
         <Icon name={icon} size={ICON_SIZE} color="surface" />
-        <View className={`flex-1 ${isNarrow ? 'items-center justify-center' : ''}`}>
+        <View className={`flex-1 ${isVertical ? 'items-center justify-center' : ''}`}>
           <Text
             weight="medium"
             allowFontScaling={false}
-            numberOfLines={isNarrow ? 1 : Math.floor(titleHeight / SMALL_TEXT_STYLE.lineHeight)}
-            style={[SMALL_TEXT_STYLE, { color: colors.surface }, isNarrow && rotatedStyle]}
+            numberOfLines={1}
+            style={[SMALL_TEXT_STYLE, { color: colors.surface }, isVertical && rotatedStyle]}
           >
             {entry.title}
           </Text>

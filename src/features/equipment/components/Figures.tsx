@@ -10,20 +10,17 @@ interface Figure {
 /** Labelled values under a rule. They wrap rather than truncate. */
 export function Figures({ figures }: { figures: Figure[] }) {
   return (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-2 border-t border-border pt-3">
-      {figures.map(({ label, value, color }, index) => {
-        const alignClass = index > 0 && index === figures.length - 1 ? 'text-right' : '';
-        return (
-          <View key={label} accessible className="max-w-full grow">
-            <Text variant="caption" color="secondary" className={alignClass}>
-              {label}
-            </Text>
-            <Text weight="bold" color={color} className={alignClass}>
-              {value}
-            </Text>
-          </View>
-        );
-      })}
+    <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2 border-t border-border pt-3">
+      {figures.map(({ label, value, color }) => (
+        <View key={label} accessible className="max-w-full">
+          <Text variant="caption" color="secondary">
+            {label}
+          </Text>
+          <Text weight="bold" color={color}>
+            {value}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }

@@ -22,7 +22,7 @@ function SubRentalCard({ subRental }: { subRental: SubRentalRecord }) {
   return (
     <Card className="px-4 pb-3">
       <ListRow
-        title={`${description} × ${formatNumber(quantity)}`}
+        title={`${formatNumber(quantity)} × ${description}`}
         subtitle={joinDetails([supplier, item && `In place of your ${item.name}`])}
         leading={<IconTile {...SUB_RENTAL_STYLE} />}
         trailing={

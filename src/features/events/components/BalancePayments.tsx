@@ -38,12 +38,14 @@ export function BalancePayments({ event }: { event: EventRecord }) {
 
   return (
     <View className="gap-2.5 border-t border-white/25 pt-2.5">
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text color="on-primary">Received {formatAmount(receivedCents)}</Text>
-        <Text weight="bold" color="on-primary">
-          {describeRemainder()}
-        </Text>
-      </View>
+      {(receivedCents > 0 || remainingCents <= 0) && (
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text color="on-primary">Received {formatAmount(receivedCents)}</Text>
+          <Text weight="bold" color="on-primary">
+            {describeRemainder()}
+          </Text>
+        </View>
+      )}
       {(remainingCents > 0 || receivedCents > 0) && (
         <View className="flex-row flex-wrap gap-2">
           {remainingCents > 0 && <CardButton label="Record payment" onPress={paymentSheet.open} />}

@@ -16,7 +16,7 @@ export function PeriodTiles({ period }: { period: FinancePeriod }) {
   return (
     <View className="flex-row flex-wrap gap-3">
       {tiles.map(({ label, cents, icon, tone }) => (
-        <Card key={label} className="grow basis-2/5 gap-2 p-3.5">
+        <Card key={label} className="grow basis-2/5 justify-between gap-2 p-3.5">
           <IconTile icon={icon} tone={tone} />
           <View accessible>
             <Text variant="caption" color="secondary">

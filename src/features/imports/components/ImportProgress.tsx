@@ -34,6 +34,7 @@ export function ImportProgress({ entityType, preview, onRestart }: ImportProgres
   );
   const pendingCount = countEntries(useAppSelector(selectPendingEntries), entityIds);
   const refusedCount = countEntries(useAppSelector(selectRefusedEntries), entityIds);
+  const isWhollyRefused = refusedCount === entityIds.size;
   const sentCount = entityIds.size - pendingCount;
   const recordCount = records.filter((record) => record.entityType === entityType).length;
   const skippedRowCount = new Set(validationErrors.map(({ row }) => row)).size;
@@ -46,8 +47,8 @@ export function ImportProgress({ entityType, preview, onRestart }: ImportProgres
     refusedCount > 0
       ? ({
           icon: 'alert-circle-outline',
-          title: refusedCount < entityIds.size ? 'Imported in part' : 'Nothing was imported',
-          message: `${formatCount(refusedCount, 'record')} couldn't be saved. Tap Review above to see why.`,
+          title: isWhollyRefused ? 'Nothing was imported' : 'Imported in part',
+          message: `${formatCount(refusedCount, 'record')} couldn't be saved. You'll find the reason under Not saved.`,
         } as const)
       : ({
           icon: 'checkmark-circle-outline',
@@ -79,7 +80,14 @@ export function ImportProgress({ entityType, preview, onRestart }: ImportProgres
             message="Correct the file and import it again: nothing is added twice."
           />
         )}
-        <Button label={`View ${title.toLowerCase()}`} onPress={() => router.dismissTo(listHref)} />
+        {isWhollyRefused ? (
+          <Button label="See why" onPress={() => router.push('/not-saved')} />
+        ) : (
+          <Button
+            label={`View ${title.toLowerCase()}`}
+            onPress={() => router.dismissTo(listHref)}
+          />
+        )}
         <Button label="Import another file" variant="plain" onPress={onRestart} />
       </EmptyView>
     </ScrollContent>

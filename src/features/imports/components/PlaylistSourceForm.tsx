@@ -37,7 +37,7 @@ export function PlaylistSourceForm({ form, fileImport, onPreview }: PlaylistSour
       <ListCard>
         <ListRow
           title={fileImport.progressText ?? 'Choose a playlist file'}
-          subtitle="From Exportify (Spotify), TuneMyMusic, Apple Music, rekordbox or a spreadsheet"
+          subtitle="From Exportify, Apple Music, rekordbox or a spreadsheet"
           leading={<IconTile icon="folder-open-outline" />}
           trailing={fileImport.isLoading ? <ActivityIndicator /> : undefined}
           onPress={fileImport.chooseFile}
