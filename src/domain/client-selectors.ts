@@ -3,15 +3,26 @@ import type { ClientRecord } from '@/services/api/generated';
 import { selectRecords } from '@/store/record-selectors';
 import type { RootState } from '@/store/store';
 import { memoiseByObject, sortByKey } from '@/utils/collections';
-import { createSearchText } from '@/utils/search';
+import { createSearchText, filterByQuery } from '@/utils/search';
 
 /** Starts with the name, so it is also the sort key. */
-export const getClientSearchText = memoiseByObject(
-  ({ name, company, email, phone }: ClientRecord) =>
-    createSearchText([name, company, email, phone?.replace(/[^\d+]/g, '')]),
+const getClientSearchText = memoiseByObject(({ name, company, email, phone }: ClientRecord) =>
+  createSearchText([name, company, email, phone?.replace(/[^\d+]/g, '')]),
 );
 
-export const selectClientsInNameOrder = createSelector(
+const selectClientsInNameOrder = createSelector(
   [(state: RootState) => selectRecords(state, 'client')],
   (clients) => sortByKey(clients, getClientSearchText),
 );
+
+/** Spares each keystroke a lookup of every client's memoised text. */
+export const selectSearchableClients = createSelector([selectClientsInNameOrder], (clients) =>
+  clients.map((client) => ({ client, searchText: getClientSearchText(client) })),
+);
+
+export function searchClients(
+  items: ReturnType<typeof selectSearchableClients>,
+  query: string,
+): ClientRecord[] {
+  return filterByQuery(items, query, (item) => item.searchText).map((item) => item.client);
+}

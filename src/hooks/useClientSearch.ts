@@ -1,14 +1,10 @@
 import { useMemo, useState } from 'react';
-import { getClientSearchText, selectClientsInNameOrder } from '@/domain/client-selectors';
-import { filterByQuery } from '@/utils/search';
+import { searchClients, selectSearchableClients } from '@/domain/client-selectors';
 import { useAppSelector } from './useWorkspace';
 
 export function useClientSearch() {
-  const allClients = useAppSelector(selectClientsInNameOrder);
+  const allClients = useAppSelector(selectSearchableClients);
   const [query, setQuery] = useState('');
-  const clients = useMemo(
-    () => filterByQuery(allClients, query, getClientSearchText),
-    [allClients, query],
-  );
+  const clients = useMemo(() => searchClients(allClients, query), [allClients, query]);
   return { clients, hasClients: allClients.length > 0, query, setQuery };
 }

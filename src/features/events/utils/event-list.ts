@@ -4,22 +4,29 @@ import type { EventStatus } from '@/domain/event-status';
 import type { ClientRecord, EventRecord } from '@/services/api/generated';
 import { selectRecords } from '@/store/record-selectors';
 import type { RootState } from '@/store/store';
-import { groupByKey, memoiseByObject } from '@/utils/collections';
+import { memoiseByObject } from '@/utils/collections';
 import { getMonth } from '@/utils/dates';
 import { createSearchText } from '@/utils/search';
 
 export type StatusFilter = EventStatus | 'all';
 
-export interface SearchableEvent {
+/** Also the event's row in the list, so that a keystroke allocates none. */
+interface SearchableEvent {
+  type: 'event';
+  key: string;
   event: EventRecord;
   month: string;
   searchText: string;
 }
 
-export type EventListRow =
-  | { type: 'month'; key: string; month: string; eventCount: number }
-  | { type: 'event'; key: string; event: EventRecord }
-  | { type: 'past'; key: string };
+interface MonthRow {
+  type: 'month';
+  key: string;
+  month: string;
+  eventCount: number;
+}
+
+export type EventListRow = MonthRow | SearchableEvent | { type: 'past'; key: string };
 
 const getTitleSearchText = memoiseByObject((event: EventRecord) => createSearchText([event.title]));
 
@@ -34,6 +41,8 @@ export const selectSearchableEvents = createSelector(
       clients.map((client) => [client.id, getClientNameSearchText(client)]),
     );
     return events.map((event) => ({
+      type: 'event',
+      key: event.id,
       event,
       month: getMonth(event.date),
       searchText: `${getTitleSearchText(event)} ${clientTextsById.get(event.clientId) ?? ''}`,
@@ -54,11 +63,17 @@ export function countEventsByStatus(items: SearchableEvent[]): Record<StatusFilt
   return counts;
 }
 
+/** `items` must be sorted by date, in either direction. */
 function createMonthRows(items: SearchableEvent[]): EventListRow[] {
   const rows: EventListRow[] = [];
-  for (const [month, monthItems] of groupByKey(items, (item) => item.month)) {
-    rows.push({ type: 'month', key: month, month, eventCount: monthItems.length });
-    for (const { event } of monthItems) rows.push({ type: 'event', key: event.id, event });
+  let monthRow: MonthRow | undefined;
+  for (const item of items) {
+    if (monthRow?.month !== item.month) {
+      monthRow = { type: 'month', key: item.month, month: item.month, eventCount: 0 };
+      rows.push(monthRow);
+    }
+    monthRow.eventCount += 1;
+    rows.push(item);
   }
   return rows;
 }
@@ -68,8 +83,9 @@ export function createEventListRows(
   items: SearchableEvent[],
   currentMonth: string,
 ): EventListRow[] {
-  const currentRows = createMonthRows(items.filter((item) => item.month >= currentMonth));
-  const pastRows = createMonthRows(items.filter((item) => item.month < currentMonth).reverse());
+  const currentItems = items.filter((item) => item.month >= currentMonth);
+  const currentRows = createMonthRows(currentItems);
+  const pastRows = createMonthRows(items.slice(0, items.length - currentItems.length).reverse());
   if (pastRows.length === 0) return currentRows;
   if (currentRows.length === 0) return pastRows;
   return currentRows.concat({ type: 'past', key: 'past' }, pastRows);
