@@ -11,6 +11,8 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
+  // Each worker runs a browser, a server and a database of its own.
+  workers: 2,
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
