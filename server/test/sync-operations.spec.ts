@@ -1,5 +1,6 @@
+import { createClientMutation, listClientNames } from './support/test-clients.js';
 import { useTestServer } from './support/test-server.js';
-import { createMutation, createOwner } from './support/test-user.js';
+import { createOwner } from './support/test-user.js';
 
 const server = useTestServer();
 let owner;
@@ -8,15 +9,6 @@ beforeEach(async () => {
   owner = await createOwner(server);
 });
 
-function createClientMutation(name, fields = {}) {
-  return createMutation({ entityType: 'client', operation: 'create', values: { name }, ...fields });
-}
-
-async function listClientNames() {
-  const clients = await owner.listRecords('client');
-  return clients.map((client) => client.name);
-}
-
 describe('creates', () => {
   it('refuses the id of an existing record, which stays unchanged', async () => {
     const entityId = await owner.createRecord('client', { name: 'Léa' });
@@ -24,7 +16,7 @@ describe('creates', () => {
     const [result] = await owner.pushMutations([createClientMutation('Zoé', { entityId })]);
 
     expect(result).toMatchObject({ statusCode: 409, code: 'ID_IN_USE' });
-    expect(await listClientNames()).toEqual(['Léa']);
+    expect(await listClientNames(owner)).toEqual(['Léa']);
   });
 
   it('refuses the id of a deleted record', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { ClientsService } from '../src/clients/clients.service.js';
+import { createClientMutation, listClientNames } from './support/test-clients.js';
 import { useTestServer } from './support/test-server.js';
 import { createMember, createMutation, createOwner } from './support/test-user.js';
 
@@ -10,15 +11,6 @@ let owner;
 beforeEach(async () => {
   owner = await createOwner(server);
 });
-
-function createClientMutation(name, fields = {}) {
-  return createMutation({ entityType: 'client', operation: 'create', values: { name }, ...fields });
-}
-
-async function listClientNames() {
-  const clients = await owner.listRecords('client');
-  return clients.map((client) => client.name);
-}
 
 const getStatusCodes = (results) => results.map((result) => result.statusCode);
 
@@ -56,7 +48,7 @@ describe('idempotency', () => {
     await owner.pushMutations([client]);
 
     expect(await owner.pushMutations([update])).toEqual(results);
-    expect(await listClientNames()).toEqual(['Léa']);
+    expect(await listClientNames(owner)).toEqual(['Léa']);
   });
 
   it('keeps the mutation ids of two users apart', async () => {
@@ -66,7 +58,7 @@ describe('idempotency', () => {
     await owner.pushMutations([createClientMutation('Léa', { id })]);
     await member.pushMutations([createClientMutation('Zoé', { id })]);
 
-    expect(await listClientNames()).toEqual(['Léa', 'Zoé']);
+    expect(await listClientNames(owner)).toEqual(['Léa', 'Zoé']);
   });
 
   it('stores nothing after a database failure, so that the retry applies everything', async () => {
@@ -80,7 +72,7 @@ describe('idempotency', () => {
 
     await owner.http.post('/sync/push').send(body).expect(500);
 
-    expect(await listClientNames()).toEqual([]);
+    expect(await listClientNames(owner)).toEqual([]);
     expect(getStatusCodes(await owner.pushMutations(mutations))).toEqual([200, 200]);
   });
 });
@@ -92,7 +84,7 @@ describe('independent mutations', () => {
     );
 
     expect(getStatusCodes(results)).toEqual([200, 400, 200]);
-    expect(await listClientNames()).toEqual(['Léa', 'Zoé']);
+    expect(await listClientNames(owner)).toEqual(['Léa', 'Zoé']);
   });
 
   it('rolls back and refuses only the mutation whose service throws', async () => {
@@ -105,7 +97,7 @@ describe('independent mutations', () => {
     );
 
     expect(results).toMatchObject([{ code: 'MUTATION_FAILED' }, { statusCode: 200 }]);
-    expect(await listClientNames()).toEqual(['Zoé']);
+    expect(await listClientNames(owner)).toEqual(['Zoé']);
   });
 
   it('lets a mutation refer to a record created earlier in the push', async () => {

@@ -41,9 +41,9 @@ function startUpload(contentLength) {
 function failNextFileWrite() {
   const { createWriteStream, open, close } = fs;
   const error = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
-  const write = (...parameters) => parameters.at(-1)(error);
+  const failWrite = (...parameters) => parameters.at(-1)(error);
   vi.spyOn(fs, 'createWriteStream').mockImplementationOnce((filePath) =>
-    createWriteStream(filePath, { fs: { open, close, write } }),
+    createWriteStream(filePath, { fs: { open, close, write: failWrite } }),
   );
 }
 
